@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode, Ref } from "react";
+import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from "react-native";
+
+import { useTheme } from "../../hooks/useTheme";
+import type { ColorName } from "../../theme/colors";
+import type { TextVariant, TextWeight } from "../../theme/typography";
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  weight?: TextWeight;
+  color?: ColorName;
+  align?: TextStyle["textAlign"];
+  /** Gives the text the heading role. */
+  headingLevel?: 1 | 2 | 3;
+  ref?: Ref<Text>;
+}
+
+/** Captures a run of CJK punctuation, kana, kanji and full-width forms. */
+const JAPANESE_RUN = /([\u3000-\u30FF\u3400-\u9FFF\uFF00-\uFFEF]+)/;
+
+/** iOS falls back to a Chinese font for kanji unless Japanese is one of the device's languages. */
+function applyJapaneseFont(child: ReactNode): ReactNode {
+  if (typeof child !== "string" || !JAPANESE_RUN.test(child)) {
+    return child;
+  }
+  // `split` returns the captured runs at the odd indexes.
+  return child.split(JAPANESE_RUN).map((run, index) =>
+    index % 2 === 0 ? (
+      run
+    ) : (
+      <Text key={index} style={styles.japanese}>
+        {run}
+      </Text>
+    ),
+  );
+}
+
+export function AppText({
+  variant = "body",
+  weight,
+  color = "text",
+  align,
+  headingLevel,
+  style,
+  children,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const theme = useTheme();
+  return (
+    <Text
+      {...(headingLevel && { role: "heading", "aria-level": headingLevel })}
+      {...textProps}
+      style={[theme.getTextStyle(variant, weight), { color: theme.colors[color], textAlign: align }, style]}
+    >
+      {Platform.OS === "ios" ? applyJapaneseFont(children) : children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ japanese: { fontFamily: "Hiragino Sans" } });

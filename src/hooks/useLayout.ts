@@ -1,0 +1,27 @@
+import { useWindowDimensions } from "react-native";
+
+import { BREAKPOINTS } from "../theme/metrics";
+import { useTheme } from "./useTheme";
+
+interface WindowLayout {
+  width: number;
+  height: number;
+  /** True when a sidebar replaces the tab bar and dialogs replace sheets. */
+  isWide: boolean;
+  hasDetailPane: boolean;
+  fontScale: number;
+  isLargeText: boolean;
+}
+
+export function useLayout(): WindowLayout {
+  const { width, height } = useWindowDimensions();
+  const { fontScale, isLargeText } = useTheme();
+  return {
+    width,
+    height,
+    isWide: width >= BREAKPOINTS.wide,
+    hasDetailPane: width >= BREAKPOINTS.detailPane,
+    fontScale,
+    isLargeText,
+  };
+}

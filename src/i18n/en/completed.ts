@@ -1,0 +1,1 @@
+export const completed = {} as const;

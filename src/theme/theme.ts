@@ -1,0 +1,33 @@
+import type { TextStyle } from "react-native";
+
+import { COLORS_BY_SCHEME, type ColorScheme, type ThemeColors } from "./colors";
+import { createFontStyle } from "./fontStyle";
+import { FONT_FACES, TYPE_SCALE, type TextVariant, type TextWeight } from "./typography";
+
+const LARGE_TEXT_FONT_SCALE = 1.5;
+const MAX_ICON_SCALE = 2;
+
+export interface Theme {
+  scheme: ColorScheme;
+  colors: ThemeColors;
+  fontScale: number;
+  /** Follows `fontScale` at half its rate, which leaves the width of a row to its text. */
+  iconScale: number;
+  /** True when the parts of a row must stack to fit. */
+  isLargeText: boolean;
+  getTextStyle: (variant: TextVariant, weight?: TextWeight) => TextStyle;
+}
+
+export function createTheme(scheme: ColorScheme, fontScale: number): Theme {
+  return {
+    scheme,
+    colors: COLORS_BY_SCHEME[scheme],
+    fontScale,
+    iconScale: Math.min((1 + fontScale) / 2, MAX_ICON_SCALE),
+    isLargeText: fontScale >= LARGE_TEXT_FONT_SCALE,
+    getTextStyle: (variant, weight) => {
+      const { faceName, ...metrics } = TYPE_SCALE[variant];
+      return createFontStyle(FONT_FACES[weight ?? faceName], metrics, fontScale);
+    },
+  };
+}
