@@ -1,0 +1,5 @@
+export {
+  getRowLayout as measureItemLayout,
+  getWindowLayout as measureFirstChildLayout,
+  getWindowLayout as measureParentSize,
+} from "../layout";
