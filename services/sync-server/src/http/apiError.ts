@@ -1,0 +1,35 @@
+import type * as z from "zod/mini";
+
+import { API_ERROR_STATUSES, type ApiErrorCode } from "../../../../src/core/syncProtocol";
+
+/** An error that is sent to the client as `{ code, message }`. */
+export class ApiError extends Error {
+  readonly code: ApiErrorCode;
+  readonly statusCode: number;
+  readonly retryAfterMs: number | undefined;
+
+  constructor(code: ApiErrorCode, message: string, retryAfterMs?: number) {
+    super(message);
+    this.code = code;
+    this.statusCode = API_ERROR_STATUSES[code];
+    this.retryAfterMs = retryAfterMs;
+  }
+}
+
+export function createInvalidTokenError(): ApiError {
+  return new ApiError("invalidToken", "The bearer token is missing, expired or revoked");
+}
+
+/** Formats the first issue as `<field path>: <message>`. `rootName` is the path of the value itself. */
+export function formatValidationError({ issues: [issue] }: z.core.$ZodError, rootName: string): string {
+  return `${issue?.path.join(".") || rootName}: ${issue?.message}`;
+}
+
+/** Returns the parsed body or query. Throws an `invalidRequest` error that names the invalid field. */
+export function parseRequestInput<Output>(schema: z.ZodMiniType<Output>, input: unknown): Output {
+  const parsed = schema.safeParse(input);
+  if (!parsed.success) {
+    throw new ApiError("invalidRequest", formatValidationError(parsed.error, "body"));
+  }
+  return parsed.data;
+}
