@@ -19,6 +19,7 @@ const DARK_COLORS = {
   success: "#8FB283",
   danger: "#DB9090",
   info: "#86ABC0",
+  switchThumb: "#FFFFFF",
   backdrop: "rgba(0, 0, 0, 0.6)",
   shadow: "rgba(0, 0, 0, 0.45)",
 };
@@ -44,6 +45,7 @@ const LIGHT_COLORS: ThemeColors = {
   success: "#3E6D33",
   danger: "#A53E3E",
   info: "#32657F",
+  switchThumb: "#FFFFFF",
   backdrop: "rgba(31, 29, 26, 0.4)",
   shadow: "rgba(31, 29, 26, 0.2)",
 };

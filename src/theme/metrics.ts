@@ -7,3 +7,10 @@ export const BREAKPOINTS = { wide: 900, detailPane: 1200 } as const;
 export const SCREEN_MARGIN = SPACING.xl;
 export const MAX_CONTENT_WIDTH = 720;
 export const MIN_TARGET_SIZE = 44;
+export const ICON_SIZE = 22;
+
+/** The space between an icon or checkbox and the edge of its target. A negative margin of this size aligns the icon. */
+export const ICON_TARGET_INSET = (MIN_TARGET_SIZE - ICON_SIZE) / 2;
+
+/** The bottom padding that lets the last row of a list scroll above the round "+" button. */
+export const FLOATING_BUTTON_CLEARANCE = 96;

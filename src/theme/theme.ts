@@ -16,6 +16,8 @@ export interface Theme {
   /** True when the parts of a row must stack to fit. */
   isLargeText: boolean;
   getTextStyle: (variant: TextVariant, weight?: TextWeight) => TextStyle;
+  /** The rendered height of one line, for aligning an icon with the first line of a text. */
+  getLineHeight: (variant: TextVariant) => number;
 }
 
 export function createTheme(scheme: ColorScheme, fontScale: number): Theme {
@@ -29,5 +31,6 @@ export function createTheme(scheme: ColorScheme, fontScale: number): Theme {
       const { faceName, ...metrics } = TYPE_SCALE[variant];
       return createFontStyle(FONT_FACES[weight ?? faceName], metrics, fontScale);
     },
+    getLineHeight: (variant) => TYPE_SCALE[variant].lineHeight * fontScale,
   };
 }

@@ -15,6 +15,12 @@ interface AppTextProps extends TextProps {
   ref?: Ref<Text>;
 }
 
+/** On iOS, headings follow the system's title sizes, which grow more slowly than body text. */
+const DYNAMIC_TYPE_RAMPS: Partial<Record<TextVariant, TextProps["dynamicTypeRamp"]>> = {
+  title: "title1",
+  heading: "title2",
+};
+
 /** Captures a run of CJK punctuation, kana, kanji and full-width forms. */
 const JAPANESE_RUN = /([\u3000-\u30FF\u3400-\u9FFF\uFF00-\uFFEF]+)/;
 
@@ -49,6 +55,7 @@ export function AppText({
   return (
     <Text
       {...(headingLevel && { role: "heading", "aria-level": headingLevel })}
+      dynamicTypeRamp={DYNAMIC_TYPE_RAMPS[variant]}
       {...textProps}
       style={[theme.getTextStyle(variant, weight), { color: theme.colors[color], textAlign: align }, style]}
     >

@@ -71,5 +71,5 @@ const useStyles = createStylesHook(({ colors }) => ({
   secondary: { backgroundColor: colors.controlBackground },
   danger: { backgroundColor: colors.controlBackground },
   plain: { backgroundColor: "transparent" },
-  label: { flexShrink: 1, minWidth: 0 },
+  label: { flexShrink: 1 },
 }));

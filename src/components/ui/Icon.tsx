@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { useTheme } from "../../hooks/useTheme";
 import type { ColorName } from "../../theme/colors";
+import { ICON_SIZE } from "../../theme/metrics";
 
 interface IconProps {
   icon: LucideIcon;
@@ -18,7 +19,7 @@ interface IconProps {
 /** A decorative icon. The control that contains it provides the label. */
 export function Icon({
   icon: Glyph,
-  size = 22,
+  size = ICON_SIZE,
   color = "secondaryText",
   fill,
   strokeWidth = 1.75,

@@ -2,6 +2,7 @@ export const common = {
   appName: "Toido",
   tagline: "Start with a question",
   back: "Back",
+  backTo: "Back to {{screen}}",
   cancel: "Cancel",
   close: "Close",
   confirm: "Confirm",
@@ -17,13 +18,14 @@ export const common = {
   undo: "Undo",
   labeledValue: "{{label}}: {{value}}",
   field: {
-    required: "This needs a few words.",
+    required: "Fill this in to continue.",
     tooShort: "Use at least {{minLength}} characters.",
     tooLong: "Keep it within {{maxLength}} characters.",
   },
   leverage: {
     label: "Leverage",
     description: "Leverage {{value}} of {{max}}",
+    help: "How much changes once this is answered?",
     decrease: "Lower leverage",
     increase: "Raise leverage",
     meaning: {

@@ -5,6 +5,7 @@ export const common: Translation<typeof english> = {
   appName: "Toido",
   tagline: "問いからはじめよう",
   back: "戻る",
+  backTo: "{{screen}}に戻る",
   cancel: "キャンセル",
   close: "閉じる",
   confirm: "確定",
@@ -20,13 +21,14 @@ export const common: Translation<typeof english> = {
   undo: "元に戻す",
   labeledValue: "{{label}}：{{value}}",
   field: {
-    required: "ひとこと入力してください。",
+    required: "入力してください。",
     tooShort: "{{minLength}}文字以上で入力してください。",
     tooLong: "{{maxLength}}文字以内で入力してください。",
   },
   leverage: {
     label: "影響度",
     description: "影響度 {{max}}段階中{{value}}",
+    help: "答えが出たら、どれだけ変わるか",
     decrease: "影響度を下げる",
     increase: "影響度を上げる",
     meaning: {

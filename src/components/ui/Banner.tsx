@@ -1,0 +1,65 @@
+import type { LucideIcon } from "lucide-react-native";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import Info from "lucide-react-native/icons/info";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import type { ReactElement } from "react";
+import { View, type StyleProp, type ViewStyle } from "react-native";
+
+import { createStylesHook } from "../../hooks/useStyles";
+import { SPACING } from "../../theme/metrics";
+import { AppText } from "./AppText";
+import { Card } from "./Card";
+import { Chip } from "./Chip";
+import { Icon } from "./Icon";
+import { useLiveRegion } from "./useLiveRegion";
+
+const TONES = {
+  info: { defaultIcon: Info, color: "info" },
+  success: { defaultIcon: CircleCheck, color: "success" },
+  warning: { defaultIcon: TriangleAlert, color: "accentText" },
+  danger: { defaultIcon: CircleAlert, color: "danger" },
+} as const;
+
+interface BannerProps {
+  tone?: keyof typeof TONES;
+  icon?: LucideIcon;
+  title?: string;
+  message: string;
+  action?: { label: string; onPress: () => void };
+  style?: StyleProp<ViewStyle>;
+}
+
+/** An inline notice that stays as long as its cause does. Screen readers announce it when it appears. */
+export function Banner({ tone = "info", icon, title, message, action, style }: BannerProps): ReactElement {
+  const styles = useStyles();
+  const liveRegionProps = useLiveRegion(title ? `${title}\n${message}` : message);
+  const { defaultIcon, color } = TONES[tone];
+  return (
+    <Card stripColor={color} style={[styles.banner, style]}>
+      <View style={styles.icon}>
+        <Icon icon={icon ?? defaultIcon} size={18} color={color} />
+      </View>
+      <View style={styles.body}>
+        <View role={tone === "danger" ? "alert" : "status"} {...liveRegionProps}>
+          {!!title && (
+            <AppText variant="subtitle" weight="semibold">
+              {title}
+            </AppText>
+          )}
+          <AppText variant="subtitle" color="secondaryText">
+            {message}
+          </AppText>
+        </View>
+        {action && <Chip label={action.label} color="text" onPress={action.onPress} style={styles.action} />}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook(({ isLargeText, getLineHeight }) => ({
+  banner: { flexDirection: isLargeText ? "column" : "row", columnGap: 10, paddingVertical: SPACING.md },
+  icon: { height: getLineHeight("subtitle"), justifyContent: "center" },
+  body: { flexShrink: 1 },
+  action: { marginTop: SPACING.xs, marginBottom: -SPACING.xs },
+}));

@@ -1,0 +1,18 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View, type ViewProps } from "react-native";
+
+import { useLayout } from "../../hooks/useLayout";
+import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, SPACING } from "../../theme/metrics";
+
+/** Centers its children between the screen margins, at most `MAX_CONTENT_WIDTH` wide. */
+export function ContentColumn({ style, ...viewProps }: ViewProps): ReactElement {
+  const margin = useLayout().isWide ? SPACING.xxxl : SCREEN_MARGIN;
+  return (
+    <View
+      {...viewProps}
+      style={[styles.column, { maxWidth: MAX_CONTENT_WIDTH + 2 * margin, paddingHorizontal: margin }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ column: { width: "100%", alignSelf: "center" } });

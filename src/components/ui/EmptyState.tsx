@@ -1,0 +1,52 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { createStylesHook } from "../../hooks/useStyles";
+import { RADII, SPACING } from "../../theme/metrics";
+import { AppText } from "./AppText";
+import { Button } from "./Button";
+import { Icon } from "./Icon";
+
+interface EmptyStateProps {
+  icon: LucideIcon;
+  title: string;
+  message?: string;
+  action?: { label: string; onPress: () => void };
+}
+
+/** Fills the free height of its parent and centers its content there. */
+export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.container}>
+      <View style={styles.iconBackground}>
+        <Icon icon={icon} size={44} color="accentText" strokeWidth={1.25} maxScale={1.25} />
+      </View>
+      <AppText variant="subheading" align="center" headingLevel={2} style={styles.text}>
+        {title}
+      </AppText>
+      {!!message && (
+        <AppText variant="subtitle" color="mutedText" align="center" style={styles.text}>
+          {message}
+        </AppText>
+      )}
+      {action && <Button label={action.label} onPress={action.onPress} style={styles.action} />}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, fontScale }) => ({
+  container: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 6, paddingVertical: SPACING.xxxl },
+  iconBackground: {
+    width: 96,
+    height: 96,
+    alignItems: "center",
+    justifyContent: "center",
+    marginBottom: SPACING.lg,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.accentBackground,
+  },
+  text: { maxWidth: 320 * fontScale },
+  action: { marginTop: SPACING.xl },
+}));

@@ -1,0 +1,63 @@
+import type { TFunction } from "i18next";
+import type { ReactElement } from "react";
+import { useController, type Control, type FieldPathByValue, type FieldValues } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { findLengthError, getTextLength, TEXT_LIMITS, type TextLimits } from "../../core/text";
+import { TextField, type TextFieldProps } from "./TextField";
+
+const LIMITS_BY_FIELD_NAME: Partial<Record<string, TextLimits>> = TEXT_LIMITS;
+const NO_LIMITS: TextLimits = { minLength: 0, maxLength: Infinity };
+
+interface FormTextFieldProps<Values extends FieldValues> extends Omit<
+  TextFieldProps,
+  "value" | "onChangeText" | "onBlur" | "ref"
+> {
+  control: Control<Values>;
+  name: FieldPathByValue<Values, string>;
+}
+
+/** Returns the localized message for `text` outside `limits`, or undefined if it is within them. */
+export function getLengthMessage(t: TFunction, text: string, limits: TextLimits): string | undefined {
+  switch (findLengthError(text, limits)) {
+    case "tooLong":
+      return t("common.field.tooLong", { maxLength: limits.maxLength });
+    case "tooShort":
+      return getTextLength(text) === 0
+        ? t("common.field.required")
+        : t("common.field.tooShort", { minLength: limits.minLength });
+    case null:
+      return undefined;
+  }
+}
+
+/** A TextField bound to react-hook-form. `limits` defaults to `TEXT_LIMITS[name]`, and `error` overrides its message. */
+export function FormTextField<Values extends FieldValues>({
+  control,
+  name,
+  limits = LIMITS_BY_FIELD_NAME[name] ?? NO_LIMITS,
+  error,
+  ...fieldProps
+}: FormTextFieldProps<Values>): ReactElement {
+  const { t } = useTranslation();
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { isDirty, isTouched },
+    formState: { isSubmitted },
+  } = useController({ control, name });
+  const length = getTextLength(value);
+  // Text that is too short is not an error while the user types its first characters.
+  const isErrorVisible = isSubmitted || length > limits.maxLength || (isDirty && (isTouched || length === 0));
+
+  return (
+    <TextField
+      {...fieldProps}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      limits={limits}
+      error={error ?? (isErrorVisible ? getLengthMessage(t, value, limits) : undefined)}
+    />
+  );
+}

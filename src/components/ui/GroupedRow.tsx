@@ -1,0 +1,102 @@
+import type { LucideIcon } from "lucide-react-native";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { useTheme } from "../../hooks/useTheme";
+import { SPACING } from "../../theme/metrics";
+import { AppText } from "./AppText";
+import { Icon } from "./Icon";
+import { PressableSurface, type PressableSurfaceProps } from "./PressableSurface";
+import { Toggle, type ToggleProps } from "./Toggle";
+
+interface GroupedRowProps extends Omit<PressableSurfaceProps, "children" | "style"> {
+  label: string;
+  caption?: string;
+  value?: string;
+  icon?: LucideIcon;
+  isDanger?: boolean;
+  /** Replaces the chevron of a pressable row. Null removes it. */
+  trailing?: ReactNode;
+}
+
+/** A row of a GroupedList. It is static without `onPress`. */
+export function GroupedRow({
+  label,
+  caption,
+  value,
+  icon,
+  isDanger = false,
+  trailing,
+  ...surfaceProps
+}: GroupedRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { isLargeText } = useTheme();
+  const content = (
+    <>
+      {icon && !isLargeText && <Icon icon={icon} size={20} color={isDanger ? "danger" : "mutedText"} />}
+      <View style={styles.body}>
+        <View style={styles.labels}>
+          <AppText color={isDanger ? "danger" : "text"}>{label}</AppText>
+          {!!caption && (
+            <AppText variant="caption" color="mutedText">
+              {caption}
+            </AppText>
+          )}
+        </View>
+        {!!value && (
+          <AppText variant="subtitle" color="mutedText" style={styles.value}>
+            {value}
+          </AppText>
+        )}
+      </View>
+      {trailing && <View>{trailing}</View>}
+    </>
+  );
+
+  if (!surfaceProps.onPress) {
+    return <View style={styles.row}>{content}</View>;
+  }
+  return (
+    <PressableSurface
+      aria-label={value ? t("common.labeledValue", { label, value }) : label}
+      accessibilityHint={caption}
+      {...surfaceProps}
+      style={styles.row}
+    >
+      {content}
+      {trailing === undefined && !isDanger && <Icon icon={ChevronRight} size={18} color="mutedText" />}
+    </PressableSurface>
+  );
+}
+
+export function SwitchRow({
+  caption,
+  icon,
+  ...toggleProps
+}: ToggleProps & Pick<GroupedRowProps, "caption" | "icon">): ReactElement {
+  return <GroupedRow label={toggleProps.label} caption={caption} icon={icon} trailing={<Toggle {...toggleProps} />} />;
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    minHeight: 49,
+    paddingHorizontal: 14,
+    outlineOffset: -2,
+  },
+  body: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: SPACING.md,
+    paddingVertical: SPACING.md,
+  },
+  labels: { flexShrink: 1 },
+  value: { flexShrink: 1 },
+});

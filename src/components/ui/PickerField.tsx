@@ -1,0 +1,52 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { SPACING } from "../../theme/metrics";
+import { AppText } from "./AppText";
+import { Card } from "./Card";
+import { FieldLabel } from "./FieldLabel";
+import { FieldMessages } from "./FieldMessages";
+import { Icon } from "./Icon";
+import type { PressableSurfaceProps } from "./PressableSurface";
+
+interface PickerFieldProps extends Pick<PressableSurfaceProps, "disabled" | "ref"> {
+  label: string;
+  /** The text of the current choice, or null to show `placeholder`. */
+  value: string | null;
+  placeholder: string;
+  hint?: string;
+  error?: string;
+  onPress: () => void;
+}
+
+/** A form field that shows its current choice and opens a picker. */
+export function PickerField({
+  label,
+  value,
+  placeholder,
+  hint,
+  error,
+  ...surfaceProps
+}: PickerFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const text = value ?? placeholder;
+  return (
+    <View>
+      <FieldLabel label={label} />
+      <Card aria-label={t("common.labeledValue", { label, value: text })} {...surfaceProps} style={styles.field}>
+        <AppText color={value === null ? "secondaryText" : "text"} style={styles.text}>
+          {text}
+        </AppText>
+        <Icon icon={ChevronRight} size={18} color="mutedText" />
+      </Card>
+      <FieldMessages hint={hint} error={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  text: { flex: 1 },
+});

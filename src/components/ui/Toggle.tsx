@@ -1,0 +1,27 @@
+import type { ReactElement } from "react";
+import { Switch } from "react-native";
+
+import { useTheme } from "../../hooks/useTheme";
+
+export interface ToggleProps {
+  /** The accessible name. */
+  label: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+export function Toggle({ label, value, onChange, disabled }: ToggleProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Switch
+      accessibilityLabel={label}
+      value={value}
+      onValueChange={onChange}
+      disabled={disabled}
+      trackColor={{ false: colors.controlBorder, true: colors.accent }}
+      ios_backgroundColor={colors.controlBorder}
+      thumbColor={colors.switchThumb}
+    />
+  );
+}
