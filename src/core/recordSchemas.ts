@@ -1,6 +1,6 @@
 import * as z from "zod/mini";
 
-import { findLengthError, TEXT_LIMITS, type TextFieldName } from "./text";
+import { findLengthError, normalizeText, TEXT_LIMITS, type TextFieldName } from "./text";
 
 export const RECORD_TYPES = ["issue", "task", "focusWeek", "weeklyReview", "dropLogEntry"] as const;
 export const MIN_LEVERAGE = 1;
@@ -23,7 +23,7 @@ const leverageSchema = z.int().check(z.gte(MIN_LEVERAGE), z.lte(MAX_LEVERAGE));
 function createTextSchema(fieldName: TextFieldName): z.ZodMiniString<string> {
   const limits = TEXT_LIMITS[fieldName];
   return z.string().check(
-    z.trim(),
+    z.overwrite(normalizeText),
     z.refine(
       (text) => findLengthError(text, limits) === null,
       `Expected ${limits.minLength} to ${limits.maxLength} characters`,
