@@ -1,0 +1,8 @@
+import { findCurrentFocusWeek, findNextFocusWeek, getFocusIssueIds } from "../core/focus";
+import { createAppSelector, selectFocusWeeks, selectIssuesById } from "./recordSelectors";
+
+const selectCurrentFocusWeek = createAppSelector([selectFocusWeeks, (state) => state.today], findCurrentFocusWeek);
+const selectNextFocusWeek = createAppSelector([selectFocusWeeks, (state) => state.today], findNextFocusWeek);
+
+export const selectFocusIssueIds = createAppSelector([selectCurrentFocusWeek, selectIssuesById], getFocusIssueIds);
+export const selectNextFocusIssueIds = createAppSelector([selectNextFocusWeek, selectIssuesById], getFocusIssueIds);

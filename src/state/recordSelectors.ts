@@ -1,0 +1,57 @@
+import { createSelectorCreator, lruMemoize } from "@reduxjs/toolkit";
+
+import type { Issue, IssuesById, LiveRecord, RecordEntry, RecordSet, Task } from "../core/records";
+import type { RootState } from "./rootState";
+
+/** Caches the last result only, which bounds memory for selectors with string arguments. */
+export const createAppSelector = createSelectorCreator({
+  memoize: lruMemoize,
+  argsMemoize: lruMemoize,
+}).withTypes<RootState>();
+
+function listLiveRecords<T extends LiveRecord>(entries: ReadonlyMap<string, RecordEntry<T>>): readonly T[] {
+  const records: T[] = [];
+  entries.forEach(({ record }) => {
+    if (!record.deleted) {
+      records.push(record);
+    }
+  });
+  return records;
+}
+
+export const selectIssues = createAppSelector([(state) => state.entries.issue], (entries) => listLiveRecords(entries));
+export const selectTasks = createAppSelector([(state) => state.entries.task], (entries) => listLiveRecords(entries));
+export const selectFocusWeeks = createAppSelector([(state) => state.entries.focusWeek], (entries) =>
+  listLiveRecords(entries),
+);
+export const selectWeeklyReviews = createAppSelector([(state) => state.entries.weeklyReview], (entries) =>
+  listLiveRecords(entries),
+);
+export const selectDropLogEntries = createAppSelector([(state) => state.entries.dropLogEntry], (entries) =>
+  listLiveRecords(entries),
+);
+
+export const selectIssuesById = createAppSelector(
+  [selectIssues],
+  (issues): IssuesById => new Map(issues.map((issue) => [issue.id, issue])),
+);
+
+export const selectRecordSet = createAppSelector(
+  [selectIssuesById, selectTasks, selectFocusWeeks, selectWeeklyReviews, selectDropLogEntries],
+  (issuesById, tasks, focusWeeks, weeklyReviews, dropLogEntries): RecordSet => ({
+    issuesById,
+    tasks,
+    focusWeeks,
+    weeklyReviews,
+    dropLogEntries,
+  }),
+);
+
+export function selectIssue(state: RootState, issueId: string): Issue | undefined {
+  return selectIssuesById(state).get(issueId);
+}
+
+export function selectTask(state: RootState, taskId: string): Task | undefined {
+  const record = state.entries.task.get(taskId)?.record;
+  return record?.deleted === false ? record : undefined;
+}

@@ -1,0 +1,39 @@
+import {
+  combineSlices,
+  type ThunkAction,
+  type ThunkDispatch,
+  type TypedStartListening,
+  type UnknownAction,
+} from "@reduxjs/toolkit";
+
+import type { DeviceStorage } from "../storage/deviceStorage";
+import type { AppDependencies } from "./dependencies";
+import { deviceIdSlice } from "./deviceIdSlice";
+import { reduceEntries } from "./entriesReducer";
+import { persistenceSlice } from "./persistenceSlice";
+import { reviewDraftSlice } from "./reviewDraftSlice";
+import { settingsSlice } from "./settingsSlice";
+import { todaySlice } from "./todaySlice";
+import { undoSlice } from "./undoSlice";
+import { viewSlice } from "./viewSlice";
+
+/** A slice that has the name of a storage document is saved whenever it changes. */
+export const reduceRootState = combineSlices(
+  { entries: reduceEntries },
+  deviceIdSlice,
+  persistenceSlice,
+  reviewDraftSlice,
+  settingsSlice,
+  todaySlice,
+  undoSlice,
+  viewSlice,
+);
+
+export interface ThunkServices extends AppDependencies {
+  storage: DeviceStorage;
+}
+
+export type RootState = ReturnType<typeof reduceRootState>;
+export type AppDispatch = ThunkDispatch<RootState, ThunkServices, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkServices, UnknownAction>;
+export type StartAppListening = TypedStartListening<RootState, AppDispatch, ThunkServices>;

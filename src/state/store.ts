@@ -1,0 +1,30 @@
+import { configureStore, createListenerMiddleware, type Store } from "@reduxjs/toolkit";
+
+import { formatCalendarDate } from "../core/weeks";
+import { createDeviceStorage } from "../storage/deviceStorage";
+import type { AppDependencies } from "./dependencies";
+import { type AppDispatch, reduceRootState, type RootState, type ThunkServices } from "./rootState";
+import { addSaveListeners } from "./saveListeners";
+
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+/** The store starts empty and idle: dispatch `loadData()`, then `startBackgroundJobs()`. */
+export function createAppStore(dependencies: AppDependencies): AppStore {
+  const services: ThunkServices = { ...dependencies, storage: createDeviceStorage(dependencies.keyValueStore) };
+  const listeners = createListenerMiddleware<RootState, AppDispatch, ThunkServices>({ extra: services });
+  addSaveListeners(listeners.startListening);
+
+  return configureStore({
+    reducer: reduceRootState,
+    preloadedState: { today: formatCalendarDate(dependencies.getNow()) },
+    // The state is the user's private text, so it is not offered to browser extensions.
+    devTools: false,
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        // Both checks traverse every record on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).prepend(listeners.middleware),
+  });
+}

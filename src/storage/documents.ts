@@ -1,0 +1,17 @@
+import * as z from "zod/mini";
+
+import { uuidSchema } from "../core/recordSchemas";
+import { reviewDraftSchema } from "../core/review";
+import { settingsSchema, viewStateSchema } from "../core/settings";
+
+/** The device-local values that are not records. Each has its own storage key. */
+export const documentsSchema = z.object({
+  deviceId: uuidSchema,
+  settings: settingsSchema,
+  view: viewStateSchema,
+  reviewDraft: z.nullable(reviewDraftSchema),
+});
+
+export type Documents = z.infer<typeof documentsSchema>;
+
+export const DOCUMENT_NAMES = z.keyof(documentsSchema).options;
