@@ -1,0 +1,119 @@
+import * as fc from "fast-check";
+import { describe, expect, it } from "vitest";
+
+import { buildIssue, buildTask } from "../../test/builders";
+import { createTestStore } from "../../test/createTestStore";
+import { findCurrentFocusWeek } from "../core/focus";
+import { flattenIssueNodes } from "../core/issueTree";
+import { selectIssueTree } from "./issueSelectors";
+import * as issueThunks from "./issueThunks";
+import { selectFocusWeeks, selectIssue, selectIssues, selectTask, selectTasks } from "./recordSelectors";
+import { selectTasksByImpact } from "./taskSelectors";
+import * as taskThunks from "./taskThunks";
+import { undoLastChange } from "./undoThunks";
+
+const ACTIONS = {
+  createRootIssue: () => issueThunks.createIssue({ question: "Why?" }),
+  createSubIssue: ({ issueId }) => issueThunks.createIssue({ question: "Why?", parentId: issueId }),
+  createIssueFromTask: ({ taskId, issueId }) =>
+    issueThunks.createIssueFromTask(taskId, { question: "Why?", parentId: issueId }),
+  setParent: ({ issueId, otherIssueId }) => issueThunks.updateIssue(issueId, { parentId: otherIssueId }),
+  toggleFocus: ({ issueId }) => issueThunks.toggleFocus(issueId),
+  toggleOtherFocus: ({ otherIssueId }) => issueThunks.toggleFocus(otherIssueId),
+  answerIssue: ({ issueId }) => issueThunks.answerIssue(issueId, "Yes"),
+  reopenIssue: ({ issueId }) => issueThunks.reopenIssue(issueId),
+  dropIssue: ({ issueId }) => issueThunks.dropIssue(issueId),
+  restoreIssue: ({ issueId }) => issueThunks.restoreIssue(issueId),
+  deleteIssue: ({ issueId }) => issueThunks.deleteIssue(issueId),
+  createTask: ({ issueId }) => taskThunks.createTask({ title: "Call", issueId }),
+  linkTask: ({ taskId, issueId }) => taskThunks.linkTask(taskId, issueId),
+  moveTask: ({ taskId }) => taskThunks.moveTask(taskId, "up", "go"),
+  completeTask: ({ taskId }) => taskThunks.completeTask(taskId),
+  reopenTask: ({ taskId }) => taskThunks.reopenTask(taskId),
+  dropTask: ({ taskId }) => taskThunks.dropTask(taskId),
+  restoreTask: ({ taskId }) => taskThunks.restoreTask(taskId),
+  deleteTask: ({ taskId }) => taskThunks.deleteTask(taskId),
+  undoLastChange,
+};
+
+const stepsArbitrary = fc.array(
+  fc.record({ actionName: fc.constantFrom(...Object.keys(ACTIONS)), index: fc.nat(99), otherIndex: fc.nat(99) }),
+  { maxLength: 120, size: "max" },
+);
+
+function pickId(records, index) {
+  return records[index % records.length]?.id ?? null;
+}
+
+function listOpenIds(records) {
+  return records
+    .filter(({ status }) => status === "open")
+    .map(({ id }) => id)
+    .sort();
+}
+
+/** Calls `assertInvariant` after every step of seeded random action sequences. */
+async function assertAfterEveryAction(assertInvariant) {
+  const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
+    const store = await createTestStore({ records: [buildIssue(), buildIssue(), buildIssue(), buildTask()] });
+    for (const { actionName, index, otherIndex } of steps) {
+      const issues = selectIssues(store.getState());
+      const taskId = pickId(selectTasks(store.getState()), otherIndex);
+      const ids = { issueId: pickId(issues, index), otherIssueId: pickId(issues, otherIndex), taskId };
+      store.dispatch(ACTIONS[actionName](ids));
+      assertInvariant(store, ids);
+    }
+  });
+  await fc.assert(property, { seed: 20270112, numRuns: 100 });
+}
+
+describe("after any sequence of actions", { timeout: 60_000 }, () => {
+  it("every parentId chain ends within 3 levels, so there is no cycle", async () => {
+    await assertAfterEveryAction(({ getState }) => {
+      const getParentId = (issueId) => issueId && selectIssue(getState(), issueId).parentId;
+
+      expect(selectIssues(getState()).filter(({ parentId }) => getParentId(getParentId(parentId)))).toEqual([]);
+    });
+  });
+
+  it("the stored focus is at most two issues, all open", async () => {
+    await assertAfterEveryAction(({ getState }) => {
+      const issueIds = findCurrentFocusWeek(selectFocusWeeks(getState()), getState().today)?.issueIds ?? [];
+
+      expect([[], ["open"], ["open", "open"]]).toContainEqual(issueIds.map((id) => selectIssue(getState(), id).status));
+    });
+  });
+
+  it("every open task is in GO exactly once", async () => {
+    await assertAfterEveryAction(({ getState }) => {
+      const listedIds = selectTasksByImpact(getState()).map(({ task }) => task.id);
+
+      expect(listedIds.sort()).toEqual(listOpenIds(selectTasks(getState())));
+    });
+  });
+
+  it("every open issue is in the tree exactly once", async () => {
+    await assertAfterEveryAction(({ getState }) => {
+      const { focusNodes, otherNodes } = selectIssueTree(getState());
+      const listedIds = flattenIssueNodes([...focusNodes, ...otherNodes], new Set()).map(({ issue }) => issue.id);
+
+      expect(listedIds.sort()).toEqual(listOpenIds(selectIssues(getState())));
+    });
+  });
+
+  it("drop followed by restore returns the earlier status", async () => {
+    await assertAfterEveryAction(({ dispatch, getState }, { issueId, taskId }) => {
+      const getStatuses = () => [selectIssue(getState(), issueId)?.status, selectTask(getState(), taskId)?.status];
+      const expectedStatuses = getStatuses();
+
+      if (dispatch(issueThunks.dropIssue(issueId)).ok) {
+        dispatch(issueThunks.restoreIssue(issueId));
+      }
+      if (dispatch(taskThunks.dropTask(taskId)).ok) {
+        dispatch(taskThunks.restoreTask(taskId));
+      }
+
+      expect(getStatuses()).toEqual(expectedStatuses);
+    });
+  });
+});
