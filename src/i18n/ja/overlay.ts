@@ -1,4 +1,12 @@
 import type { overlay as english } from "../en/overlay";
 import type { Translation } from "../translation";
 
-export const overlay: Translation<typeof english> = {};
+export const overlay: Translation<typeof english> = {
+  dismiss: "閉じて戻る",
+  discard: {
+    title: "変更を破棄しますか？",
+    message: "ここでの変更は、まだ保存されていません。",
+    confirm: "破棄する",
+    cancel: "編集を続ける",
+  },
+};

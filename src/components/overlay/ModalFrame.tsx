@@ -1,0 +1,93 @@
+import { useContext, type ReactElement, type ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useLayout } from "../../hooks/useLayout";
+import { createStylesHook } from "../../hooks/useStyles";
+import { SCREEN_MARGIN, SPACING } from "../../theme/metrics";
+import { Backdrop } from "./Backdrop";
+import { createRaisedStyle, DIALOG_MARGIN } from "./DialogFrame";
+import { OverlayStateContext } from "./overlayContexts";
+import { KeyboardAwareScrollView, KeyboardStickyView, useKeyboardHeight } from "./softKeyboard";
+import { leaveModalRoute } from "./useModalScreen";
+import { useToastClearance } from "./useToast";
+
+/** Leaves room below the caret for the field's hint or error. */
+const CARET_MARGIN = 56;
+
+export interface ModalFrameProps {
+  header: ReactNode;
+  /** Pinned below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** Takes the full height and neither scrolls nor pads, for content that has its own virtualized list. */
+  isTall?: boolean;
+  children: ReactNode;
+}
+
+function ModalFooter({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const { isWide } = useLayout();
+  const { bottom: bottomInset } = useSafeAreaInsets();
+  const handleLayout = useToastClearance(bottomInset);
+  return (
+    <KeyboardStickyView enabled={!isWide} offset={{ opened: bottomInset }}>
+      <View style={styles.footer} onLayout={handleLayout}>
+        {children}
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+/** Both layouts have the same element tree, so a resize keeps the state of `children`. */
+export function ModalFrame({ header, footer, isTall = false, children }: ModalFrameProps): ReactElement {
+  const styles = useStyles();
+  const { isWide } = useLayout();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  // The footer is the only view of a focused modal screen that declares a clearance.
+  const { toastClearance: footerHeight } = useContext(OverlayStateContext);
+  const safeAreaPadding = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
+
+  return (
+    <View style={[styles.fill, isWide && [styles.centered, { paddingBottom: DIALOG_MARGIN + keyboardHeight }]]}>
+      {isWide && <Backdrop isDimmed onPress={leaveModalRoute} />}
+      <View style={[styles.surface, isWide ? [styles.dialog, isTall && styles.tall] : [styles.fill, safeAreaPadding]]}>
+        {header}
+        {isTall ? (
+          <View style={styles.fill}>{children}</View>
+        ) : (
+          <KeyboardAwareScrollView
+            enabled={!isWide}
+            bottomOffset={footerHeight + CARET_MARGIN}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+        )}
+        {footer ? <ModalFooter>{footer}</ModalFooter> : null}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, iconScale }) => ({
+  fill: { flex: 1 },
+  centered: { alignItems: "center", justifyContent: "center", padding: DIALOG_MARGIN },
+  surface: { backgroundColor: colors.background },
+  dialog: {
+    ...createRaisedStyle(colors),
+    width: 580 * iconScale,
+    maxWidth: "100%",
+    maxHeight: "100%",
+    padding: SPACING.xs,
+  },
+  tall: { height: 760 },
+  content: { gap: SPACING.xl, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.md, paddingBottom: SPACING.xxl },
+  footer: {
+    gap: 10,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: SPACING.md,
+    backgroundColor: colors.background,
+  },
+}));

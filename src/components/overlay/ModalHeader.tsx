@@ -1,0 +1,81 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { createStylesHook } from "../../hooks/useStyles";
+import { useTheme } from "../../hooks/useTheme";
+import { RADII, SCREEN_MARGIN, SPACING } from "../../theme/metrics";
+import { AppText } from "../ui/AppText";
+import { PressableSurface } from "../ui/PressableSurface";
+import type { PrimaryAction } from "./dialogTypes";
+
+interface ModalHeaderProps {
+  title: string;
+  onCancel: () => void;
+  primaryAction?: PrimaryAction;
+}
+
+/** Cancel, title and primary action in one row. At large text sizes the title takes a row of its own. */
+export function ModalHeader({ title, onCancel, primaryAction }: ModalHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isLargeText } = useTheme();
+  const sideStyle = isLargeText ? styles.wrappingSide : styles.side;
+  const heading = (
+    <AppText
+      headingLevel={1}
+      weight="semibold"
+      align={isLargeText ? "left" : "center"}
+      style={isLargeText ? styles.stackedTitle : styles.title}
+    >
+      {title}
+    </AppText>
+  );
+
+  return (
+    <View style={[styles.header, isLargeText && styles.wrappingHeader]}>
+      <View style={sideStyle}>
+        <PressableSurface onPress={() => onCancel()} style={styles.button}>
+          <AppText color="secondaryText">{t("common.cancel")}</AppText>
+        </PressableSurface>
+      </View>
+      {!isLargeText && heading}
+      <View style={sideStyle}>
+        {primaryAction && (
+          <PressableSurface
+            disabled={primaryAction.disabled}
+            onPress={() => primaryAction.onPress()}
+            style={[styles.button, styles.primaryButton]}
+          >
+            <AppText weight="semibold" color="accentText">
+              {primaryAction.label}
+            </AppText>
+          </PressableSurface>
+        )}
+      </View>
+      {isLargeText && heading}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ fontScale }) => ({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingHorizontal: SCREEN_MARGIN - SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+  wrappingHeader: { flexWrap: "wrap", justifyContent: "space-between" },
+  // Equal sides center the title. `minWidth` fits the longest Cancel label, the Japanese one.
+  side: { flex: 1, minWidth: 112 * fontScale },
+  wrappingSide: { maxWidth: "100%" },
+  title: { flexShrink: 1 },
+  stackedTitle: { width: "100%", paddingHorizontal: SPACING.md },
+  button: {
+    alignSelf: "flex-start",
+    justifyContent: "center",
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.control,
+  },
+  primaryButton: { alignSelf: "flex-end" },
+}));

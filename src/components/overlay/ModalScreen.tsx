@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from "react";
+
+import type { PrimaryAction } from "./dialogTypes";
+import { ModalFrame, type ModalFrameProps } from "./ModalFrame";
+import { ModalHeader } from "./ModalHeader";
+import { ModalHost } from "./ModalHost";
+import { leaveModalRoute } from "./useModalScreen";
+
+interface ModalScreenProps extends Omit<ModalFrameProps, "header"> {
+  title: string;
+  /** A form passes `closeScreen` of `useModalScreen`, so that Cancel discards without asking. */
+  onCancel?: () => void;
+  primaryAction?: PrimaryAction;
+  /** Replaces the row of Cancel, title and primary action. */
+  header?: ReactNode;
+}
+
+/** The frame of a route that has `MODAL_SCREEN_OPTIONS`: full screen, or a centered dialog in a wide window. */
+export function ModalScreen({
+  title,
+  onCancel = leaveModalRoute,
+  primaryAction,
+  header,
+  ...frameProps
+}: ModalScreenProps): ReactElement {
+  return (
+    <ModalHost label={title} onSubmit={primaryAction?.disabled ? undefined : primaryAction?.onPress}>
+      <ModalFrame
+        {...frameProps}
+        header={header ?? <ModalHeader title={title} onCancel={onCancel} primaryAction={primaryAction} />}
+      />
+    </ModalHost>
+  );
+}

@@ -1,0 +1,70 @@
+import { useContext, useEffect, useMemo, useState, type ReactElement, type ReactNode } from "react";
+import { Dimensions, StyleSheet, View } from "react-native";
+
+import { CurrentOverlayContext, OverlayStateContext, useOverlayDispatch } from "./overlayContexts";
+import { getOpenOverlays, getTopHostId, type OverlayEntry } from "./overlayState";
+import { ToastViewport } from "./ToastViewport";
+import { TRANSITION_DURATION_MS } from "./transition";
+
+interface MountedOverlayProps {
+  overlay: OverlayEntry;
+  isTopmost: boolean;
+  hostHeight: number;
+}
+
+function MountedOverlay({ overlay, isTopmost, hostHeight }: MountedOverlayProps): ReactElement {
+  const { id, isClosing, element } = overlay;
+  const dispatch = useOverlayDispatch();
+  const currentOverlay = useMemo(
+    () => ({ id, isClosing, isTopmost, hostHeight }),
+    [id, isClosing, isTopmost, hostHeight],
+  );
+
+  useEffect(() => {
+    if (!isClosing) {
+      return;
+    }
+    const timer = setTimeout(() => dispatch({ type: "overlayRemoved", id }), TRANSITION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [dispatch, id, isClosing]);
+
+  return <CurrentOverlayContext value={currentOverlay}>{element}</CurrentOverlayContext>;
+}
+
+/** Renders the overlays of one host. A native modal screen covers the root view, so each has its own outlet. */
+export function OverlayOutlet({ hostId, children }: { hostId: string | null; children: ReactNode }): ReactElement {
+  const state = useContext(OverlayStateContext);
+  const [hostHeight, setHostHeight] = useState(Dimensions.get("window").height);
+  const isTopHost = getTopHostId(state) === hostId;
+  const topOverlay = getOpenOverlays(state, hostId).at(-1);
+  const hasOpenOverlay = topOverlay !== undefined;
+
+  return (
+    <View style={styles.fill} onLayout={(event) => setHostHeight(event.nativeEvent.layout.height)}>
+      <View style={styles.fill} aria-hidden={hasOpenOverlay} collapsable={false}>
+        {children}
+      </View>
+      {state.overlays
+        .filter((overlay) => overlay.hostId === hostId)
+        .map((overlay) => (
+          <MountedOverlay
+            key={overlay.id}
+            overlay={overlay}
+            isTopmost={isTopHost && overlay === topOverlay}
+            hostHeight={hostHeight}
+          />
+        ))}
+      {isTopHost && state.toast && (
+        <ToastViewport
+          key={state.toast.id}
+          toast={state.toast}
+          clearance={state.toastClearance}
+          hasOpenOverlay={hasOpenOverlay}
+          isInModalScreen={hostId !== null}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,54 @@
+import { useState, type ReactElement, type ReactNode } from "react";
+import { ScrollView, useWindowDimensions, type LayoutRectangle } from "react-native";
+import Animated from "react-native-reanimated";
+
+import { createStylesHook } from "../../hooks/useStyles";
+import { useTheme } from "../../hooks/useTheme";
+import { RADII, SPACING } from "../../theme/metrics";
+import { createRaisedStyle } from "./DialogFrame";
+import { OverlayLayer } from "./OverlayLayer";
+import { getPopoverPosition, POPOVER_WINDOW_MARGIN } from "./popoverPosition";
+import { useFadeStyle } from "./transition";
+import { useCloseOverlay } from "./useOverlay";
+
+const BASE_WIDTH = 264;
+
+interface PopoverProps {
+  label: string;
+  anchor: LayoutRectangle;
+  children: ReactNode;
+}
+
+export function Popover({ label, anchor, children }: PopoverProps): ReactElement {
+  const styles = useStyles();
+  const fadeStyle = useFadeStyle();
+  const closeOverlay = useCloseOverlay();
+  const windowSize = useWindowDimensions();
+  const [height, setHeight] = useState(0);
+  const width = BASE_WIDTH * useTheme().iconScale;
+  const maxHeight = windowSize.height - 2 * POPOVER_WINDOW_MARGIN;
+  const position = getPopoverPosition(anchor, { width, height }, windowSize);
+
+  return (
+    <OverlayLayer label={label} isDimmed={false} onDismiss={closeOverlay}>
+      <Animated.View
+        style={[styles.popover, position, { width, maxHeight }, fadeStyle]}
+        onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      >
+        <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
+          {children}
+        </ScrollView>
+      </Animated.View>
+    </OverlayLayer>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  popover: {
+    ...createRaisedStyle(colors),
+    position: "absolute",
+    borderRadius: RADII.card,
+    backgroundColor: colors.surface,
+  },
+  content: { padding: SPACING.xs },
+}));

@@ -1,0 +1,122 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { ScrollView } from "react-native-gesture-handler";
+
+import { useLayout } from "../../hooks/useLayout";
+import { SCREEN_MARGIN, SPACING } from "../../theme/metrics";
+import { Button } from "../ui/Button";
+import { BottomSheetFrame } from "./BottomSheetFrame";
+import { DialogFrame } from "./DialogFrame";
+import type { PrimaryAction } from "./dialogTypes";
+import { OverlayLayer } from "./OverlayLayer";
+import { SheetHeader, type SheetHeading } from "./SheetHeader";
+import { useKeyboardHeight } from "./softKeyboard";
+import { useCloseOverlay } from "./useOverlay";
+
+export interface SheetLayoutProps extends SheetHeading {
+  /** Takes the full height and does not scroll, for content that has its own virtualized list. */
+  isTall?: boolean;
+  /** The first button of the footer. It does not close the sheet. */
+  primaryAction?: PrimaryAction & { tone?: "primary" | "danger" };
+  /** Further buttons, between the primary action and the cancel button. */
+  footer?: ReactNode;
+  /** Adds a last button that closes the sheet without asking. */
+  cancelLabel?: string;
+  /** Called when the user cancels or dismisses the sheet, but not when `useCloseOverlay` closes it. */
+  onCancel?: () => void;
+  /** Resolves to false to keep the sheet open. */
+  confirmDismissal?: () => Promise<boolean>;
+  children?: ReactNode;
+}
+
+export function SheetLayout({
+  isTall = false,
+  primaryAction,
+  footer,
+  cancelLabel,
+  onCancel,
+  confirmDismissal,
+  children,
+  ...heading
+}: SheetLayoutProps): ReactElement {
+  const { isWide } = useLayout();
+  const isKeyboardVisible = useKeyboardHeight() > 0;
+  const closeOverlay = useCloseOverlay();
+  const hasFooter = Boolean(primaryAction ?? cancelLabel ?? footer);
+
+  function cancelSheet(): void {
+    closeOverlay();
+    onCancel?.();
+  }
+
+  function dismissSheet(): void {
+    if (confirmDismissal) {
+      void confirmDismissal().then((isConfirmed) => isConfirmed && cancelSheet());
+    } else {
+      cancelSheet();
+    }
+  }
+
+  const hasCloseButton = cancelLabel === undefined && (isWide || isTall);
+  const header = <SheetHeader {...heading} onClose={hasCloseButton ? dismissSheet : undefined} />;
+  const body = (
+    <>
+      {isTall ? (
+        <View style={styles.tallContent}>
+          <View style={styles.tallHeader}>{header}</View>
+          {children}
+        </View>
+      ) : (
+        <ScrollView
+          style={styles.scrollView}
+          contentContainerStyle={styles.content}
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+        >
+          {header}
+          {children}
+        </ScrollView>
+      )}
+      {hasFooter && (
+        <View style={[styles.footer, (isWide || isKeyboardVisible) && styles.footerRow]}>
+          {primaryAction && (
+            <Button
+              label={primaryAction.label}
+              variant={primaryAction.tone}
+              disabled={primaryAction.disabled}
+              onPress={() => primaryAction.onPress()}
+            />
+          )}
+          {footer}
+          {cancelLabel !== undefined && <Button label={cancelLabel} variant="plain" onPress={cancelSheet} />}
+        </View>
+      )}
+    </>
+  );
+
+  return (
+    <OverlayLayer
+      label={heading.title}
+      isDimmed
+      onDismiss={dismissSheet}
+      onSubmit={primaryAction?.disabled ? undefined : primaryAction?.onPress}
+    >
+      {isWide ? (
+        <DialogFrame isTall={isTall}>{body}</DialogFrame>
+      ) : (
+        <BottomSheetFrame isTall={isTall} staysOpenOnSwipe={confirmDismissal !== undefined} onSwipeDown={dismissSheet}>
+          {body}
+        </BottomSheetFrame>
+      )}
+    </OverlayLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0 },
+  content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.md },
+  tallContent: { flex: 1, gap: SPACING.md },
+  tallHeader: { paddingHorizontal: SCREEN_MARGIN },
+  footer: { gap: 10, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  footerRow: { flexDirection: "row-reverse", flexWrap: "wrap" },
+});

@@ -1,0 +1,65 @@
+import { useEffect, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast from "react-native-toast-message";
+
+import { useLayout } from "../../hooks/useLayout";
+import { SCREEN_MARGIN, SPACING } from "../../theme/metrics";
+import type { ToastEntry } from "./overlayState";
+import { useKeyboardHeight } from "./softKeyboard";
+import { ToastCard } from "./ToastCard";
+import { useTransitionDuration } from "./transition";
+
+export const TOAST_VIEWPORT_ID = "toast";
+const MESSAGE_TIMEOUT_MS = 4000;
+const ACTION_TIMEOUT_MS = 8000;
+
+interface ToastViewportProps {
+  toast: ToastEntry;
+  clearance: number;
+  hasOpenOverlay: boolean;
+  isInModalScreen: boolean;
+}
+
+/** Shows `toast` in the part of the window that no bar, button or keyboard occupies. */
+export function ToastViewport({ toast, clearance, hasOpenOverlay, isInModalScreen }: ToastViewportProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  const duration = useTransitionDuration();
+  const { isWide } = useLayout();
+  // A bottom sheet has its buttons where the toast would be.
+  const position = hasOpenOverlay && !isWide ? "top" : "bottom";
+  const visibilityTime = toast.actions?.length ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS;
+  // The footer of a modal screen rises with the keyboard, whereas the tab bar stays behind it.
+  const occupiedHeight = isInModalScreen ? keyboardHeight + clearance : Math.max(keyboardHeight, clearance);
+  const bounds = {
+    top: insets.top,
+    bottom: Math.max(occupiedHeight, insets.bottom),
+    left: insets.left + SCREEN_MARGIN,
+    right: insets.right + SCREEN_MARGIN,
+  };
+
+  useEffect(() => {
+    Toast.show({ position, visibilityTime });
+  }, [position, visibilityTime]);
+
+  return (
+    <View id={TOAST_VIEWPORT_ID} style={[StyleSheet.absoluteFill, styles.viewport]}>
+      <View style={[styles.bounds, bounds]}>
+        <Toast
+          type="card"
+          config={{ card: ({ isVisible }) => <ToastCard toast={toast} isVisible={isVisible} /> }}
+          animationConfig={{ type: "timing", duration }}
+          topOffset={SPACING.sm}
+          bottomOffset={SPACING.lg}
+          avoidKeyboard={false}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { overflow: "hidden", pointerEvents: "box-none" },
+  bounds: { position: "absolute", pointerEvents: "box-none" },
+});

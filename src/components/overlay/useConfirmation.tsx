@@ -1,0 +1,35 @@
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ConfirmationSheet, type ConfirmationChoice, type ConfirmationOptions } from "./ConfirmationSheet";
+import { useOverlay } from "./useOverlay";
+
+interface ConfirmationActions {
+  /** Resolves to true if the user confirms, and to false on Cancel or any dismissal. */
+  requestConfirmation: (options: Omit<ConfirmationOptions, "alternative">) => Promise<boolean>;
+  requestChoice: (options: ConfirmationOptions) => Promise<ConfirmationChoice>;
+}
+
+export function useConfirmation(): ConfirmationActions {
+  const { openOverlay } = useOverlay();
+  return useMemo(() => {
+    function requestChoice(options: ConfirmationOptions): Promise<ConfirmationChoice> {
+      return new Promise((resolve) => openOverlay(<ConfirmationSheet {...options} onChoose={resolve} />));
+    }
+    return { requestChoice, requestConfirmation: async (options) => (await requestChoice(options)) === "confirm" };
+  }, [openOverlay]);
+}
+
+/** Returns a function that asks whether to discard unsaved edits. */
+export function useDiscardConfirmation(): () => Promise<boolean> {
+  const { t } = useTranslation();
+  const { requestConfirmation } = useConfirmation();
+  return () =>
+    requestConfirmation({
+      title: t("overlay.discard.title"),
+      message: t("overlay.discard.message"),
+      confirmLabel: t("overlay.discard.confirm"),
+      cancelLabel: t("overlay.discard.cancel"),
+      tone: "danger",
+    });
+}

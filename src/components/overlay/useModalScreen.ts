@@ -1,0 +1,58 @@
+import { router, useIsFocused, useNavigation, type Href } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { useContext, useMemo, useRef } from "react";
+
+import { OverlayStateContext } from "./overlayContexts";
+import { getOpenOverlays, getTopHostId } from "./overlayState";
+import { useBrowserBack } from "./useBrowserBack";
+import { useDiscardConfirmation } from "./useConfirmation";
+
+interface ModalScreenActions {
+  /** Returns to the previous screen without asking. */
+  closeScreen: () => void;
+  /** Returns to `href` without asking, or replaces the modal screen with it if it is not in the stack. */
+  closeScreenTo: (href: Href) => void;
+}
+
+/** Goes back, or to the first screen if a deep link opened this one. Unsaved edits still ask first. */
+export function leaveModalRoute(): void {
+  if (router.canGoBack()) {
+    router.back();
+  } else {
+    router.replace("/");
+  }
+}
+
+/** While `isDirty`, asks before the current route is removed by anything other than the returned functions. */
+export function useModalScreen({ isDirty = false }: { isDirty?: boolean } = {}): ModalScreenActions {
+  const navigation = useNavigation();
+  const confirmDiscard = useDiscardConfirmation();
+  const isFocused = useIsFocused();
+  const overlayState = useContext(OverlayStateContext);
+  const hasOpenOverlay = getOpenOverlays(overlayState, getTopHostId(overlayState)).length > 0;
+  const isClosingRef = useRef(false);
+
+  usePreventRemove(isDirty, ({ data: { action } }) => {
+    if (isClosingRef.current) {
+      navigation.dispatch(action);
+    } else {
+      void confirmDiscard().then((isConfirmed) => isConfirmed && navigation.dispatch(action));
+    }
+  });
+
+  // expo-router applies browser history by resetting its root navigator, which `usePreventRemove` does not observe.
+  useBrowserBack(isDirty && isFocused && !hasOpenOverlay, (isCanceled) => isCanceled && leaveModalRoute());
+
+  return useMemo(() => {
+    function navigateOnce(navigate: () => void): void {
+      if (!isClosingRef.current) {
+        isClosingRef.current = true;
+        navigate();
+      }
+    }
+    return {
+      closeScreen: () => navigateOnce(leaveModalRoute),
+      closeScreenTo: (href) => navigateOnce(() => router.dismissTo(href)),
+    };
+  }, []);
+}
