@@ -7,7 +7,7 @@ const DARK_COLORS = {
   controlBackground: "#28282D",
   text: "#EDE8DF",
   secondaryText: "#C4C0B8",
-  mutedText: "#9A968F",
+  mutedText: "#9B9790",
   separator: "#2C2C2F",
   controlBorder: "#77746F",
   /** A fill. Amber text and icons use `accentText`. */
@@ -34,7 +34,7 @@ const LIGHT_COLORS: ThemeColors = {
   controlBackground: "#EBE6DB",
   text: "#1F1D1A",
   secondaryText: "#4B4740",
-  mutedText: "#686359",
+  mutedText: "#676258",
   separator: "#E3DED2",
   controlBorder: "#8A8478",
   accent: "#D4B24F",

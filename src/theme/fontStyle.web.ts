@@ -1,6 +1,6 @@
 import type { TextStyle } from "react-native";
 
-import type { FontFace, TextMetrics } from "./typography";
+import { TYPE_SCALE, type FontFace, type TextMetrics } from "./typography";
 
 /** Listed by name so that kanji keep their Japanese forms when the page's language is English. */
 const JAPANESE_FONT_STACK = '"Hiragino Sans", "Noto Sans JP", "Noto Sans CJK JP", "Yu Gothic UI", Meiryo, sans-serif';
@@ -16,12 +16,14 @@ const CSS_TEXT_PROPERTIES = {
 };
 
 export function createFontStyle(face: FontFace, metrics: TextMetrics, fontScale: number): TextStyle {
+  // As on phones, a heading grows by as many points as body text does, so that its words still fit on a line.
+  const fontSize = metrics.fontSize + Math.min(metrics.fontSize, TYPE_SCALE.body.fontSize) * (fontScale - 1);
   return {
     ...CSS_TEXT_PROPERTIES,
     ...metrics,
     fontFamily: `${face.fontFamily}, ${JAPANESE_FONT_STACK}`,
     fontWeight: face.fontWeight,
-    fontSize: metrics.fontSize * fontScale,
-    lineHeight: metrics.lineHeight * fontScale,
+    fontSize,
+    lineHeight: (metrics.lineHeight * fontSize) / metrics.fontSize,
   };
 }

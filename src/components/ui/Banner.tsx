@@ -37,9 +37,7 @@ export function Banner({ tone = "info", icon, title, message, action, style }: B
   const { defaultIcon, color } = TONES[tone];
   return (
     <Card stripColor={color} style={[styles.banner, style]}>
-      <View style={styles.icon}>
-        <Icon icon={icon ?? defaultIcon} size={18} color={color} />
-      </View>
+      <Icon icon={icon ?? defaultIcon} size={18} color={color} alignWith="subtitle" />
       <View style={styles.body}>
         <View role={tone === "danger" ? "alert" : "status"} {...liveRegionProps}>
           {!!title && (
@@ -57,9 +55,8 @@ export function Banner({ tone = "info", icon, title, message, action, style }: B
   );
 }
 
-const useStyles = createStylesHook(({ isLargeText, getLineHeight }) => ({
+const useStyles = createStylesHook(({ isLargeText }) => ({
   banner: { flexDirection: isLargeText ? "column" : "row", columnGap: 10, paddingVertical: SPACING.md },
-  icon: { height: getLineHeight("subtitle"), justifyContent: "center" },
   body: { flexShrink: 1 },
   action: { marginTop: SPACING.xs, marginBottom: -SPACING.xs },
 }));

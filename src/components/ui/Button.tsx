@@ -37,6 +37,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const { colors, isLargeText } = useTheme();
+  const labelColor = disabled ? "mutedText" : color;
   return (
     <PressableSurface
       aria-label={label}
@@ -44,18 +45,23 @@ export function Button({
       {...surfaceProps}
       disabled={disabled || isBusy}
       feedback={variant === "plain" ? "highlight" : "dim"}
-      style={[styles.button, styles[size], styles[variant], style]}
+      style={[styles.button, styles[size], styles[disabled && variant === "primary" ? "secondary" : variant], style]}
     >
-      {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && !isBusy && !isLargeText && <Icon icon={icon} size={20} color={color} strokeWidth={2} />}
-      <AppText weight={variant === "primary" ? "semibold" : "medium"} color={color} align="center" style={styles.label}>
+      {isBusy && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
+      {icon && !isBusy && !isLargeText && <Icon icon={icon} size={20} color={labelColor} strokeWidth={2} />}
+      <AppText
+        weight={variant === "primary" ? "semibold" : "medium"}
+        color={labelColor}
+        align="center"
+        style={styles.label}
+      >
         {label}
       </AppText>
     </PressableSurface>
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, isLargeText }) => ({
   button: {
     flexDirection: "row",
     alignItems: "center",
@@ -64,8 +70,10 @@ const useStyles = createStylesHook(({ colors }) => ({
     maxWidth: "100%",
     paddingVertical: SPACING.sm,
     borderRadius: RADII.control,
+    // A disabled button is gray instead of translucent, so that its label stays readable.
+    opacity: 1,
   },
-  regular: { minHeight: 50, paddingHorizontal: SPACING.xl },
+  regular: { minHeight: 50, paddingHorizontal: isLargeText ? SPACING.md : SPACING.xl },
   compact: { paddingHorizontal: SPACING.md },
   primary: { backgroundColor: colors.accent, outlineOffset: 2 },
   secondary: { backgroundColor: colors.controlBackground },

@@ -63,6 +63,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     justifyContent: "center",
     maxWidth: "100%",
     minHeight: MIN_TARGET_SIZE,
+    paddingVertical: SPACING.xs,
     borderRadius: RADII.sheet,
   },
   chip: {

@@ -41,11 +41,7 @@ export function FieldMessages({
       <View {...liveRegionProps} style={styles.liveRegion}>
         {!!message.text && (
           <View style={styles.message}>
-            {message.icon && (
-              <View style={styles.icon}>
-                <Icon icon={message.icon} size={16} color={message.color} />
-              </View>
-            )}
+            {message.icon && <Icon icon={message.icon} size={16} color={message.color} alignWith="caption" />}
             <AppText variant="caption" color={message.color} style={styles.text}>
               {message.text}
             </AppText>
@@ -66,11 +62,10 @@ export function FieldMessages({
   );
 }
 
-const useStyles = createStylesHook(({ isLargeText, getLineHeight }) => ({
+const useStyles = createStylesHook(({ isLargeText }) => ({
   messages: { flexDirection: isLargeText ? "column" : "row", columnGap: SPACING.md },
   liveRegion: { flexGrow: 1, flexShrink: 1 },
   message: { flexDirection: "row", gap: SPACING.sm, marginTop: SPACING.sm },
-  icon: { height: getLineHeight("caption"), justifyContent: "center" },
   text: { flexShrink: 1 },
   counter: { marginTop: 10, flexShrink: 0 },
 }));

@@ -66,7 +66,7 @@ export function GroupedRow({
       style={styles.row}
     >
       {content}
-      {trailing === undefined && !isDanger && <Icon icon={ChevronRight} size={18} color="mutedText" />}
+      {trailing === undefined && !isDanger && !isLargeText && <Icon icon={ChevronRight} size={18} color="mutedText" />}
     </PressableSurface>
   );
 }

@@ -5,8 +5,9 @@ import { View } from "react-native";
 import { useTheme } from "../../hooks/useTheme";
 import type { ColorName } from "../../theme/colors";
 import { ICON_SIZE } from "../../theme/metrics";
+import type { TextVariant } from "../../theme/typography";
 
-interface IconProps {
+export interface IconProps {
   icon: LucideIcon;
   /** The size at the default text size. */
   size?: number;
@@ -14,6 +15,8 @@ interface IconProps {
   fill?: ColorName;
   strokeWidth?: number;
   maxScale?: number;
+  /** Centers the icon on the first line of a text of this variant beside it. */
+  alignWith?: TextVariant;
 }
 
 /** A decorative icon. The control that contains it provides the label. */
@@ -24,10 +27,11 @@ export function Icon({
   fill,
   strokeWidth = 1.75,
   maxScale = Infinity,
+  alignWith,
 }: IconProps): ReactElement {
-  const { colors, iconScale } = useTheme();
+  const { colors, iconScale, getLineHeight } = useTheme();
   return (
-    <View aria-hidden>
+    <View aria-hidden style={alignWith && { height: getLineHeight(alignWith), justifyContent: "center" }}>
       <Glyph
         size={size * Math.min(iconScale, maxScale)}
         color={colors[color]}

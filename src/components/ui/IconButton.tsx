@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import type { ColorName } from "../../theme/colors";
-import { RADII } from "../../theme/metrics";
+import { RADII, SPACING } from "../../theme/metrics";
 import { Icon } from "./Icon";
 import { PressableSurface, type PressableSurfaceProps } from "./PressableSurface";
 
@@ -24,5 +24,5 @@ export function IconButton({ icon, label, color, size, style, ...surfaceProps }:
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: "center", justifyContent: "center", borderRadius: RADII.control },
+  button: { alignItems: "center", justifyContent: "center", padding: SPACING.xs, borderRadius: RADII.control },
 });

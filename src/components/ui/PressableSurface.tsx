@@ -33,10 +33,10 @@ export function PressableSurface({
       {...pressableProps}
       style={({ pressed, hovered }: InteractionState) => [
         styles.surface,
+        pressableProps.disabled && styles.disabled,
         style,
         hovered && styles[`${feedback}Hovered`],
         pressed && styles[`${feedback}Pressed`],
-        pressableProps.disabled && styles.disabled,
       ]}
     />
   );

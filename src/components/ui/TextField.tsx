@@ -108,7 +108,7 @@ export function TextField({
             styles.input,
             isProminent && styles.prominentInput,
             icon && styles.inputAfterIcon,
-            mode !== "singleLine" && styles.wrappingInput,
+            mode === "singleLine" ? styles.singleLineInput : styles.wrappingInput,
             { minHeight: getInputHeight(minLineCount), maxHeight: maxLineCount && getInputHeight(maxLineCount) },
           ]}
         />
@@ -153,5 +153,7 @@ const useStyles = createStylesHook(({ colors, getTextStyle }) => ({
   },
   prominentInput: getTextStyle("subheading", "medium"),
   inputAfterIcon: { paddingLeft: SPACING.sm },
+  // With a line height, iOS draws the text of a single-line input below its center.
+  singleLineInput: { lineHeight: undefined },
   wrappingInput: { ...AUTO_GROW_STYLE, paddingVertical: INPUT_PADDING, textAlignVertical: "top" },
 }));
