@@ -1,5 +1,6 @@
 /** Packages that Babel must compile, in addition to those that the preset lists. */
 const ES_MODULE_PACKAGES = ["immer", "react-redux", "@reduxjs"];
+const GESTURE_HANDLER_SOURCE = "<rootDir>/node_modules/react-native-gesture-handler/src";
 
 function createProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
@@ -11,6 +12,10 @@ function createProject(platform) {
     resolver: "react-native-worklets/jest/resolver.js",
     moduleNameMapper: {
       "^lucide-react-native/icons/(.*)$": "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
+      // Metro bundles this package's source. In its CommonJS build, Babel does not recognize the gesture worklets.
+      "^react-native-gesture-handler$": `${GESTURE_HANDLER_SOURCE}/index.ts`,
+      "^react-native-gesture-handler/ReanimatedSwipeable$": `${GESTURE_HANDLER_SOURCE}/components/ReanimatedSwipeable`,
+      "^react-native-gesture-handler/jest-utils$": `${GESTURE_HANDLER_SOURCE}/jestUtils`,
     },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace("(?!(", `(?!(${ES_MODULE_PACKAGES.join("|")}|`),

@@ -10,9 +10,12 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 jest.mock("@react-native-community/netinfo", () =>
   jest.requireActual<object>("@react-native-community/netinfo/jest/netinfo-mock"),
 );
-jest.mock("react-native-keyboard-controller", () =>
-  jest.requireActual<object>("react-native-keyboard-controller/jest"),
-);
+jest.mock("react-native-keyboard-controller", () => ({
+  ...jest.requireActual<object>("react-native-keyboard-controller/jest"),
+  ...jest.requireActual<object>("./mocks/keyboardState"),
+}));
+jest.mock("react-native-reanimated/lib/module/platformFunctions/measure", () => ({ measure: jest.fn(() => null) }));
+jest.mock("react-native-reanimated/lib/module/hook/useReducedMotion", () => ({ useReducedMotion: jest.fn() }));
 jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual<{ default: object }>("react-native-safe-area-context/jest/mock").default,

@@ -1,6 +1,7 @@
 import { format } from "node:util";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { setUpTests } from "react-native-reanimated";
+import { setKeyboardHeight, setReducedMotion } from "./interactions";
 import { installLayoutEvents, setWindowSize } from "./layout";
 import { clearSecureStore } from "./mocks/secureStore";
 
@@ -20,6 +21,8 @@ beforeEach(async () => {
   console.error = recordConsoleMessage;
   console.warn = recordConsoleMessage;
   setWindowSize();
+  setKeyboardHeight(0);
+  setReducedMotion(false);
   clearSecureStore();
   await AsyncStorage.clear();
 });

@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from "expo-router";
 import { useContext, useEffect, useId, useLayoutEffect, useRef, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { OverlayStateContext, useOverlayDispatch } from "./overlayContexts";
@@ -9,6 +9,7 @@ import { getOpenOverlays } from "./overlayState";
 import { useDialogKeys } from "./useDialogKeys";
 import { useFocusTrap } from "./useFocusTrap";
 import { leaveModalRoute } from "./useModalScreen";
+import { WINDOW_FILL_STYLE } from "./windowFillStyle";
 
 interface ModalHostProps {
   label: string;
@@ -46,7 +47,7 @@ export function ModalHost({ label, onSubmit, children }: ModalHostProps): ReactE
       role="dialog"
       aria-label={label}
       onAccessibilityEscape={leaveModalRoute}
-      style={styles.fill}
+      style={WINDOW_FILL_STYLE}
     >
       {/* An iOS page sheet starts below the status bar, so its insets differ from the window's. */}
       <SafeAreaProvider>
@@ -55,5 +56,3 @@ export function ModalHost({ label, onSubmit, children }: ModalHostProps): ReactE
     </View>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

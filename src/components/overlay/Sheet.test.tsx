@@ -1,0 +1,182 @@
+import BottomSheet, { useBottomSheet } from "@gorhom/bottom-sheet";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { useState } from "react";
+import { AccessibilityInfo, Platform, StyleSheet } from "react-native";
+
+import { swipeSheetDown } from "../../../test/jest/gestures";
+import {
+  finishAnimations,
+  pressAndroidBack,
+  pressControl,
+  setKeyboardHeight,
+  setReducedMotion,
+} from "../../../test/jest/interactions";
+import { setWindowSize } from "../../../test/jest/layout";
+import { renderOverlay } from "../../../test/jest/renderOverlay";
+import { TextField } from "../ui/TextField";
+import { Sheet } from "./Sheet";
+import { useCloseOverlay } from "./useOverlay";
+
+function NoteSheet({ children = null }) {
+  const [note, setNote] = useState("");
+  const closeOverlay = useCloseOverlay();
+  return (
+    <Sheet
+      title="New note"
+      isDirty={note !== ""}
+      primaryAction={{ label: "Save", onPress: closeOverlay }}
+      cancelLabel="Cancel"
+    >
+      <TextField label="Note" value={note} onChangeText={setNote} />
+      {children}
+    </Sheet>
+  );
+}
+
+const querySheet = () => screen.queryByText("New note", { includeHiddenElements: true });
+const typeNote = () => fireEvent.changeText(screen.getByLabelText("Note"), "Draft");
+
+function findStyleWithMaxHeight(element) {
+  const style = StyleSheet.flatten(element.props.style);
+  return style?.maxHeight ? style : findStyleWithMaxHeight(element.parent);
+}
+
+async function performEscapeGesture() {
+  fireEvent(querySheet(), "accessibilityEscape");
+  await finishAnimations();
+}
+
+describe.each([
+  ["the backdrop", () => pressControl("Dismiss")],
+  ["a swipe", () => swipeSheetDown(querySheet())],
+  Platform.select({ android: ["Back", pressAndroidBack], ios: ["VoiceOver's escape gesture", performEscapeGesture] }),
+])("dismissal by %s", (_name, dismissSheet) => {
+  it("closes an unedited sheet", async () => {
+    await renderOverlay(<NoteSheet />);
+
+    await dismissSheet();
+
+    expect(querySheet()).toBeNull();
+  });
+
+  it("asks before closing an edited sheet", async () => {
+    await renderOverlay(<NoteSheet />);
+    typeNote();
+
+    await dismissSheet();
+
+    expect(screen.getByRole("heading", { name: "Discard your changes?" })).toBeOnTheScreen();
+  });
+});
+
+it("keeps the text after Keep editing", async () => {
+  await renderOverlay(<NoteSheet />);
+  typeNote();
+  await pressControl("Dismiss");
+
+  await pressControl("Keep editing");
+
+  expect(screen.getByLabelText("Note")).toHaveDisplayValue("Draft");
+});
+
+it("closes after Discard", async () => {
+  await renderOverlay(<NoteSheet />);
+  typeNote();
+  await pressControl("Dismiss");
+
+  await pressControl("Discard");
+
+  expect(querySheet()).toBeNull();
+});
+
+it("closes an edited sheet on Cancel without asking", async () => {
+  await renderOverlay(<NoteSheet />);
+  typeNote();
+
+  await pressControl("Cancel");
+
+  expect(querySheet()).toBeNull();
+});
+
+it("stays open after its opener unmounts", async () => {
+  await renderOverlay(<NoteSheet />);
+
+  screen.rerender(<></>);
+
+  expect(querySheet()).toBeOnTheScreen();
+});
+
+it("hides the screen below from screen readers", async () => {
+  await renderOverlay(<NoteSheet />);
+
+  expect(screen.queryByRole("button", { name: "Open" })).toBeNull();
+});
+
+it("leaves the screen accessible when the overlay renders nothing", async () => {
+  await renderOverlay(<></>);
+
+  expect(screen.getByRole("button", { name: "Open" })).toBeOnTheScreen();
+});
+
+it("moves the screen reader's focus to the title", async () => {
+  await renderOverlay(<NoteSheet />);
+
+  const [target, eventType] = jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mock.lastCall;
+
+  expect([target.props.children, eventType]).toEqual(["New note", "focus"]);
+});
+
+it("keeps the text when a resize turns the sheet into a dialog", async () => {
+  await renderOverlay(<NoteSheet />);
+  typeNote();
+
+  setWindowSize({ width: 1280 });
+
+  expect(screen.UNSAFE_queryByType(BottomSheet.type)).toBeNull();
+  expect(screen.getByLabelText("Note")).toHaveDisplayValue("Draft");
+});
+
+it("raises the footer by the height of the keyboard", async () => {
+  await renderOverlay(<NoteSheet />);
+
+  setKeyboardHeight(300);
+
+  expect(findStyleWithMaxHeight(screen.getByText("Save")).paddingBottom).toBe(300);
+});
+
+describe("position of the bottom sheet", () => {
+  const OPEN_INDEX = 0;
+
+  async function renderObservedSheet() {
+    const onRender = jest.fn();
+    function SheetObserver() {
+      onRender(useBottomSheet());
+      return null;
+    }
+    await renderOverlay(
+      <NoteSheet>
+        <SheetObserver />
+      </NoteSheet>,
+    );
+    return { getSheetIndex: () => onRender.mock.lastCall[0].animatedIndex.get() };
+  }
+
+  it("returns to open after a swipe on an edited sheet", async () => {
+    const { getSheetIndex } = await renderObservedSheet();
+    typeNote();
+
+    await swipeSheetDown(querySheet());
+
+    expect(getSheetIndex()).toBe(OPEN_INDEX);
+  });
+
+  it("opens a second time under Reduce Motion", async () => {
+    setReducedMotion(true);
+    const { getSheetIndex } = await renderObservedSheet();
+    await pressControl("Cancel");
+
+    await pressControl("Open");
+
+    expect(getSheetIndex()).toBe(OPEN_INDEX);
+  });
+});

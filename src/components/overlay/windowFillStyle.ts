@@ -1,0 +1,1 @@
+export const WINDOW_FILL_STYLE = { flex: 1 };
