@@ -1,1 +1,20 @@
-export const navigation = {} as const;
+export const navigation = {
+  go: "GO",
+  issues: "Issues",
+  inbox: "Inbox",
+  review: "Review",
+  search: "Search",
+  settings: "Settings",
+  issue: "Issue",
+  dropped: "Dropped log",
+  completed: "Completed",
+  weeklyReview: "Weekly Review",
+  sections: "Sections",
+  detailPane: "Issue detail",
+  new: "New",
+  notFound: {
+    title: "This page isn’t here",
+    message: "The link may be old or mistyped.",
+    action: "Open GO",
+  },
+} as const;

@@ -1,4 +1,23 @@
 import type { launch as english } from "../en/launch";
 import type { Translation } from "../translation";
 
-export const launch: Translation<typeof english> = {};
+export const launch: Translation<typeof english> = {
+  unreadable: {
+    title: "データを読み込めません",
+    message: "データは変更も削除もされていません。もう一度試すか、念のためコピーを保存してください。",
+  },
+  newerFormat: {
+    title: "Toidoの更新が必要です",
+    message: "新しいバージョンで保存されたデータです。アプリを更新すると、そのまま開けます。",
+  },
+  renderError: {
+    title: "問題が発生しました",
+    message: "画面を表示できませんでした。保存済みのデータは、この端末に残っています。",
+  },
+  saveCopy: "コピーを保存",
+  saveCopyFailed: "コピーを保存できませんでした。Toidoを再起動してお試しください。",
+  notSaved: {
+    title: "変更を保存できていません",
+    message: "Toidoを開いたまま、空き容量を増やしてください。",
+  },
+};

@@ -1,0 +1,29 @@
+import Compass from "lucide-react-native/icons/compass";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { SubScreen } from "../src/components/shell/SubScreen";
+import { EmptyState } from "../src/components/ui/EmptyState";
+import { ScrollBody } from "../src/components/ui/ScrollBody";
+import { useAppNavigation } from "../src/hooks/useAppNavigation";
+
+export default function NotFoundRoute(): ReactElement {
+  const { t } = useTranslation();
+  const { openTab } = useAppNavigation();
+  const title = t("navigation.notFound.title");
+
+  return (
+    <SubScreen title={title}>
+      {() => (
+        <ScrollBody>
+          <EmptyState
+            icon={Compass}
+            title={title}
+            message={t("navigation.notFound.message")}
+            action={{ label: t("navigation.notFound.action"), onPress: () => openTab("go") }}
+          />
+        </ScrollBody>
+      )}
+    </SubScreen>
+  );
+}

@@ -1,0 +1,35 @@
+import { useIsFocused } from "expo-router";
+import X from "lucide-react-native/icons/x";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useAppNavigation } from "../../hooks/useAppNavigation";
+import { useDialogKeys } from "../overlay/useDialogKeys";
+import { useIsOverlayOpen } from "../overlay/useOverlay";
+import { BackBar } from "../ui/BackBar";
+import { IconButton } from "../ui/IconButton";
+import { ScreenFrame } from "../ui/ScreenFrame";
+
+interface DetailPaneProps {
+  /** Controls before the Close button. */
+  actions?: ReactNode;
+  /** A ScrollBody or VirtualList, then an optional FooterBar. */
+  children?: ReactNode;
+}
+
+/** The frame of the detail pane. Escape and Android's Back button close it. */
+export function DetailPane({ actions, children }: DetailPaneProps): ReactElement {
+  const { t } = useTranslation();
+  const { closeIssue } = useAppNavigation();
+  const isFocused = useIsFocused();
+  const isOverlayOpen = useIsOverlayOpen();
+  useDialogKeys({ isEnabled: isFocused && !isOverlayOpen, onDismiss: closeIssue });
+
+  const barActions = (
+    <>
+      {actions}
+      <IconButton icon={X} label={t("common.close")} onPress={closeIssue} />
+    </>
+  );
+  return <ScreenFrame header={<BackBar actions={barActions} />}>{children}</ScreenFrame>;
+}

@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useLayout } from "../../hooks/useLayout";
+import { createStylesHook } from "../../hooks/useStyles";
+
+interface DetailPaneLayoutProps {
+  /** The pane's content, or null while it is closed. */
+  pane: ReactElement | null;
+  children: ReactNode;
+}
+
+/**
+ * Shows `pane` beside the tabs. If the window becomes too narrow for both, the pane replaces the tabs and both stay
+ * mounted, so resizing loses neither a draft nor a scroll position.
+ */
+export function DetailPaneLayout({ pane, children }: DetailPaneLayoutProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { hasDetailPane } = useLayout();
+
+  return (
+    <View style={styles.row}>
+      <View style={[styles.fill, pane !== null && !hasDetailPane && styles.hidden]}>{children}</View>
+      {pane && (
+        <View
+          role="region"
+          aria-label={t("navigation.detailPane")}
+          style={hasDetailPane ? styles.sidePane : styles.fill}
+        >
+          {pane}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  row: { flex: 1, flexDirection: "row" },
+  fill: { flex: 1 },
+  hidden: { display: "none" },
+  sidePane: { width: "41.5%", maxWidth: 600, borderLeftWidth: 1, borderLeftColor: colors.separator },
+}));

@@ -1,0 +1,35 @@
+import type { Route } from "expo-router/react-navigation";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { isModalRoute, ONBOARDING_ROUTE_NAME, TAB_NAMES } from "../../hooks/routeMap";
+import { useLayout } from "../../hooks/useLayout";
+import { InsetOverride } from "./InsetOverride";
+import { findScreenName, type ScreenName } from "./screenNames";
+import { Sidebar } from "./Sidebar";
+
+const SIDEBAR_SCREEN_NAMES = new Set<ScreenName | undefined>([...TAB_NAMES, "search", "settings"]);
+
+interface SidebarLayoutProps {
+  /** The routes of the root stack, from bottom to top. */
+  routes: readonly Route<string>[];
+  children: ReactNode;
+}
+
+export function SidebarLayout({ routes, children }: SidebarLayoutProps): ReactElement {
+  const { isWide } = useLayout();
+  const visibleRoute = routes.findLast((route) => !isModalRoute(route.name));
+  const hasSidebar = isWide && visibleRoute?.name !== ONBOARDING_ROUTE_NAME;
+  const selectedName = routes.map(findScreenName).findLast((name) => SIDEBAR_SCREEN_NAMES.has(name));
+
+  return (
+    <View style={styles.row}>
+      {hasSidebar && <Sidebar selectedName={selectedName} isCovered={visibleRoute !== routes.at(-1)} />}
+      <View role="main" style={styles.content}>
+        <InsetOverride clearedEdge={hasSidebar ? "left" : null}>{children}</InsetOverride>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flex: 1, flexDirection: "row" }, content: { flex: 1 } });
