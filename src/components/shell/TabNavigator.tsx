@@ -13,6 +13,9 @@ if (Platform.OS === "web") {
   enableScreens();
 }
 
+/** A browser's Back button retraces every visited tab. Android's returns to GO and then leaves the app. */
+const BACK_BEHAVIOR = Platform.OS === "web" ? "fullHistory" : "firstRoute";
+
 interface TabNavigatorProps {
   /** Renders the detail pane for the selected tab's `issue` parameter. */
   renderIssuePane: (issueId: string) => ReactElement;
@@ -23,6 +26,7 @@ export function TabNavigator({ renderIssuePane }: TabNavigatorProps): ReactEleme
 
   return (
     <Tabs
+      backBehavior={BACK_BEHAVIOR}
       screenOptions={{ headerShown: false }}
       tabBar={(tabBarProps) => (isWide ? null : <TabBar {...tabBarProps} />)}
       layout={({ state, children }) => {
