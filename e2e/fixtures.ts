@@ -25,6 +25,12 @@ interface TestFixtures {
   openSecondDevice: (options?: OpenAppOptions, contextOptions?: BrowserContextOptions) => Promise<Page>;
 }
 
+interface WorkerFixtures {
+  /** Additional server settings, such as `ALLOW_SIGN_UP`. Set it with `test.use` at the top of a file. */
+  serverEnvironment: Record<string, string>;
+  server: BuiltServer;
+}
+
 function recordErrors(context: BrowserContext, origin: string, errors: string[]): void {
   context.on("weberror", (webError) => errors.push(`Uncaught exception: ${webError.error().message}`));
   context.on("console", (message) => {
@@ -48,12 +54,13 @@ async function openSeededApp(page: Page, { path = "/", now, ...seedData }: OpenA
   await page.getByRole("main", { includeHidden: true }).waitFor({ state: "attached" });
 }
 
-export const test = baseTest.extend<TestFixtures, { server: BuiltServer }>({
+export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   expectedErrorPattern: [null, { option: true }],
+  serverEnvironment: [{}, { option: true, scope: "worker" }],
 
   server: [
-    async ({}, provide) => {
-      const server = await startBuiltServer();
+    async ({ serverEnvironment }, provide) => {
+      const server = await startBuiltServer(serverEnvironment);
       await provide(server);
       await server.stop();
     },

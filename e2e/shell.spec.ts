@@ -1,4 +1,4 @@
-import AxeBuilder from "@axe-core/playwright";
+import { AxeBuilder } from "@axe-core/playwright";
 
 import { buildIssue } from "../test/builders";
 import { expect, PHONE_VIEWPORT, test } from "./fixtures";

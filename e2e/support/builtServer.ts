@@ -16,7 +16,7 @@ export interface BuiltServer {
 }
 
 /** Runs the production server and web build on a free port, with a new database that `stop` drops. */
-export async function startBuiltServer(): Promise<BuiltServer> {
+export async function startBuiltServer(environment: Record<string, string>): Promise<BuiltServer> {
   const missingPath = [SERVER_BUNDLE, WEB_INDEX].find((filePath) => !existsSync(filePath));
   if (missingPath) {
     throw new Error(`${missingPath} does not exist. Run "npm run build:web && npm run build:server".`);
@@ -30,6 +30,7 @@ export async function startBuiltServer(): Promise<BuiltServer> {
       PORT: "0",
       AUTH_RATE_LIMIT_PER_MINUTE: "1000",
       NODE_ENV: "production",
+      ...environment,
     },
     stdio: ["ignore", "pipe", "inherit"],
   });

@@ -4,8 +4,8 @@ import path from "node:path";
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome", "google-chrome-stable", "chrome.exe"];
 
 /** Returns `CHROMIUM_PATH`, or else the first Chromium executable on `PATH`. */
-export function findChromium(): string {
-  const { CHROMIUM_PATH: configuredPath, PATH: searchPath = "" }: Partial<Record<string, string>> = process.env;
+export function findChromium(environment: Partial<Record<string, string>> = process.env): string {
+  const { CHROMIUM_PATH: configuredPath, PATH: searchPath = "" } = environment;
   if (configuredPath) {
     if (!existsSync(configuredPath)) {
       throw new Error(`CHROMIUM_PATH="${configuredPath}" does not exist.`);

@@ -79,7 +79,7 @@ describe("a failed write", () => {
     const { user, keyValueStore } = await renderAppWithFailedWrite();
     keyValueStore.isFull = false;
 
-    await user.press(screen.getByRole("button", { name: "Try again" }));
+    await user.press(screen.getByRole("button", { name: "Retry" }));
 
     expect(screen.queryByText("Changes not saved")).toBeNull();
   });
@@ -87,7 +87,7 @@ describe("a failed write", () => {
   it("keeps the retried change after a restart", async () => {
     const { user, keyValueStore, restartApp } = await renderAppWithFailedWrite();
     keyValueStore.isFull = false;
-    await user.press(screen.getByRole("button", { name: "Try again" }));
+    await user.press(screen.getByRole("button", { name: "Retry" }));
 
     const { store } = await restartApp();
 

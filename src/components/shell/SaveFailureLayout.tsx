@@ -38,7 +38,7 @@ function SaveFailureBanner(): ReactElement {
           )}
         </View>
         <Button
-          label={t("common.retry")}
+          label={t("launch.notSaved.retry")}
           variant="secondary"
           size="compact"
           onPress={() => void dispatch(saveChanges())}

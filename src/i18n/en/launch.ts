@@ -16,5 +16,6 @@ export const launch = {
   notSaved: {
     title: "Changes not saved",
     message: "Keep Toido open and free up some storage.",
+    retry: "Retry",
   },
 } as const;

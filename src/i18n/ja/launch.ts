@@ -4,7 +4,7 @@ import type { Translation } from "../translation";
 export const launch: Translation<typeof english> = {
   unreadable: {
     title: "データを読み込めません",
-    message: "データは変更も削除もされていません。もう一度試すか、念のためコピーを保存してください。",
+    message: "データは変更も削除もされていません。念のため、コピーを保存できます。",
   },
   newerFormat: {
     title: "Toidoの更新が必要です",
@@ -17,7 +17,8 @@ export const launch: Translation<typeof english> = {
   saveCopy: "コピーを保存",
   saveCopyFailed: "コピーを保存できませんでした。Toidoを再起動してお試しください。",
   notSaved: {
-    title: "変更を保存できていません",
+    title: "変更が未保存です",
     message: "Toidoを開いたまま、空き容量を増やしてください。",
+    retry: "再試行",
   },
 };
