@@ -35,7 +35,9 @@ const configSchema = z.object({
   SYNC_RATE_LIMIT_PER_MINUTE: z._default(createIntegerSchema(1, Number.MAX_SAFE_INTEGER), 3000),
 });
 
-export type ServerConfig = z.infer<typeof configSchema>;
+export interface ServerConfig extends Omit<z.infer<typeof configSchema>, "CORS_ORIGINS"> {
+  CORS_ORIGINS: (string | RegExp)[];
+}
 
 /** Treats a blank variable as unset. Throws an error that names the invalid variable, and never its value. */
 export function parseServerConfig(environment: Record<string, string | undefined>): ServerConfig {

@@ -84,6 +84,9 @@ export async function startSyncServer({
     url,
     context,
     close: async () => {
+      app.log.info("Shutting down");
+      // `close` ends only the connections that are idle now. This ends the others after their response.
+      app.server.keepAliveTimeout = 1;
       await Promise.all([app.close(), stopMaintenance()]);
       await pool.end();
     },

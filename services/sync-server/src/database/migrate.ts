@@ -2,6 +2,7 @@ import { fileURLToPath } from "node:url";
 
 import { runner as runMigrations } from "node-pg-migrate";
 
+import { formatErrorMessage } from "../errorMessage";
 import { CONNECTION_TIMEOUT_MS } from "./pool";
 
 /** The build copies this directory next to the bundle, so the relative path holds there too. */
@@ -17,6 +18,8 @@ export async function migrateDatabase(databaseUrl: string): Promise<string[]> {
     advisoryLockMode: "wait",
     singleTransaction: true,
     log: () => {},
+  }).catch((error: unknown) => {
+    throw new Error(`Cannot migrate the PostgreSQL database at DATABASE_URL: ${formatErrorMessage(error)}`);
   });
   return migrations.map(({ name }) => name);
 }
