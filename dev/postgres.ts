@@ -1,16 +1,9 @@
-import { Client } from "pg";
+import { Client, escapeIdentifier } from "pg";
 
 import { formatErrorMessage } from "../services/sync-server/src/errorMessage";
 import { CONNECTION_TIMEOUT_MS } from "../services/sync-server/src/database/pool";
 
-const DEFAULT_DATABASE_URL = "postgres://postgres:postgres@localhost:5432/toido_dev";
-
 export class PostgresUnavailableError extends Error {}
-
-export function getDatabaseUrl(): string {
-  const environment: Record<string, string | undefined> = process.env;
-  return environment.DATABASE_URL?.trim() || DEFAULT_DATABASE_URL;
-}
 
 export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
   const url = new URL(databaseUrl);
@@ -32,7 +25,7 @@ export async function runAdminQueries(
   } catch (error) {
     throw new PostgresUnavailableError(
       `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${formatErrorMessage(error)}). ` +
-        "Start PostgreSQL or set DATABASE_URL.",
+        "Start PostgreSQL or set DATABASE_URL in .env.",
     );
   }
   try {
@@ -40,4 +33,14 @@ export async function runAdminQueries(
   } finally {
     await client.end();
   }
+}
+
+export function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+  const databaseName = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+  return runAdminQueries(databaseUrl, async (client) => {
+    const { rowCount } = await client.query("SELECT FROM pg_database WHERE datname = $1", [databaseName]);
+    if (rowCount === 0) {
+      await client.query(`CREATE DATABASE ${escapeIdentifier(databaseName)}`);
+    }
+  });
 }

@@ -1,6 +1,7 @@
 import { randomBytes } from "node:crypto";
 
-import { getDatabaseUrl, replaceDatabaseName, runAdminQueries } from "../dev/postgres";
+import { loadDevEnvironment } from "../dev/environment";
+import { replaceDatabaseName, runAdminQueries } from "../dev/postgres";
 
 export interface TestDatabase {
   url: string;
@@ -9,7 +10,7 @@ export interface TestDatabase {
 
 /** Creates an empty, uniquely named database on the PostgreSQL server of `DATABASE_URL`. */
 export async function createTestDatabase(): Promise<TestDatabase> {
-  const serverUrl = getDatabaseUrl();
+  const serverUrl = loadDevEnvironment().DATABASE_URL;
   const databaseName = `toido_test_${randomBytes(8).toString("hex")}`;
   await runAdminQueries(serverUrl, (client) => client.query(`CREATE DATABASE ${databaseName}`));
   return {
