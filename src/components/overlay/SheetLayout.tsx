@@ -5,6 +5,7 @@ import { ScrollView } from "react-native-gesture-handler";
 import { useLayout } from "../../hooks/useLayout";
 import { SCREEN_MARGIN, SPACING } from "../../theme/metrics";
 import { Button } from "../ui/Button";
+import { ContentColumn } from "../ui/ContentColumn";
 import { BottomSheetFrame } from "./BottomSheetFrame";
 import { DialogFrame } from "./DialogFrame";
 import type { PrimaryAction } from "./dialogTypes";
@@ -63,7 +64,7 @@ export function SheetLayout({
     <>
       {isTall ? (
         <View style={styles.tallContent}>
-          <View style={styles.tallHeader}>{header}</View>
+          <ContentColumn>{header}</ContentColumn>
           {children}
         </View>
       ) : (
@@ -116,7 +117,6 @@ const styles = StyleSheet.create({
   scrollView: { flexGrow: 0 },
   content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.md },
   tallContent: { flex: 1, gap: SPACING.md },
-  tallHeader: { paddingHorizontal: SCREEN_MARGIN },
   footer: { gap: 10, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
   footerRow: { flexDirection: "row-reverse", flexWrap: "wrap" },
 });

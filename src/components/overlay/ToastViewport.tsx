@@ -11,8 +11,6 @@ import { ToastCard } from "./ToastCard";
 import { useTransitionDuration } from "./transition";
 
 export const TOAST_VIEWPORT_ID = "toast";
-const MESSAGE_TIMEOUT_MS = 4000;
-const ACTION_TIMEOUT_MS = 8000;
 
 interface ToastViewportProps {
   toast: ToastEntry;
@@ -29,7 +27,6 @@ export function ToastViewport({ toast, clearance, hasOpenOverlay, isInModalScree
   const { isWide } = useLayout();
   // A bottom sheet has its buttons where the toast would be.
   const position = hasOpenOverlay && !isWide ? "top" : "bottom";
-  const visibilityTime = toast.actions?.length ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS;
   // The footer of a modal screen rises with the keyboard, whereas the tab bar stays behind it.
   const occupiedHeight = isInModalScreen ? keyboardHeight + clearance : Math.max(keyboardHeight, clearance);
   const bounds = {
@@ -40,8 +37,8 @@ export function ToastViewport({ toast, clearance, hasOpenOverlay, isInModalScree
   };
 
   useEffect(() => {
-    Toast.show({ position, visibilityTime });
-  }, [position, visibilityTime]);
+    Toast.show({ position, visibilityTime: Math.max(toast.expiresAt - Date.now(), 0) });
+  }, [position, toast.expiresAt]);
 
   return (
     <View id={TOAST_VIEWPORT_ID} style={[StyleSheet.absoluteFill, styles.viewport]}>

@@ -23,6 +23,8 @@ export interface ToastOptions {
 
 export interface ToastEntry extends ToastOptions {
   id: number;
+  /** In epoch milliseconds, so that moving the toast to another host or position does not restart its timeout. */
+  expiresAt: number;
 }
 
 export interface OverlayState {
@@ -40,7 +42,7 @@ export type OverlayEvent =
   | { type: "overlayChanged"; id: number; changes: Partial<Pick<OverlayEntry, "isPresented" | "isClosing">> }
   | { type: "overlayRemoved"; id: number }
   | { type: "modalHostAdded" | "modalHostRemoved"; hostId: string }
-  | { type: "toastShown"; toast: ToastOptions }
+  | { type: "toastShown"; toast: Omit<ToastEntry, "id"> }
   | { type: "toastRemoved"; id: number }
   | { type: "toastClearanceChanged"; delta: number };
 

@@ -100,6 +100,7 @@ export function useFocusTrap(
     if (opener instanceof HTMLElement && opener !== document.body) {
       openers.push(opener);
     }
-    return restoreFocus;
+    // Deferred until a dialog that replaces this one has made the openers inert.
+    return () => queueMicrotask(restoreFocus);
   }, [opener, isClosing]);
 }

@@ -5,6 +5,9 @@ import type { LayoutChangeEvent } from "react-native";
 import { useOverlayDispatch } from "./overlayContexts";
 import type { ToastOptions } from "./overlayState";
 
+const MESSAGE_TIMEOUT_MS = 4000;
+const ACTION_TIMEOUT_MS = 8000;
+
 interface ToastActions {
   /** Replaces the current toast. */
   showToast: (toast: ToastOptions) => void;
@@ -12,7 +15,15 @@ interface ToastActions {
 
 export function useToast(): ToastActions {
   const dispatch = useOverlayDispatch();
-  return useMemo(() => ({ showToast: (toast) => dispatch({ type: "toastShown", toast }) }), [dispatch]);
+  return useMemo(
+    () => ({
+      showToast: (toast) => {
+        const timeoutMs = toast.actions?.length ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS;
+        dispatch({ type: "toastShown", toast: { ...toast, expiresAt: Date.now() + timeoutMs } });
+      },
+    }),
+    [dispatch],
+  );
 }
 
 /**
