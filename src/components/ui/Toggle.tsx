@@ -15,6 +15,7 @@ export function Toggle({ label, value, onChange, disabled }: ToggleProps): React
   const { colors } = useTheme();
   return (
     <Switch
+      accessible
       accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
