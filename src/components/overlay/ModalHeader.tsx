@@ -7,12 +7,12 @@ import { useTheme } from "../../hooks/useTheme";
 import { RADII, SCREEN_MARGIN, SPACING } from "../../theme/metrics";
 import { AppText } from "../ui/AppText";
 import { PressableSurface } from "../ui/PressableSurface";
-import type { PrimaryAction } from "./dialogTypes";
+import type { DialogAction } from "./dialogTypes";
 
 interface ModalHeaderProps {
   title: string;
   onCancel: () => void;
-  primaryAction?: PrimaryAction;
+  primaryAction?: DialogAction;
 }
 
 /** Cancel, title and primary action in one row. At large text sizes the title takes a row of its own. */

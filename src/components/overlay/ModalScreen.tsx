@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 
-import type { PrimaryAction } from "./dialogTypes";
+import type { DialogAction } from "./dialogTypes";
 import { ModalFrame, type ModalFrameProps } from "./ModalFrame";
 import { ModalHeader } from "./ModalHeader";
 import { ModalHost } from "./ModalHost";
@@ -10,7 +10,7 @@ interface ModalScreenProps extends Omit<ModalFrameProps, "header"> {
   title: string;
   /** A form passes `closeScreen` of `useModalScreen`, so that Cancel discards without asking. */
   onCancel?: () => void;
-  primaryAction?: PrimaryAction;
+  primaryAction?: DialogAction;
   /** Replaces the row of Cancel, title and primary action. */
   header?: ReactNode;
 }

@@ -8,7 +8,7 @@ import { Button } from "../ui/Button";
 import { ContentColumn } from "../ui/ContentColumn";
 import { BottomSheetFrame } from "./BottomSheetFrame";
 import { DialogFrame } from "./DialogFrame";
-import type { PrimaryAction } from "./dialogTypes";
+import type { DialogAction } from "./dialogTypes";
 import { OverlayLayer } from "./OverlayLayer";
 import { SheetHeader, type SheetHeading } from "./SheetHeader";
 import { useKeyboardHeight } from "./softKeyboard";
@@ -18,7 +18,7 @@ export interface SheetLayoutProps extends SheetHeading {
   /** Takes the full height and does not scroll, for content that has its own virtualized list. */
   isTall?: boolean;
   /** The first button of the footer. It does not close the sheet. */
-  primaryAction?: PrimaryAction & { tone?: "primary" | "danger" };
+  primaryAction?: DialogAction & { tone?: "primary" | "danger" };
   /** Further buttons, between the primary action and the cancel button. */
   footer?: ReactNode;
   /** Adds a last button that closes the sheet without asking. */

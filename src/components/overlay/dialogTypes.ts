@@ -1,5 +1,5 @@
 /** The confirming action of a sheet or modal screen. Cmd+Enter and Ctrl+Enter also run it. */
-export interface PrimaryAction {
+export interface DialogAction {
   label: string;
   onPress: () => void;
   disabled?: boolean;

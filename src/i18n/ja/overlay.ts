@@ -5,7 +5,7 @@ export const overlay: Translation<typeof english> = {
   dismiss: "閉じて戻る",
   discard: {
     title: "変更を破棄しますか？",
-    message: "ここでの変更は、まだ保存されていません。",
+    message: "まだ保存されていません。",
     confirm: "破棄する",
     cancel: "編集を続ける",
   },
