@@ -3,17 +3,28 @@ import { loadData, saveChanges } from "../src/state/persistenceThunks";
 import { type AppStore, createAppStore } from "../src/state/store";
 import { generateTestId, TEST_NOW } from "./builders";
 import { createMemoryKeyValueStore } from "./memoryKeyValueStore";
+import { createMemoryTokenStore } from "./memoryTokenStore";
 import { buildStoredValues, type SeedData } from "./storedValues";
 
-/** `records` and `settings` seed a new key-value store. To simulate a restart, pass an existing `keyValueStore`. */
+/** `SeedData` fills a new key-value store. To simulate a restart, pass an existing `keyValueStore`. */
 export type TestStoreOptions = SeedData & Partial<AppDependencies>;
 
-export function createTestDependencies({ records, settings, ...overrides }: TestStoreOptions = {}): AppDependencies {
+export function createTestDependencies({
+  records,
+  settings,
+  sync,
+  ...overrides
+}: TestStoreOptions = {}): AppDependencies {
   return {
-    keyValueStore: createMemoryKeyValueStore(buildStoredValues({ records, settings })),
+    keyValueStore: createMemoryKeyValueStore(buildStoredValues({ records, settings, sync })),
+    tokenStore: createMemoryTokenStore(),
+    fetch: () => Promise.reject(new TypeError("Network request failed")),
+    defaultServerUrl: null,
+    getRandomNumber: () => 0.5,
     getNow: () => new Date(TEST_NOW),
     generateId: generateTestId,
     subscribeToForeground: () => () => undefined,
+    subscribeToConnectivity: () => () => undefined,
     ...overrides,
   };
 }

@@ -13,17 +13,24 @@ import { reduceEntries } from "./entriesReducer";
 import { persistenceSlice } from "./persistenceSlice";
 import { reviewDraftSlice } from "./reviewDraftSlice";
 import { settingsSlice } from "./settingsSlice";
+import { conflictCopiesSlice } from "./sync/conflictCopiesSlice";
+import { syncActivitySlice } from "./sync/syncActivitySlice";
+import type { SyncRuntime } from "./sync/syncRuntime";
+import { syncSlice } from "./sync/syncSlice";
 import { todaySlice } from "./todaySlice";
 import { undoSlice } from "./undoSlice";
 import { viewSlice } from "./viewSlice";
 
 /** A slice that has the name of a storage document is saved whenever it changes. */
 export const reduceRootState = combineSlices(
-  { entries: reduceEntries },
+  { entries: reduceEntries, defaultServerUrl: (url: string | null = null) => url },
+  conflictCopiesSlice,
   deviceIdSlice,
   persistenceSlice,
   reviewDraftSlice,
   settingsSlice,
+  syncActivitySlice,
+  syncSlice,
   todaySlice,
   undoSlice,
   viewSlice,
@@ -31,6 +38,9 @@ export const reduceRootState = combineSlices(
 
 export interface ThunkServices extends AppDependencies {
   storage: DeviceStorage;
+  syncRuntime: SyncRuntime;
+  /** Calls `listener` after each action has been reduced. Returns a function that unsubscribes. */
+  subscribeToActions: (listener: (action: UnknownAction) => void) => () => void;
 }
 
 export type RootState = ReturnType<typeof reduceRootState>;

@@ -10,13 +10,21 @@ export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 /** The store starts empty and idle: dispatch `loadData()`, then `startBackgroundJobs()`. */
 export function createAppStore(dependencies: AppDependencies): AppStore {
-  const services: ThunkServices = { ...dependencies, storage: createDeviceStorage(dependencies.keyValueStore) };
+  const services: ThunkServices = {
+    ...dependencies,
+    storage: createDeviceStorage(dependencies.keyValueStore),
+    syncRuntime: { activeRun: null, session: null },
+    subscribeToActions: (effect) => listeners.startListening({ predicate: () => true, effect }),
+  };
   const listeners = createListenerMiddleware<RootState, AppDispatch, ThunkServices>({ extra: services });
   addSaveListeners(listeners.startListening);
 
   return configureStore({
     reducer: reduceRootState,
-    preloadedState: { today: formatCalendarDate(dependencies.getNow()) },
+    preloadedState: {
+      today: formatCalendarDate(dependencies.getNow()),
+      defaultServerUrl: dependencies.defaultServerUrl,
+    },
     // The state is the user's private text, so it is not offered to browser extensions.
     devTools: false,
     middleware: (getDefaultMiddleware) =>

@@ -1,18 +1,20 @@
 import { groupByKey } from "../core/collections";
+import type { ConflictCopy } from "../core/conflictCopies";
 import type { KeyValueStore } from "../core/keyValueStore";
 import type { RecordEntry, RecordReference } from "../core/records";
 import type { Documents } from "./documents";
-import { ALL_STORAGE_KEYS, getBucketKey, getDocumentKey, parseStorage } from "./storageFormat";
+import { ALL_STORAGE_KEYS, getBucketKey, getDocumentKey, parseStorage, type StoredEntry } from "./storageFormat";
 import { createWriteQueue } from "./writeQueue";
 
 export interface StoredData {
   documents: Partial<Documents>;
   entries: RecordEntry[];
+  conflictCopies: ConflictCopy[];
 }
 
 /** The new entry of a record, or undefined to remove the record from storage. */
 export interface EntryUpdate extends RecordReference {
-  entry: RecordEntry | undefined;
+  entry: StoredEntry | undefined;
 }
 
 export interface DeviceStorage {
@@ -26,19 +28,20 @@ export interface DeviceStorage {
   flushWrites(): Promise<void>;
 }
 
+/** The entries of one storage key, by record key. */
+type Bucket = Map<string, StoredEntry>;
+
 function getRecordKey({ type, id }: RecordReference): string {
   return `${type}/${id}`;
 }
 
-function updateBucket(entries: readonly RecordEntry[], updates: readonly EntryUpdate[]): RecordEntry[] {
-  const updatedEntries = new Map(updates.map((update) => [getRecordKey(update), update.entry]));
-  const unchangedEntries = entries.filter((entry) => !updatedEntries.has(getRecordKey(entry.record)));
-  return [...unchangedEntries, ...updatedEntries.values()].filter((entry) => entry !== undefined);
+function createBucket(entries: readonly StoredEntry[]): Bucket {
+  return new Map(entries.map((entry) => [getRecordKey(entry.record), entry]));
 }
 
 export function createDeviceStorage(keyValueStore: KeyValueStore): DeviceStorage {
   const writeQueue = createWriteQueue(keyValueStore);
-  let entriesByBucketKey = new Map<string, RecordEntry[]>();
+  let bucketsByKey = new Map<string, Bucket>();
   let isLoaded = false;
 
   async function readRawValues(): Promise<Record<string, string>> {
@@ -59,19 +62,30 @@ export function createDeviceStorage(keyValueStore: KeyValueStore): DeviceStorage
     readRawValues,
     async loadData() {
       isLoaded = false;
-      const parsed = parseStorage(await readRawValues());
-      entriesByBucketKey = parsed.entriesByBucketKey;
+      const { documents, entriesByBucketKey } = parseStorage(await readRawValues());
+      const storedEntries = [...entriesByBucketKey.values()].flat();
+      bucketsByKey = new Map([...entriesByBucketKey].map(([key, entries]) => [key, createBucket(entries)]));
       isLoaded = true;
-      return { documents: parsed.documents, entries: [...entriesByBucketKey.values()].flat() };
+      return {
+        documents,
+        entries: storedEntries.map(({ record, isPending, textEditTimes }) => ({ record, isPending, textEditTimes })),
+        conflictCopies: storedEntries.flatMap((entry) => entry.conflictCopies ?? []),
+      };
     },
     enqueueDocument(name, data) {
       enqueueValue(getDocumentKey(name), data);
     },
     enqueueEntries(updates) {
       for (const [key, bucketUpdates] of groupByKey(updates, (update) => getBucketKey(update.id))) {
-        const entries = updateBucket(entriesByBucketKey.get(key) ?? [], bucketUpdates);
-        enqueueValue(key, entries);
-        entriesByBucketKey.set(key, entries);
+        const bucket = bucketsByKey.get(key) ?? createBucket([]);
+        for (const update of bucketUpdates) {
+          if (update.entry) {
+            bucket.set(getRecordKey(update), update.entry);
+          } else {
+            bucket.delete(getRecordKey(update));
+          }
+        }
+        enqueueValue(key, [...bucket.values()]);
       }
     },
     flushWrites: writeQueue.flushValues,

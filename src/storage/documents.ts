@@ -3,6 +3,7 @@ import * as z from "zod/mini";
 import { uuidSchema } from "../core/recordSchemas";
 import { reviewDraftSchema } from "../core/review";
 import { settingsSchema, viewStateSchema } from "../core/settings";
+import { syncStateSchema } from "../core/syncState";
 
 /** The device-local values that are not records. Each has its own storage key. */
 export const documentsSchema = z.object({
@@ -10,6 +11,7 @@ export const documentsSchema = z.object({
   settings: settingsSchema,
   view: viewStateSchema,
   reviewDraft: z.nullable(reviewDraftSchema),
+  sync: syncStateSchema,
 });
 
 export type Documents = z.infer<typeof documentsSchema>;

@@ -1,5 +1,6 @@
 import * as z from "zod/mini";
 
+import type { ConflictCopy } from "../core/conflictCopies";
 import type { RecordEntry } from "../core/records";
 import { RECORD_TYPES } from "../core/recordSchemas";
 import { DOCUMENT_NAMES, type Documents, documentsSchema } from "./documents";
@@ -19,9 +20,14 @@ const storedValueSchema = z.object({ formatVersion: z.int().check(z.gte(1)), dat
 
 export class NewerFormatError extends Error {}
 
+/** Conflict copies share their record's key, so no write can store the winning version without them. */
+export interface StoredEntry extends RecordEntry {
+  conflictCopies?: ConflictCopy[];
+}
+
 export interface ParsedStorage {
   documents: Partial<Documents>;
-  entriesByBucketKey: Map<string, RecordEntry[]>;
+  entriesByBucketKey: Map<string, StoredEntry[]>;
 }
 
 function formatBucketKey(index: number): string {
@@ -58,7 +64,7 @@ function isRecordEntry(entry: Partial<RecordEntry> | null): entry is RecordEntry
   return typeof entry?.record?.id === "string" && RECORD_TYPES.includes(entry.record.type) && !!entry.textEditTimes;
 }
 
-function parseBucket(key: string, value: string): RecordEntry[] {
+function parseBucket(key: string, value: string): StoredEntry[] {
   const data = parseValue(key, value);
   if (!Array.isArray(data) || !data.every(isRecordEntry)) {
     throw new Error(`Key ${key} does not hold an array of record entries`);
