@@ -64,6 +64,22 @@ export async function syncDevices(...devices: TestDevice[]): Promise<void> {
   }
 }
 
+/** Runs one sync, and returns the result of `callback`, called while a response for `path`, or any, is in flight. */
+export async function interruptSync<Result>(
+  device: TestDevice,
+  path: string | undefined,
+  callback: () => Result | Promise<Result>,
+  startSync = syncChanges,
+): Promise<Result> {
+  const response = device.connection.holdNextResponse(path);
+  const completion = device.dispatch(startSync());
+  await response.received;
+  const result = await callback();
+  response.release();
+  await completion;
+  return result;
+}
+
 export async function signInAndSync(device: TestDevice, credentials = FAKE_CREDENTIALS): Promise<TestDevice> {
   await device.dispatch(signIn(credentials));
   await syncDevices(device);

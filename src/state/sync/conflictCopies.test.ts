@@ -1,0 +1,171 @@
+import { describe, expect, it, vi } from "vitest";
+
+import { buildIssue } from "../../../test/builders";
+import {
+  createDevicePair,
+  DAY_MS,
+  interruptSync,
+  MINUTE_MS,
+  restartDevice,
+  syncDevices,
+} from "../../../test/syncDevices";
+import { getBucketKey } from "../../storage/storageFormat";
+import { deleteAllData } from "../dataDeletionThunks";
+import { deleteIssue, updateIssue } from "../issueThunks";
+import { readRawData, saveChanges } from "../persistenceThunks";
+import { selectIssue } from "../recordSelectors";
+import { conflictCopiesSeen, conflictCopyDiscarded } from "./conflictCopiesSlice";
+import { selectConflictCopies, selectUnseenConflictCopyCount } from "./conflictCopySelectors";
+import { restoreConflictCopy } from "./conflictCopyThunks";
+import { syncNow } from "./syncThunks";
+
+const issue = buildIssue({ hypothesis: "Original" });
+
+/** Device A rewrites the hypothesis and syncs. Device B, which has not pulled, then dispatches `laterChange`. */
+async function createConflict(laterChange = updateIssue(issue.id, { leverage: 5 })) {
+  const pair = await createDevicePair([issue]);
+  pair.deviceA.dispatch(updateIssue(issue.id, { hypothesis: "Rewritten" }));
+  await syncDevices(pair.deviceA);
+  pair.advanceClock(MINUTE_MS);
+  pair.deviceB.dispatch(laterChange);
+  await syncDevices(pair.deviceB);
+  return pair;
+}
+
+async function createConflictCopy(laterChange) {
+  const pair = await createConflict(laterChange);
+  await syncDevices(pair.deviceA);
+  return { ...pair, copy: selectConflictCopies(pair.deviceA.getState())[0] };
+}
+
+function listCopyTexts(device) {
+  return selectConflictCopies(device.getState()).map((copy) => copy.text);
+}
+
+describe("a conflict", () => {
+  it("is won by the later version", async () => {
+    const { deviceA } = await createConflictCopy();
+
+    expect(selectIssue(deviceA.getState(), issue.id)).toMatchObject({ hypothesis: "Original", leverage: 5 });
+  });
+
+  it("leaves a copy only on the device where the text was typed", async () => {
+    const { deviceA, deviceB } = await createConflictCopy();
+
+    expect([deviceA, deviceB].map(listCopyTexts)).toEqual([["Rewritten"], []]);
+  });
+
+  it("does not occur when the other device had the text that it replaced", async () => {
+    const { deviceA, deviceB } = await createDevicePair([issue]);
+    deviceA.dispatch(updateIssue(issue.id, { hypothesis: "Rewritten" }));
+    await syncDevices(deviceA, deviceB);
+    deviceB.dispatch(updateIssue(issue.id, { hypothesis: "Rewritten again" }));
+
+    await syncDevices(deviceB, deviceA);
+
+    expect(listCopyTexts(deviceA)).toEqual([]);
+  });
+
+  it("is detected again after a crash on a full disk", async () => {
+    const { deviceA } = await createConflict();
+    await interruptSync(deviceA, "/sync/pull", () => (deviceA.keyValueStore.isFull = true));
+    const restartedDevice = await restartDevice(deviceA);
+
+    await syncDevices(restartedDevice);
+
+    expect(listCopyTexts(restartedDevice)).toEqual(["Rewritten"]);
+  });
+});
+
+describe("a conflict copy", () => {
+  it("is in the first stored value that holds the winning version", async () => {
+    const { deviceA } = await createConflict();
+    const writeValues = vi.spyOn(deviceA.keyValueStore, "writeValues");
+
+    await syncDevices(deviceA);
+
+    const [, value] = writeValues.mock.calls.flat(2).find(([key]) => key === getBucketKey(issue.id));
+    expect(JSON.parse(value).data).toMatchObject([
+      { record: { leverage: 5 }, conflictCopies: [{ text: "Rewritten" }] },
+    ]);
+  });
+
+  it("is still unseen after a restart", async () => {
+    const { deviceA } = await createConflictCopy();
+
+    const restartedDevice = await restartDevice(deviceA);
+
+    expect(selectUnseenConflictCopyCount(restartedDevice.getState())).toBe(1);
+  });
+
+  it.each([
+    ["conflictCopiesSeen", () => conflictCopiesSeen(), [{ isSeen: true }]],
+    ["conflictCopyDiscarded", conflictCopyDiscarded, []],
+    ["restoreConflictCopy", restoreConflictCopy, []],
+  ])("is updated in storage by %s", async (_name, createAction, expectedCopies) => {
+    const { deviceA, copy } = await createConflictCopy();
+
+    deviceA.dispatch(createAction(copy.id));
+    await deviceA.dispatch(saveChanges());
+
+    expect((await restartDevice(deviceA)).getState().conflictCopies).toMatchObject(expectedCopies);
+  });
+
+  it.each(["deviceA", "deviceB"])("is erased when %s deletes its record", async (deviceName) => {
+    const pair = await createConflictCopy();
+
+    pair[deviceName].dispatch(deleteIssue(issue.id));
+    await syncDevices(pair.deviceB, pair.deviceA);
+
+    expect(listCopyTexts(pair.deviceA)).toEqual([]);
+    expect(await pair.deviceA.dispatch(readRawData())).not.toContain("Rewritten");
+  });
+
+  it("outlasts the retention of the tombstone that caused it", async () => {
+    const { deviceA, advanceClock } = await createConflictCopy(deleteIssue(issue.id));
+    await deviceA.dispatch(syncNow());
+    advanceClock(31 * DAY_MS);
+
+    await deviceA.dispatch(syncNow());
+
+    expect(listCopyTexts(await restartDevice(deviceA))).toEqual(["Rewritten"]);
+  });
+
+  it("is erased by deleteAllData although its record is already deleted", async () => {
+    const { deviceA } = await createConflictCopy(deleteIssue(issue.id));
+
+    await deviceA.dispatch(deleteAllData());
+
+    expect(await deviceA.dispatch(readRawData())).not.toContain("Rewritten");
+  });
+});
+
+describe("restoreConflictCopy", () => {
+  it("sets the text on every device and keeps the winning version's other fields", async () => {
+    const { deviceA, deviceB, copy } = await createConflictCopy();
+
+    deviceA.dispatch(restoreConflictCopy(copy.id));
+    await syncDevices(deviceA, deviceB);
+
+    expect(selectIssue(deviceB.getState(), issue.id)).toMatchObject({ hypothesis: "Rewritten", leverage: 5 });
+  });
+
+  it("recreates a deleted record on every device", async () => {
+    const { deviceA, deviceB, copy } = await createConflictCopy(deleteIssue(issue.id));
+
+    deviceA.dispatch(restoreConflictCopy(copy.id));
+    await syncDevices(deviceA, deviceB);
+
+    expect(selectIssue(deviceB.getState(), issue.id)).toMatchObject({
+      question: issue.question,
+      hypothesis: "Rewritten",
+    });
+  });
+
+  it("returns notFound for a discarded copy", async () => {
+    const { deviceA, copy } = await createConflictCopy();
+    deviceA.dispatch(conflictCopyDiscarded(copy.id));
+
+    expect(deviceA.dispatch(restoreConflictCopy(copy.id))).toEqual({ ok: false, error: "notFound" });
+  });
+});

@@ -1,0 +1,161 @@
+import { describe, expect, it, vi } from "vitest";
+
+import { buildFocusWeek, buildTask, buildTombstone } from "../../../test/builders";
+import {
+  createDevicePair,
+  createSyncFixture,
+  DAY_MS,
+  interruptSync,
+  listRequestPaths,
+  listTaskTitles,
+  restartDevice,
+  signInAndSync,
+  syncDevices,
+} from "../../../test/syncDevices";
+import { FAKE_CREDENTIALS } from "../../../test/syncEnvironment";
+import { getBucketKey } from "../../storage/storageFormat";
+import { selectTasks } from "../recordSelectors";
+import { createTask } from "../taskThunks";
+import { signOut } from "./sessionThunks";
+import { signIn } from "./signInThunks";
+import { selectIsFirstSyncInProgress } from "./syncSelectors";
+import { completeFullPull, setSyncEnabled, syncChanges, syncNow } from "./syncThunks";
+
+const task = buildTask({ title: "Original" });
+
+describe.each([
+  ["syncChanges", syncChanges],
+  ["syncNow", syncNow],
+])("%s with nothing new on the server", (_name, startSync) => {
+  it("keeps the identity of the entries", async () => {
+    const { deviceA } = await createDevicePair([task, buildFocusWeek(), buildTombstone()]);
+    const { entries } = deviceA.getState();
+
+    await deviceA.dispatch(startSync());
+
+    expect(deviceA.getState().entries).toBe(entries);
+  });
+
+  it("writes no record key", async () => {
+    const { deviceA } = await createDevicePair([task]);
+    deviceA.keyValueStore.writeLog = [];
+
+    await deviceA.dispatch(startSync());
+
+    expect(deviceA.keyValueStore.writeLog.flat()).not.toContain(getBucketKey(task.id));
+  });
+});
+
+describe.each([
+  ["syncChanges", syncChanges],
+  ["completeFullPull", completeFullPull],
+])("the cursor of %s", (_name, startSync) => {
+  it("does not advance when the pulled records cannot be saved", async () => {
+    const { deviceA, server } = await createDevicePair();
+    server.addRecords(FAKE_CREDENTIALS.username, [task]);
+
+    await interruptSync(deviceA, "/sync/pull", () => (deviceA.keyValueStore.isFull = true), startSync);
+
+    expect(deviceA.getState().sync.cursor).toBeNull();
+  });
+
+  it("is used by the first pull after a restart", async () => {
+    const { deviceA, server, getNow } = await createDevicePair();
+    server.addRecords(FAKE_CREDENTIALS.username, [task]);
+    await deviceA.dispatch(startSync());
+
+    await syncDevices(await restartDevice(deviceA));
+
+    expect(deviceA.connection.requests.at(-1).since).toBe(getNow().toISOString());
+  });
+});
+
+describe("the periodic full pull", () => {
+  it("is not made within 7 days of server time, whatever the device's clock says", async () => {
+    const { createDevice, advanceClock, getNow } = createSyncFixture([task]);
+    const getDeviceNow = vi.fn(getNow);
+    const device = await signInAndSync(await createDevice({ getNow: getDeviceNow }));
+    getDeviceNow.mockReturnValue(new Date("2030-01-01"));
+    advanceClock(6 * DAY_MS);
+
+    await syncDevices(device);
+
+    expect(device.connection.requests.at(-1).since).not.toBeNull();
+  });
+});
+
+describe("a first sync of 10,000 records", () => {
+  const records = Array.from({ length: 10_000 }, () => buildTask());
+  const { createDevice } = createSyncFixture(records);
+
+  it("merges each page before it requests the next", async () => {
+    const device = await createDevice();
+    await device.dispatch(signIn(FAKE_CREDENTIALS));
+    device.connection.holdNextResponse().release();
+
+    const state = await interruptSync(device, "/sync/pull", device.getState);
+
+    expect(selectTasks(state)).toHaveLength(1000);
+    expect(selectIsFirstSyncInProgress(state)).toBe(true);
+  });
+
+  it("saves every record with one write of each key", async () => {
+    const device = await signInAndSync(await createDevice());
+
+    const writtenKeys = device.keyValueStore.writeLog.flat().filter((key) => key.includes("records"));
+    expect(writtenKeys).toEqual([...new Set(writtenKeys)]);
+    expect(listTaskTitles(await restartDevice(device))).toHaveLength(10_000);
+  });
+}, 30_000);
+
+describe("completeFullPull", () => {
+  it("pulls, pushes nothing and resolves with true", async () => {
+    const { deviceA } = await createDevicePair([task]);
+    deviceA.dispatch(createTask({ title: "Local" }));
+
+    expect(await deviceA.dispatch(completeFullPull())).toBe(true);
+    expect(deviceA.connection.requests).toMatchObject([{ path: "/sync/pull", since: null }]);
+  });
+
+  it("resolves with false when the server is unreachable", async () => {
+    const { deviceA } = await createDevicePair();
+    deviceA.setConnected(false);
+
+    expect(await deviceA.dispatch(completeFullPull())).toBe(false);
+  });
+});
+
+describe("concurrent runs", () => {
+  it("execute one after the other", async () => {
+    const { deviceA } = await createDevicePair();
+    deviceA.dispatch(createTask({ title: "Call supplier" }));
+
+    await Promise.all([syncDevices(deviceA), syncDevices(deviceA), syncDevices(deviceA)]);
+
+    expect(listRequestPaths(deviceA)).toEqual(["/sync/push", "/sync/pull", "/sync/pull", "/sync/pull"]);
+  });
+});
+
+describe.each([
+  ["signOut", () => signOut()],
+  ["switching sync off", () => setSyncEnabled(false)],
+])("a response that arrives after %s", (_name, stopSync) => {
+  it("is discarded", async () => {
+    const { deviceA, server } = await createDevicePair();
+    server.addRecords(FAKE_CREDENTIALS.username, [task]);
+
+    await interruptSync(deviceA, "/sync/pull", () => deviceA.dispatch(stopSync()));
+
+    expect(listTaskTitles(deviceA)).toEqual([]);
+    expect(deviceA.getState().sync.cursor).toBeNull();
+  });
+
+  it("causes no further sync request", async () => {
+    const { deviceA } = await createDevicePair();
+    deviceA.dispatch(createTask({ title: "Call supplier" }));
+
+    await interruptSync(deviceA, "/sync/push", () => deviceA.dispatch(stopSync()));
+
+    expect(listRequestPaths(deviceA)).not.toContain("/sync/pull");
+  });
+});
