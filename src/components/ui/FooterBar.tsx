@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLayout } from "../../hooks/useLayout";
 import { createStylesHook } from "../../hooks/useStyles";
 import { SPACING } from "../../theme/metrics";
+import { useToastClearance } from "../overlay/useToast";
 import { ContentColumn } from "./ContentColumn";
 
 interface FooterBarProps {
@@ -19,9 +20,10 @@ interface FooterBarProps {
 export function FooterBar({ direction = "column", isPlain = false, children }: FooterBarProps): ReactElement {
   const styles = useStyles();
   const { isWide } = useLayout();
+  const handleLayout = useToastClearance();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, isWide ? SPACING.xxl : SPACING.md);
   return (
-    <View style={[styles.bar, !isPlain && !isWide && styles.filledBar, { paddingBottom }]}>
+    <View style={[styles.bar, !isPlain && !isWide && styles.filledBar, { paddingBottom }]} onLayout={handleLayout}>
       <ContentColumn style={[styles.buttons, direction === "row" && styles.row]}>{children}</ContentColumn>
     </View>
   );

@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import { useId, useState, type ComponentType, type ReactElement, type ReactNode, type Ref } from "react";
+import { useId, useState, type ReactElement, type ReactNode, type Ref } from "react";
 import {
   Platform,
   StyleSheet,
@@ -40,7 +40,6 @@ export interface TextFieldProps extends Omit<TextInputProps, "style" | "maxLengt
   /** Shows a counter near `maxLength`. The text is never truncated, which would break an IME composition. */
   limits?: TextLimits;
   onSubmit?: () => void;
-  inputComponent?: ComponentType<TextInputProps>;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
 }
@@ -61,7 +60,6 @@ export function TextField({
   onSubmit,
   onFocus,
   onBlur,
-  inputComponent: Input = TextInput,
   style,
   ...inputProps
 }: TextFieldProps): ReactElement {
@@ -81,7 +79,7 @@ export function TextField({
             <Icon icon={icon} size={20} color="mutedText" />
           </View>
         )}
-        <Input
+        <TextInput
           aria-label={label}
           aria-invalid={!!error}
           aria-describedby={messagesId}

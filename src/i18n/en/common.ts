@@ -17,6 +17,15 @@ export const common = {
   save: "Save",
   undo: "Undo",
   labeledValue: "{{label}}: {{value}}",
+  ruleError: {
+    focusLimit: "Two questions a week at most. Unstar one first.",
+    depthLimit: "Issues go three levels deep at most.",
+    parentIsDescendant: "An issue can’t go under itself or its own sub-issue.",
+    noAdjacentPeer: "Impact decides the order beyond this point.",
+    notFound: "That item has been deleted.",
+    invalidStatus: "That item has changed in the meantime.",
+    invalidInput: "Check the text and try again.",
+  },
   field: {
     required: "Fill this in to continue.",
     tooShort: "Use at least {{minLength}} characters.",

@@ -20,6 +20,15 @@ export const common: Translation<typeof english> = {
   save: "保存",
   undo: "元に戻す",
   labeledValue: "{{label}}：{{value}}",
+  ruleError: {
+    focusLimit: "フォーカスは週に2つまでです。先に1つ外してください。",
+    depthLimit: "イシューは3階層までです。",
+    parentIsDescendant: "自分自身やそのサブイシューの下には移せません。",
+    noAdjacentPeer: "この先の順番は影響度で決まります。",
+    notFound: "この項目は削除されています。",
+    invalidStatus: "この項目はすでに変更されています。",
+    invalidInput: "入力内容を確かめて、もう一度お試しください。",
+  },
   field: {
     required: "入力してください。",
     tooShort: "{{minLength}}文字以上で入力してください。",
