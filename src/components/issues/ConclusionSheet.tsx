@@ -1,0 +1,106 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { Issue } from "../../core/records";
+import { TEXT_LIMITS } from "../../core/text";
+import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
+import { useLayout } from "../../hooks/useLayout";
+import { useTheme } from "../../hooks/useTheme";
+import { playHaptic } from "../../platform/haptics";
+import { answerIssue } from "../../state/issueThunks";
+import { selectIssue } from "../../state/recordSelectors";
+import { useChangeFeedback } from "../changes/useChangeFeedback";
+import { Sheet } from "../overlay/Sheet";
+import { useKeyboardHeight } from "../overlay/softKeyboard";
+import { useCloseOverlay } from "../overlay/useOverlay";
+import { AppText } from "../ui/AppText";
+import { Card } from "../ui/Card";
+import { Chip } from "../ui/Chip";
+import { getLengthMessage } from "../ui/FormTextField";
+import { TextField } from "../ui/TextField";
+import { ConclusionConflictBanner } from "./ConclusionConflictBanner";
+import { FindingList } from "./FindingList";
+
+/** The status bar, the sheet's top margin, handle and footer, and the field's padding and counter. */
+const RESERVED_HEIGHT = 240;
+const MIN_LINE_COUNT = 3;
+const MAX_LINE_COUNT = 8;
+
+/** Returns the number of lines that fit between the top of the sheet and its footer, above the keyboard. */
+function useVisibleLineCount(): number {
+  const freeHeight = useLayout().height - useKeyboardHeight() - RESERVED_HEIGHT;
+  return Math.max(1, Math.floor(freeHeight / useTheme().getLineHeight("body")));
+}
+
+export function ConclusionSheet({ issueId }: { issueId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { isWide } = useLayout();
+  const dispatch = useAppDispatch();
+  const closeOverlay = useCloseOverlay();
+  const { showResult } = useChangeFeedback();
+  const visibleLineCount = useVisibleLineCount();
+  const storedIssue = useAppSelector((state) => selectIssue(state, issueId));
+  // The closing sheet shows the issue as it was before Confirm, so that its own answer is not reported as a conflict.
+  const [confirmedIssue, setConfirmedIssue] = useState<Issue>();
+  const issue = confirmedIssue ?? storedIssue;
+  const [initialDraft] = useState(issue?.hypothesis ?? "");
+  const [draft, setDraft] = useState(initialDraft);
+  const isDirty = draft !== initialDraft;
+  const lengthMessage = getLengthMessage(t, draft, TEXT_LIMITS.conclusion);
+  const previousConclusion = issue?.conclusion;
+
+  function confirmConclusion(): void {
+    if (!issue || confirmedIssue) {
+      return;
+    }
+    const result = dispatch(answerIssue(issueId, draft));
+    if (result.ok) {
+      setConfirmedIssue(issue);
+      closeOverlay();
+      playHaptic("success");
+    }
+    showResult(result, { message: t("issues.toast.answered", { question: issue.question }) });
+  }
+
+  return (
+    <Sheet
+      title={t("issues.conclusionSheet.title")}
+      isDirty={isDirty}
+      primaryAction={{
+        label: t("common.confirm"),
+        disabled: issue?.status !== "open" || lengthMessage !== undefined,
+        onPress: confirmConclusion,
+      }}
+      cancelLabel={t("common.cancel")}
+    >
+      {issue && <AppText color="secondaryText">{issue.question}</AppText>}
+      <ConclusionConflictBanner issue={issue} draft={draft} />
+      <TextField
+        label={t("issues.conclusion")}
+        placeholder={t("issues.conclusionSheet.placeholder")}
+        mode="multiline"
+        minLineCount={Math.min(MIN_LINE_COUNT, visibleLineCount)}
+        maxLineCount={Math.min(MAX_LINE_COUNT, visibleLineCount)}
+        autoFocus={isWide}
+        limits={TEXT_LIMITS.conclusion}
+        value={draft}
+        onChangeText={setDraft}
+        hint={!isDirty && draft !== "" ? t("issues.conclusionSheet.prefillHint") : undefined}
+        error={isDirty ? lengthMessage : undefined}
+      />
+      {!!previousConclusion && previousConclusion !== draft && (
+        <Card stripColor="success" label={t("issues.previousConclusion")}>
+          <AppText variant="subtitle" color="secondaryText" selectable>
+            {previousConclusion}
+          </AppText>
+          <Chip
+            label={t("issues.conclusionSheet.usePrevious")}
+            color="text"
+            onPress={() => setDraft(previousConclusion)}
+          />
+        </Card>
+      )}
+      <FindingList issueId={issueId} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,140 @@
+import ListTree from "lucide-react-native/icons/list-tree";
+import Plus from "lucide-react-native/icons/plus";
+import Search from "lucide-react-native/icons/search";
+import { useMemo, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { createParentValidator } from "../../core/hierarchy";
+import { filterIssueOptions, type IssueOption } from "../../core/issueOptions";
+import { useAppSelector } from "../../hooks/useAppStore";
+import { useLayout } from "../../hooks/useLayout";
+import { selectFocusIssueIds } from "../../state/focusSelectors";
+import { selectIssueOptions } from "../../state/issueListSelectors";
+import { selectHierarchy } from "../../state/issueSelectors";
+import { SPACING } from "../../theme/metrics";
+import { Sheet } from "../overlay/Sheet";
+import { useCloseOverlay } from "../overlay/useOverlay";
+import { Button } from "../ui/Button";
+import { ContentColumn } from "../ui/ContentColumn";
+import { EmptyState } from "../ui/EmptyState";
+import { TextField } from "../ui/TextField";
+import { VirtualList } from "../ui/VirtualList";
+import { IssuePickerRow } from "./IssuePickerRow";
+
+interface IssuePickerSheetProps {
+  selectedIssueId?: string | null;
+  /** Called after the sheet starts to close. `issueId` is null for the row of `noneLabel`. */
+  onSelect: (issueId: string | null) => void;
+  /** Adds a first row that selects no issue. */
+  noneLabel?: string;
+  /** Adds the button "New issue from this". */
+  onCreateIssue?: () => void;
+  /** Picks the parent of this issue, or of a new issue if null. Invalid parents are disabled. */
+  childIssueId?: string | null;
+}
+
+export function IssuePickerSheet({
+  selectedIssueId,
+  onSelect,
+  noneLabel,
+  onCreateIssue,
+  childIssueId,
+}: IssuePickerSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { isWide } = useLayout();
+  const closeOverlay = useCloseOverlay();
+  const [query, setQuery] = useState("");
+  const options = useAppSelector(selectIssueOptions);
+  const hierarchy = useAppSelector(selectHierarchy);
+  const focusIssueIds = useAppSelector(selectFocusIssueIds);
+  const matches = useMemo(() => filterIssueOptions(options, query), [options, query]);
+  const findParentError = useMemo(
+    () => (childIssueId === undefined ? () => null : createParentValidator(hierarchy, childIssueId)),
+    [hierarchy, childIssueId],
+  );
+  const hasQuery = query.trim() !== "";
+  const emptyKind = options.length === 0 ? "empty" : "noMatch";
+
+  function submitChoice(issueId: string | null): void {
+    closeOverlay();
+    onSelect(issueId);
+  }
+
+  function submitOnlyMatch(): void {
+    const [match, ...otherMatches] = matches.filter(({ issue }) => findParentError(issue.id) === null);
+    if (hasQuery && match && otherMatches.length === 0) {
+      submitChoice(match.issue.id);
+    }
+  }
+
+  function startIssueCreation(): void {
+    closeOverlay();
+    onCreateIssue?.();
+  }
+
+  function renderOption({ item: { issue, depth } }: { item: IssueOption }): ReactElement {
+    const parentError = findParentError(issue.id);
+    return (
+      <IssuePickerRow
+        label={issue.question}
+        depth={depth}
+        leverage={issue.leverage}
+        isInFocus={focusIssueIds.includes(issue.id)}
+        isSelected={issue.id === selectedIssueId}
+        disabledReason={parentError ? t(`common.ruleError.${parentError}`) : undefined}
+        onPress={() => submitChoice(issue.id)}
+      />
+    );
+  }
+
+  return (
+    <Sheet title={t(childIssueId === undefined ? "issues.picker.title" : "issues.parent")} isTall>
+      {options.length > 0 && (
+        <ContentColumn>
+          <TextField
+            label={t("issues.picker.filter")}
+            placeholder={t("issues.picker.filter")}
+            isLabelHidden
+            icon={Search}
+            autoFocus={isWide}
+            autoCapitalize="none"
+            value={query}
+            onChangeText={setQuery}
+            onSubmit={isWide ? submitOnlyMatch : undefined}
+          />
+        </ContentColumn>
+      )}
+      <VirtualList
+        data={matches}
+        keyExtractor={(option) => option.issue.id}
+        renderItem={renderOption}
+        header={
+          <>
+            {onCreateIssue && (
+              <Button
+                label={t("issues.picker.createIssue")}
+                variant="secondary"
+                icon={Plus}
+                onPress={startIssueCreation}
+                style={styles.createButton}
+              />
+            )}
+            {noneLabel !== undefined && !hasQuery && (
+              <IssuePickerRow label={noneLabel} isSelected={!selectedIssueId} onPress={() => submitChoice(null)} />
+            )}
+          </>
+        }
+        empty={
+          <EmptyState
+            icon={emptyKind === "empty" ? ListTree : Search}
+            title={t(`issues.picker.${emptyKind}.title`)}
+            message={t(`issues.picker.${emptyKind}.message`)}
+          />
+        }
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ createButton: { marginTop: SPACING.xs, marginBottom: SPACING.sm } });

@@ -1,0 +1,31 @@
+import type { TFunction } from "i18next";
+
+import type { Issue } from "../../core/records";
+import { selectSubIssues } from "../../state/issueListSelectors";
+import { selectParentIssue } from "../../state/issueSelectors";
+import type { RootState } from "../../state/rootState";
+import { selectIssueTasks } from "../../state/taskSelectors";
+
+/** Returns the confirmation text that states what deleting `issue` does to its sub-issues and tasks. */
+export function buildDeletionMessage(t: TFunction, state: RootState, { id, question }: Issue): string {
+  const parent = selectParentIssue(state, id);
+  const subIssueCount = selectSubIssues(state, id).length;
+  const taskCount = selectIssueTasks(state, id).length;
+  const sentences: string[] = [t("issues.deletion.message", { question })];
+
+  if (subIssueCount > 0) {
+    sentences.push(
+      parent
+        ? t("issues.deletion.subIssuesToParent", { count: subIssueCount, parent: parent.question })
+        : t("issues.deletion.subIssuesToRoot", { count: subIssueCount }),
+    );
+  }
+  if (taskCount > 0) {
+    sentences.push(
+      parent && parent.status !== "dropped"
+        ? t("issues.deletion.tasksToParent", { count: taskCount, parent: parent.question })
+        : t("issues.deletion.tasksUnlinked", { count: taskCount }),
+    );
+  }
+  return sentences.join("\n\n");
+}

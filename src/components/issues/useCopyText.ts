@@ -1,0 +1,14 @@
+import { setStringAsync } from "expo-clipboard";
+import { useTranslation } from "react-i18next";
+
+import { useToast } from "../overlay/useToast";
+
+/** Returns a function that copies `text` to the clipboard and reports the result in a toast. */
+export function useCopyText(): (text: string) => Promise<void> {
+  const { t } = useTranslation();
+  const { showToast } = useToast();
+  return async (text) => {
+    const isCopied = await setStringAsync(text).catch(() => false);
+    showToast({ message: t(isCopied ? "issues.toast.copied" : "issues.toast.copyFailed") });
+  };
+}
