@@ -1,6 +1,8 @@
+import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
-import type { TextFile } from "./textFile";
+
+import type { PickedFile, TextFile } from "./textFile";
 
 /** Opens the share sheet with the file. The file stays in the cache: on Android the receiver reads it later. */
 export async function saveTextFile({ fileName, mimeType, text }: TextFile): Promise<void> {
@@ -8,4 +10,15 @@ export async function saveTextFile({ fileName, mimeType, text }: TextFile): Prom
   file.create({ overwrite: true });
   file.write(text);
   await shareAsync(file.uri, { mimeType });
+}
+
+/** Resolves with null if the user cancels. Any type is offered: Android providers often report JSON as binary data. */
+export async function pickFile(): Promise<PickedFile | null> {
+  const asset = (await getDocumentAsync()).assets?.[0];
+  if (!asset) {
+    return null;
+  }
+  // `asset.size` can be missing on Android, so the size is that of the picker's copy in the cache.
+  const file = new File(asset.uri);
+  return { byteCount: file.size, readText: () => file.text() };
 }

@@ -3,3 +3,9 @@ export interface TextFile {
   mimeType: string;
   text: string;
 }
+
+/** A file that the user chose. Its size is known before its content is read. */
+export interface PickedFile {
+  byteCount: number;
+  readText: () => Promise<string>;
+}

@@ -1,0 +1,84 @@
+import * as z from "zod/mini";
+
+import type { LiveRecord } from "./records";
+import { liveRecordSchema, timestampSchema } from "./recordSchemas";
+
+const FORMAT_NAME = "toido-backup";
+const FORMAT_VERSION = 1;
+
+export const MAX_BACKUP_MEGABYTES = 60;
+export const MAX_BACKUP_BYTE_COUNT = MAX_BACKUP_MEGABYTES * 1024 * 1024;
+
+/** The fields that every format version has. */
+const headerSchema = z.object({ format: z.literal(FORMAT_NAME), formatVersion: z.int().check(z.gte(1)) });
+const bodySchema = z.object({ exportedAt: timestampSchema, records: z.array(z.unknown()) });
+
+export interface Backup {
+  exportedAt: string;
+  records: readonly LiveRecord[];
+}
+
+/** `recordNumber` is the 1-based position in `records`. */
+export type BackupError =
+  | { kind: "tooLarge" | "notJson" | "notBackup" | "newerFormat" }
+  | { kind: "invalidField"; fieldName: string }
+  | { kind: "invalidRecord"; recordNumber: number; fieldName: string }
+  | { kind: "duplicateId"; recordNumber: number };
+
+export type BackupParseResult = { ok: true; backup: Backup } | { ok: false; error: BackupError };
+
+export function serializeBackup({ exportedAt, records }: Backup): string {
+  return JSON.stringify({ format: FORMAT_NAME, formatVersion: FORMAT_VERSION, exportedAt, records });
+}
+
+/** A record that is not an object has no path, and is reported as lacking its `type`. */
+function getInvalidFieldName({ issues }: z.core.$ZodError): string {
+  return String(issues[0]?.path[0] ?? "type");
+}
+
+function parseRecords({ exportedAt, records }: z.infer<typeof bodySchema>): BackupParseResult {
+  const recordsById = new Map<string, LiveRecord>();
+  for (const [index, value] of records.entries()) {
+    const recordNumber = index + 1;
+    const { data: record, error } = liveRecordSchema.safeParse(value);
+    if (error) {
+      return { ok: false, error: { kind: "invalidRecord", recordNumber, fieldName: getInvalidFieldName(error) } };
+    }
+    if (recordsById.has(record.id)) {
+      return { ok: false, error: { kind: "duplicateId", recordNumber } };
+    }
+    recordsById.set(record.id, record);
+  }
+  return { ok: true, backup: { exportedAt, records: [...recordsById.values()] } };
+}
+
+/** Validates the whole text and stops at the first error. */
+export function parseBackup(text: string): BackupParseResult {
+  let value: unknown;
+  try {
+    // `trim` also removes a byte order mark, which Android's decoder keeps.
+    value = JSON.parse(text.trim());
+  } catch {
+    return { ok: false, error: { kind: "notJson" } };
+  }
+  const header = headerSchema.safeParse(value);
+  if (!header.success) {
+    return { ok: false, error: { kind: "notBackup" } };
+  }
+  if (header.data.formatVersion > FORMAT_VERSION) {
+    return { ok: false, error: { kind: "newerFormat" } };
+  }
+  const body = bodySchema.safeParse(value);
+  return body.success
+    ? parseRecords(body.data)
+    : { ok: false, error: { kind: "invalidField", fieldName: getInvalidFieldName(body.error) } };
+}
+
+/** Returns the error with which an import would refuse a file that holds `text`. */
+export function findBackupError(text: string): BackupError | null {
+  if (new TextEncoder().encode(text).length > MAX_BACKUP_BYTE_COUNT) {
+    return { kind: "tooLarge" };
+  }
+  const result = parseBackup(text);
+  return result.ok ? null : result.error;
+}
