@@ -10,8 +10,10 @@ export async function readPullPageJson(
   const sinceMs = since === undefined ? null : Date.parse(since);
   const { rows } = await pool.query<{ changedAt: string; body: string }>({
     name: "select-pull-page",
+    // `changed_at > 0` is the predicate of records_pull_index.
     text: `SELECT changed_at AS "changedAt", body FROM records
-           WHERE user_id = $1 AND changed_at > $2 ORDER BY changed_at LIMIT ${MAX_PULL_RECORD_COUNT + 1}`,
+           WHERE user_id = $1 AND changed_at > $2 AND changed_at > 0
+           ORDER BY changed_at LIMIT ${MAX_PULL_RECORD_COUNT + 1}`,
     values: [userId, sinceMs ?? 0],
   });
   const page = rows.slice(0, MAX_PULL_RECORD_COUNT);

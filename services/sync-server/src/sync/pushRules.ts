@@ -1,3 +1,5 @@
+import * as z from "zod/mini";
+
 import type { SyncRecord } from "../../../../src/core/records";
 import { syncRecordSchema } from "../../../../src/core/recordSchemas";
 import { MAX_LIVE_RECORD_COUNT, type PushResponse, type RejectedRecord } from "../../../../src/core/syncProtocol";
@@ -7,6 +9,8 @@ import { formatValidationError } from "../http/apiError";
 /** Bounds the size of a stored record and the time to validate one. A version vector has one entry per device. */
 const MAX_COLLECTION_SIZE = 200;
 const COLLECTION_FIELD_NAMES = ["versionVector", "issueIds"];
+
+const compiledRecordSchema = z.compile(syncRecordSchema);
 
 export interface ValidatedChanges {
   /** The newest valid version of each id. */
@@ -35,7 +39,7 @@ function validateChange(change: unknown, index: number): SyncRecord | RejectedRe
   if (oversizedFieldName) {
     return { id, message: `${oversizedFieldName}: Has more than ${MAX_COLLECTION_SIZE} entries` };
   }
-  const parsed = syncRecordSchema.safeParse(change);
+  const parsed = compiledRecordSchema.safeParse(change);
   return parsed.success ? parsed.data : { id, message: formatValidationError(parsed.error, `changes.${index}`) };
 }
 

@@ -35,7 +35,9 @@ CREATE TABLE records (
   PRIMARY KEY (user_id, id)
 );
 
-CREATE INDEX records_pull_index ON records (user_id, changed_at);
+-- The predicate is always true. Only the pull query repeats it, so a lookup by id can only use the primary key, even
+-- when stale statistics make this index look cheaper.
+CREATE INDEX records_pull_index ON records (user_id, changed_at) WHERE changed_at > 0;
 CREATE INDEX records_purge_index ON records (changed_at) WHERE is_deleted;
 
 -- Tombstones that are no longer pulled. A row of `records` with the same id is newer and takes precedence.
