@@ -23,6 +23,8 @@ export function createDatabasePool(databaseUrl: string, onConnectionError: (erro
     query_timeout: QUERY_TIMEOUT_MS,
     options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(" "),
     keepAlive: true,
+    // Concurrent queries on one client share a round trip and still run in order.
+    pipeline: true,
   });
   // An error event without a listener ends the process. The pool only repeats the errors of its idle clients.
   pool.on("connect", (client) => client.on("error", onConnectionError));
@@ -37,8 +39,7 @@ export async function runTransaction<Result>(
 ): Promise<Result> {
   const client = await pool.connect();
   try {
-    await client.query("BEGIN");
-    const result = await runQueries(client);
+    const [, result] = await Promise.all([client.query("BEGIN"), runQueries(client)]);
     await client.query("COMMIT");
     client.release();
     return result;

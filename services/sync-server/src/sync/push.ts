@@ -55,7 +55,8 @@ async function upsertRecords(
     text: `WITH updated_user AS (UPDATE users SET last_changed_at = $3, live_record_count = $4 WHERE id = $1)
            INSERT INTO records (user_id, id, changed_at, is_deleted, body)
            SELECT $1, id, $2::bigint + ordinality - 1, is_deleted, body
-           FROM unnest($5::text[], $6::boolean[], $7::text[]) WITH ORDINALITY AS accepted (id, is_deleted, body)
+           FROM unnest($5::text[], $6::boolean[], string_to_array($7, chr(10)))
+             WITH ORDINALITY AS accepted (id, is_deleted, body)
            ON CONFLICT (user_id, id) DO UPDATE
            SET changed_at = excluded.changed_at, is_deleted = excluded.is_deleted, body = excluded.body`,
     values: [
@@ -65,7 +66,8 @@ async function upsertRecords(
       liveRecordCount,
       accepted.map((record) => record.id),
       accepted.map((record) => record.deleted),
-      accepted.map((record) => JSON.stringify(record)),
+      // JSON.stringify writes no line feed, and joining is faster than escaping every quote for an array literal.
+      accepted.map((record) => JSON.stringify(record)).join("\n"),
     ],
   });
 }
@@ -78,8 +80,11 @@ export function pushChanges(
   const validatedChanges = validateChanges(changes);
   const ids = validatedChanges.records.map((record) => record.id);
   return runTransaction(pool, async (client) => {
-    const user = await lockUser(client, userId);
-    const storedRecordsById = await selectStoredRecords(client, userId, ids);
+    // PostgreSQL runs the second query after it grants the lock, so that query sees every earlier push.
+    const [user, storedRecordsById] = await Promise.all([
+      lockUser(client, userId),
+      selectStoredRecords(client, userId, ids),
+    ]);
     const outcome = resolvePush(validatedChanges, (id) => storedRecordsById.get(id), user.liveRecordCount);
     if (outcome.accepted.length > 0) {
       await upsertRecords(client, userId, outcome, Math.max(getNow().getTime(), Number(user.lastChangedAt) + 1));
