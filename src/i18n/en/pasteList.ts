@@ -1,1 +1,17 @@
-export const pasteList = {} as const;
+export const pasteList = {
+  title: "Paste a list",
+  add: "Add",
+  field: "One task per line",
+  placeholder: "- Call the supplier\n- Draft the survey\n- [x] Book the room",
+  hint: "Bullets and numbers are removed. A checked line goes to Completed.",
+  preview: "Preview",
+  taskCount_one: "{{count}} task",
+  taskCount_other: "{{count}} tasks",
+  taskCountWithDone: "{{openCount}} open · {{doneCount}} done",
+  tooLongRow: "Line {{lineNumber}}: {{length}} / {{maxLength}} characters",
+  tooLong_one: "Line {{lineNumbers}} is over {{maxLength}} characters. Shorten or split it.",
+  tooLong_other: "Lines {{lineNumbers}} are over {{maxLength}} characters. Shorten or split them.",
+  tooManyLines: "That’s more than {{maxLineCount}} lines. Paste it in parts.",
+  added_one: "Added {{count}} task",
+  added_other: "Added {{count}} tasks",
+} as const;

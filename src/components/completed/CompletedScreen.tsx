@@ -1,0 +1,61 @@
+import ListChecks from "lucide-react-native/icons/list-checks";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { addCalendarDays } from "../../core/weeks";
+import { useAppSelector } from "../../hooks/useAppStore";
+import { useDateFormats } from "../../hooks/useDateFormats";
+import { selectCompletedListItems, type CompletedListItem } from "../../state/completedSelectors";
+import { SubScreen } from "../shell/SubScreen";
+import { EmptyState } from "../ui/EmptyState";
+import { SectionHeading } from "../ui/SectionHeading";
+import { VirtualList } from "../ui/VirtualList";
+import { CompletedTaskRow } from "./CompletedTaskRow";
+
+function DayHeading({ date, taskCount }: { date: string; taskCount: number }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate, formatDayHeading } = useDateFormats();
+  const today = useAppSelector((state) => state.today);
+
+  function getLabel(): string {
+    if (date === today) {
+      return t("completed.today");
+    }
+    if (date === addCalendarDays(today, -1)) {
+      return t("completed.yesterday");
+    }
+    const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
+    return isCurrentYear ? formatDayHeading(date) : formatDate(date);
+  }
+
+  return <SectionHeading label={getLabel()} count={taskCount} isAccented={date === today} />;
+}
+
+function renderItem({ item }: { item: CompletedListItem }): ReactElement {
+  return item.type === "day" ? (
+    <DayHeading date={item.key} taskCount={item.taskCount} />
+  ) : (
+    <CompletedTaskRow taskId={item.key} />
+  );
+}
+
+export function CompletedScreen(): ReactElement {
+  const { t } = useTranslation();
+  const items = useAppSelector(selectCompletedListItems);
+  return (
+    <SubScreen title={t("navigation.completed")} subtitle={items.length > 0 ? t("completed.subtitle") : undefined}>
+      {(header) => (
+        <VirtualList
+          data={items}
+          renderItem={renderItem}
+          keyExtractor={(item) => item.key}
+          getItemType={(item) => item.type}
+          header={header}
+          empty={
+            <EmptyState icon={ListChecks} title={t("completed.emptyTitle")} message={t("completed.emptyMessage")} />
+          }
+        />
+      )}
+    </SubScreen>
+  );
+}

@@ -1,0 +1,57 @@
+import { compareStrings } from "./collections";
+import { getTextFields } from "./entries";
+import type { Issue, Task } from "./records";
+import { containsAllTerms, foldText } from "./textMatching";
+
+export type SearchableRecord = Issue | Task;
+
+const STATUS_RANKS = { open: 0, answered: 1, done: 1, dropped: 2 } as const;
+
+interface FoldedRecord {
+  heading: string;
+  /** Separated by line breaks, which no term contains, so that a term cannot span two fields. */
+  allFields: string;
+}
+
+/** Records are immutable: an edit creates a new object, which is folded once. */
+const foldedRecords = new WeakMap<SearchableRecord, FoldedRecord>();
+
+export function getRecordHeading(record: SearchableRecord): string {
+  return record.type === "issue" ? record.question : record.title;
+}
+
+export function foldRecord(record: SearchableRecord): FoldedRecord {
+  let foldedRecord = foldedRecords.get(record);
+  if (!foldedRecord) {
+    const texts = [...getTextFields(record).values()];
+    foldedRecord = { heading: foldText(getRecordHeading(record)), allFields: foldText(texts.join("\n")) };
+    foldedRecords.set(record, foldedRecord);
+  }
+  return foldedRecord;
+}
+
+/** Open records first and dropped records last, each newest first. */
+export function sortForSearch(records: readonly SearchableRecord[]): SearchableRecord[] {
+  return [...records].sort(
+    (left, right) =>
+      STATUS_RANKS[left.status] - STATUS_RANKS[right.status] ||
+      compareStrings(right.createdAt, left.createdAt) ||
+      left.sortOrder - right.sortOrder,
+  );
+}
+
+/** Returns the records that contain every term, in any field. Those that match by their heading alone come first. */
+export function searchRecords(records: readonly SearchableRecord[], terms: readonly string[]): SearchableRecord[] {
+  if (terms.length === 0) {
+    return [];
+  }
+  const headingMatches: SearchableRecord[] = [];
+  const otherMatches: SearchableRecord[] = [];
+  for (const record of records) {
+    const { heading, allFields } = foldRecord(record);
+    if (containsAllTerms(allFields, terms)) {
+      (containsAllTerms(heading, terms) ? headingMatches : otherMatches).push(record);
+    }
+  }
+  return headingMatches.concat(otherMatches);
+}
