@@ -1,9 +1,9 @@
+import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
-import { TabScreen } from "../../src/components/shell/TabScreen";
+import { IssuesScreen } from "../../src/components/issues/list/IssuesScreen";
 
 export default function IssuesRoute(): ReactElement {
-  const { t } = useTranslation();
-  return <TabScreen title={t("navigation.issues")} />;
+  const { issue } = useLocalSearchParams<{ issue?: string }>();
+  return <IssuesScreen displayedIssueId={issue} />;
 }

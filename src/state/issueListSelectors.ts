@@ -1,20 +1,14 @@
-import { groupByKey } from "../core/collections";
-import { getAncestorIds } from "../core/hierarchy";
+import { buildAnsweredIssueItems, buildOpenIssueItems } from "../core/issueListItems";
 import { listIssueOptions } from "../core/issueOptions";
-import type { Issue } from "../core/records";
+import { groupIssuesByParent } from "../core/subIssues";
 import { selectHierarchy, selectIssueTree } from "./issueSelectors";
 import { createAppSelector, selectIssues } from "./recordSelectors";
-import type { RootState } from "./rootState";
 
-const NO_ISSUES: readonly Issue[] = [];
-
-export const selectIssueOptions = createAppSelector([selectIssueTree], listIssueOptions);
-
-const selectIssuesByParentId = createAppSelector([selectIssues, selectHierarchy], (issues, hierarchy) =>
-  groupByKey(issues, (issue) => getAncestorIds(hierarchy, issue.id).at(-1)),
+export const selectOpenIssueItems = createAppSelector(
+  [selectIssueTree, (state) => state.view.collapsedIssueIds],
+  buildOpenIssueItems,
 );
 
-/** The issue's direct sub-issues of every status, unordered. */
-export function selectSubIssues(state: RootState, issueId: string): readonly Issue[] {
-  return selectIssuesByParentId(state).get(issueId) ?? NO_ISSUES;
-}
+export const selectAnsweredIssueItems = createAppSelector([selectIssues], buildAnsweredIssueItems);
+export const selectIssueOptions = createAppSelector([selectIssueTree], listIssueOptions);
+export const selectIssuesByParentId = createAppSelector([selectIssues, selectHierarchy], groupIssuesByParent);

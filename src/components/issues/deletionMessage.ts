@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 
 import type { Issue } from "../../core/records";
-import { selectSubIssues } from "../../state/issueListSelectors";
+import { selectIssuesByParentId } from "../../state/issueListSelectors";
 import { selectParentIssue } from "../../state/issueSelectors";
 import type { RootState } from "../../state/rootState";
 import { selectIssueTasks } from "../../state/taskSelectors";
@@ -9,7 +9,7 @@ import { selectIssueTasks } from "../../state/taskSelectors";
 /** Returns the confirmation text that states what deleting `issue` does to its sub-issues and tasks. */
 export function buildDeletionMessage(t: TFunction, state: RootState, { id, question }: Issue): string {
   const parent = selectParentIssue(state, id);
-  const subIssueCount = selectSubIssues(state, id).length;
+  const subIssueCount = selectIssuesByParentId(state).get(id)?.length ?? 0;
   const taskCount = selectIssueTasks(state, id).length;
   const sentences: string[] = [t("issues.deletion.message", { question })];
 

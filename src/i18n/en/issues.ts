@@ -24,6 +24,8 @@ export const issues = {
     expand: "Show sub-issues",
   },
   toast: {
+    created: "Added “{{question}}”",
+    view: "View",
     answered: "Answered “{{question}}”",
     reopened: "Reopened “{{question}}”",
     dropped: "Dropped “{{question}}”",
@@ -72,7 +74,7 @@ export const issues = {
     addFirstTask: "Add a task that tests it",
     addSubIssue: "Add a sub-issue",
     dropped: { title: "You dropped this question", message: "Its open tasks wait in Inbox. Restore it any time." },
-    notFound: { title: "This issue isn’t here", message: "It may have been deleted.", action: "Open Issues" },
+    notFound: { title: "This issue isn’t here", message: "It may have been deleted.", action: "Go back" },
   },
   editor: {
     editTitle: "Edit issue",

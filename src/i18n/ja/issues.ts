@@ -6,7 +6,7 @@ export const issues: Translation<typeof english> = {
   hypothesis: "仮説",
   conclusion: "結論",
   previousConclusion: "前回の結論",
-  findings: "わかったこと",
+  findings: "気づき",
   subIssues: "サブイシュー",
   parent: "親イシュー",
   focus: "今週のフォーカス",
@@ -27,6 +27,8 @@ export const issues: Translation<typeof english> = {
     expand: "サブイシューを表示",
   },
   toast: {
+    created: "「{{question}}」を追加しました",
+    view: "開く",
     answered: "「{{question}}」に答えが出ました",
     reopened: "「{{question}}」を検証中に戻しました",
     dropped: "「{{question}}」を見送りました",
@@ -75,7 +77,7 @@ export const issues: Translation<typeof english> = {
       title: "見送った問いです",
       message: "未完了のタスクはインボックスにあります。いつでも復元できます。",
     },
-    notFound: { title: "イシューが見つかりません", message: "削除されたのかもしれません。", action: "イシューを開く" },
+    notFound: { title: "イシューが見つかりません", message: "削除されたのかもしれません。", action: "前の画面に戻る" },
   },
   editor: {
     editTitle: "イシューを編集",

@@ -1,0 +1,17 @@
+import SearchX from "lucide-react-native/icons/search-x";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { EmptyState } from "../ui/EmptyState";
+
+export function IssueNotFound({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon={SearchX}
+      title={t("issues.detail.notFound.title")}
+      message={t("issues.detail.notFound.message")}
+      action={{ label: t("issues.detail.notFound.action"), onPress: onClose }}
+    />
+  );
+}

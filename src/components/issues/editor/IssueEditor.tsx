@@ -1,0 +1,80 @@
+import Lightbulb from "lucide-react-native/icons/lightbulb";
+import { useState, type ReactElement } from "react";
+import { Controller, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { endsWithQuestionMark, findLengthError, getTextLength, TEXT_LIMITS } from "../../../core/text";
+import { ModalScreen } from "../../overlay/ModalScreen";
+import { Banner } from "../../ui/Banner";
+import { FormTextField } from "../../ui/FormTextField";
+import { LeverageStepper } from "../../ui/LeverageStepper";
+import { IssueNotFound } from "../IssueNotFound";
+import { ParentField } from "./ParentField";
+import { useIssueForm, type IssueEditorProps } from "./useIssueForm";
+
+export function IssueEditor({ field: focusedField, ...params }: IssueEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const { form, isDeleted, saveIssue, closeScreen } = useIssueForm(params);
+  const { control, setFocus } = form;
+  const [wasMissingAtOpen] = useState(isDeleted);
+  const [question, hypothesis] = useWatch({ control, name: ["question", "hypothesis"] });
+  const needsQuestionHint = getTextLength(question) > 0 && !endsWithQuestionMark(question);
+  // Text that is too short leaves Save enabled: pressing it shows what is missing.
+  const isTooLong =
+    findLengthError(question, TEXT_LIMITS.question) === "tooLong" ||
+    findLengthError(hypothesis, TEXT_LIMITS.hypothesis) === "tooLong";
+  const creationTitle = t(params.parentId ? "issues.editor.subIssueTitle" : "issues.newIssue");
+  const title = params.id ? t("issues.editor.editTitle") : creationTitle;
+
+  if (wasMissingAtOpen) {
+    return (
+      <ModalScreen title={title} onCancel={closeScreen}>
+        <IssueNotFound onClose={closeScreen} />
+      </ModalScreen>
+    );
+  }
+
+  return (
+    <ModalScreen
+      title={title}
+      onCancel={closeScreen}
+      primaryAction={{
+        label: t(isDeleted ? "issues.editor.saveAsNew" : "common.save"),
+        disabled: isTooLong,
+        onPress: saveIssue,
+      }}
+    >
+      {isDeleted && (
+        <Banner tone="warning" title={t("issues.editor.deleted.title")} message={t("issues.editor.deleted.message")} />
+      )}
+      <FormTextField
+        control={control}
+        name="question"
+        label={t("issues.question")}
+        placeholder={t("issues.editor.questionPlaceholder")}
+        mode="paragraph"
+        minLineCount={2}
+        isProminent
+        autoFocus={focusedField !== "hypothesis"}
+        hint={needsQuestionHint ? t("issues.editor.questionHint") : undefined}
+        hintIcon={Lightbulb}
+        returnKeyType="next"
+        onSubmit={() => setFocus("hypothesis")}
+      />
+      <FormTextField
+        control={control}
+        name="hypothesis"
+        label={t("issues.hypothesis")}
+        placeholder={t("issues.editor.hypothesisPlaceholder")}
+        mode="multiline"
+        autoFocus={focusedField === "hypothesis"}
+      />
+      <Controller
+        control={control}
+        name="leverage"
+        render={({ field }) => <LeverageStepper value={field.value} onChange={field.onChange} />}
+      />
+      <ParentField control={control} issueId={params.id ?? null} />
+    </ModalScreen>
+  );
+}

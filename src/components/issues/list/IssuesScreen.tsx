@@ -1,0 +1,95 @@
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import CircleQuestionMark from "lucide-react-native/icons/circle-question-mark";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { IssueListItem } from "../../../core/issueListItems";
+import { MAX_FOCUS_ISSUE_COUNT } from "../../../core/recordSchemas";
+import { useAppNavigation } from "../../../hooks/useAppNavigation";
+import { useAppSelector } from "../../../hooks/useAppStore";
+import { selectAnsweredIssueItems, selectOpenIssueItems } from "../../../state/issueListSelectors";
+import { TabScreen } from "../../shell/TabScreen";
+import { EmptyState } from "../../ui/EmptyState";
+import { SectionHeading } from "../../ui/SectionHeading";
+import { SegmentedControl } from "../../ui/SegmentedControl";
+import { VirtualList } from "../../ui/VirtualList";
+import { AnsweredIssueCard } from "./AnsweredIssueCard";
+import { OpenIssueRow } from "./OpenIssueRow";
+
+const LIST_STATUSES = ["open", "answered"] as const;
+type ListStatus = (typeof LIST_STATUSES)[number];
+
+function EmptyIssueList({ status }: { status: ListStatus }): ReactElement {
+  const { t } = useTranslation();
+  const { openIssueEditor } = useAppNavigation();
+  return (
+    <EmptyState
+      icon={status === "open" ? CircleQuestionMark : CircleCheck}
+      title={t(`issues.list.${status}Empty.title`)}
+      message={t(`issues.list.${status}Empty.message`)}
+      action={status === "open" ? { label: t("issues.newIssue"), onPress: () => openIssueEditor() } : undefined}
+    />
+  );
+}
+
+/** `displayedIssueId` is the issue that the detail pane shows. */
+export function IssuesScreen({ displayedIssueId }: { displayedIssueId?: string }): ReactElement {
+  const { t } = useTranslation();
+  const [status, setStatus] = useState<ListStatus>("open");
+  const items = useAppSelector(status === "open" ? selectOpenIssueItems : selectAnsweredIssueItems);
+
+  function renderItem({ item }: { item: IssueListItem }): ReactElement {
+    switch (item.kind) {
+      case "heading":
+        return item.key === "focus" ? (
+          <SectionHeading
+            label={t("issues.focus")}
+            count={`${item.issueCount} / ${MAX_FOCUS_ISSUE_COUNT}`}
+            isAccented
+          />
+        ) : (
+          <SectionHeading label={t("issues.list.byLeverage")} count={item.issueCount} />
+        );
+      case "openIssue":
+        return (
+          <OpenIssueRow
+            issueId={item.key}
+            isDisplayed={item.key === displayedIssueId}
+            isPinned={item.isPinned}
+            depth={item.row.depth}
+            childCount={item.row.childCount}
+            isCollapsed={item.row.childCount > 0 && !item.isPinned ? item.row.isCollapsed : undefined}
+            canMoveUp={item.row.canMoveUp}
+            canMoveDown={item.row.canMoveDown}
+          />
+        );
+      case "answeredIssue":
+        return <AnsweredIssueCard issueId={item.key} isDisplayed={item.key === displayedIssueId} />;
+    }
+  }
+
+  return (
+    <TabScreen title={t("navigation.issues")} subtitle={t(`issues.list.subtitle.${status}`)}>
+      {(header) => (
+        <VirtualList
+          data={items}
+          renderItem={renderItem}
+          keyExtractor={(item) => `${item.kind}:${item.key}`}
+          getItemType={(item) => item.kind}
+          header={
+            <>
+              {header}
+              <SegmentedControl
+                label={t("issues.list.statusFilter")}
+                options={LIST_STATUSES.map((value) => ({ value, label: t(`issues.status.${value}`) }))}
+                value={status}
+                onChange={setStatus}
+              />
+            </>
+          }
+          empty={<EmptyIssueList status={status} />}
+        />
+      )}
+    </TabScreen>
+  );
+}

@@ -1,0 +1,41 @@
+import type { TFunction } from "i18next";
+import Archive from "lucide-react-native/icons/archive";
+import ArrowDown from "lucide-react-native/icons/arrow-down";
+import ArrowUp from "lucide-react-native/icons/arrow-up";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import Pencil from "lucide-react-native/icons/pencil";
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+import Star from "lucide-react-native/icons/star";
+import StarOff from "lucide-react-native/icons/star-off";
+import Trash from "lucide-react-native/icons/trash";
+
+import type { MenuItem, MenuOptions } from "../../overlay/menuTypes";
+import type { IssueRowModel } from "./useIssueRow";
+
+function createStatusItems(t: TFunction, { issue, isInFocus, actions }: IssueRowModel): MenuItem[] {
+  if (issue.status !== "open") {
+    return [{ label: t("issues.actions.reopen"), icon: RotateCcw, onSelect: actions.reopenIssue }];
+  }
+  return [
+    isInFocus
+      ? { label: t("issues.actions.removeFocus"), icon: StarOff, onSelect: actions.toggleFocus }
+      : { label: t("issues.focus"), icon: Star, onSelect: actions.toggleFocus },
+    { label: t("issues.actions.answer"), icon: CircleCheck, onSelect: actions.openConclusionSheet },
+  ];
+}
+
+export function createIssueRowMenu(t: TFunction, row: IssueRowModel): MenuOptions {
+  const { issue, canMoveUp, canMoveDown, actions } = row;
+  const items = [...createStatusItems(t, row), { label: t("common.edit"), icon: Pencil, onSelect: actions.openEditor }];
+  if (canMoveUp) {
+    items.push({ label: t("issues.actions.moveUp"), icon: ArrowUp, onSelect: () => actions.moveIssue("up") });
+  }
+  if (canMoveDown) {
+    items.push({ label: t("issues.actions.moveDown"), icon: ArrowDown, onSelect: () => actions.moveIssue("down") });
+  }
+  items.push(
+    { label: t("common.drop"), icon: Archive, onSelect: actions.dropIssue },
+    { label: t("common.delete"), icon: Trash, tone: "danger", onSelect: actions.deleteIssue },
+  );
+  return { title: issue.question, items };
+}

@@ -1,0 +1,61 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView } from "react-native";
+
+import { createStylesHook } from "../../../hooks/useStyles";
+import { saveTextFile } from "../../../platform/files";
+import type { TextFile } from "../../../platform/textFile";
+import { RADII, SPACING } from "../../../theme/metrics";
+import { Sheet } from "../../overlay/Sheet";
+import { AppText } from "../../ui/AppText";
+import { Button } from "../../ui/Button";
+import { useCopyText } from "../useCopyText";
+
+const MAX_PREVIEW_LINE_COUNT = 300;
+
+export function MemoSheet({ file }: { file: TextFile }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const copyText = useCopyText();
+  const preview = file.text.split("\n", MAX_PREVIEW_LINE_COUNT).join("\n").trimEnd();
+
+  return (
+    <Sheet
+      title={t("memo.title")}
+      primaryAction={{ label: t("memo.copy"), onPress: () => void copyText(file.text) }}
+      footer={<Button label={t("memo.download")} variant="secondary" onPress={() => void saveTextFile(file)} />}
+    >
+      <AppText variant="subtitle" color="mutedText">
+        {t("memo.description")}
+      </AppText>
+      <ScrollView
+        role="region"
+        aria-label={t("memo.preview")}
+        tabIndex={0}
+        style={styles.preview}
+        contentContainerStyle={styles.previewContent}
+      >
+        <AppText variant="subtitle" color="secondaryText" selectable>
+          {preview}
+        </AppText>
+        {preview !== file.text.trimEnd() && (
+          <AppText variant="caption" color="info">
+            {t("memo.truncatedPreview")}
+          </AppText>
+        )}
+      </ScrollView>
+    </Sheet>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  preview: {
+    maxHeight: 380,
+    borderWidth: 1,
+    borderRadius: RADII.card,
+    borderColor: colors.separator,
+    outlineColor: colors.accentText,
+    backgroundColor: colors.background,
+  },
+  previewContent: { gap: SPACING.md, padding: SPACING.lg },
+}));
