@@ -1,14 +1,16 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
-import { ICON_TARGET_INSET } from "../../theme/metrics";
+import { createStylesHook } from "../../hooks/useStyles";
+import { ICON_TARGET_INSET, SPACING } from "../../theme/metrics";
 
 /** The trailing buttons of a header. The last icon, not its larger target, aligns with the screen margin. */
 export function HeaderActions({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
   return <View style={styles.actions}>{children}</View>;
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ isLargeText }) => ({
   actions: {
     flexDirection: "row",
     flexWrap: "wrap",
@@ -16,6 +18,8 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "flex-end",
     marginLeft: "auto",
-    marginRight: -ICON_TARGET_INSET,
+    // At large text sizes an icon fills its target, which then provides no spacing.
+    columnGap: isLargeText ? SPACING.md : 0,
+    marginRight: isLargeText ? -SPACING.xs : -ICON_TARGET_INSET,
   },
-});
+}));
