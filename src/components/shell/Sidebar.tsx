@@ -10,6 +10,7 @@ import { TAB_NAMES } from "../../hooks/routeMap";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { createStylesHook } from "../../hooks/useStyles";
 import { SPACING } from "../../theme/metrics";
+import { SyncBadge } from "../sync/SyncBadge";
 import { AppText } from "../ui/AppText";
 import type { ScreenName } from "./screenNames";
 import { SidebarItem } from "./SidebarItem";
@@ -76,6 +77,7 @@ export function Sidebar({ selectedName, isCovered }: SidebarProps): ReactElement
           variant={getVariant("settings")}
           onPress={() => openScreen("/settings")}
         />
+        <SyncBadge placement="sidebar" />
       </ScrollView>
       {/* Only on Android is a modal screen's backdrop limited to the stack beside the sidebar. */}
       {isCovered && Platform.OS === "android" && <View style={[StyleSheet.absoluteFill, styles.backdrop]} />}

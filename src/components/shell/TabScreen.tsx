@@ -7,6 +7,8 @@ import { StyleSheet, View } from "react-native";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useDocumentTitle } from "../../hooks/useDocumentTitle";
 import { useLayout } from "../../hooks/useLayout";
+import { SyncBadge } from "../sync/SyncBadge";
+import { SyncNotices } from "../sync/SyncNotices";
 import { IconButton } from "../ui/IconButton";
 import { ScreenFrame } from "../ui/ScreenFrame";
 import { ScrollBody } from "../ui/ScrollBody";
@@ -25,6 +27,7 @@ function HeaderButtons(): ReactElement {
   const { openScreen } = useAppNavigation();
   return (
     <>
+      <SyncBadge placement="header" />
       <IconButton icon={Search} label={t("navigation.search")} onPress={() => openScreen("/search")} />
       <IconButton icon={Settings} label={t("navigation.settings")} onPress={() => openScreen("/settings")} />
     </>
@@ -35,7 +38,12 @@ function HeaderButtons(): ReactElement {
 export function TabScreen({ title, subtitle, children }: TabScreenProps): ReactElement {
   const { isWide } = useLayout();
   useDocumentTitle(title);
-  const header = <TitleHeader title={title} subtitle={subtitle} actions={!isWide && <HeaderButtons />} />;
+  const header = (
+    <>
+      <TitleHeader title={title} subtitle={subtitle} actions={!isWide && <HeaderButtons />} />
+      <SyncNotices />
+    </>
+  );
 
   return (
     <ScreenFrame>

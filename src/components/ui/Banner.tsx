@@ -21,19 +21,38 @@ const TONES = {
   danger: { defaultIcon: CircleAlert, color: "danger" },
 } as const;
 
-interface BannerProps {
+interface BannerAction {
+  label: string;
+  onPress: () => void;
+}
+
+export interface BannerProps {
   tone?: keyof typeof TONES;
   icon?: LucideIcon;
   title?: string;
   message: string;
-  action?: { label: string; onPress: () => void };
+  action?: BannerAction;
+  /** Shown after `action`. */
+  secondaryAction?: BannerAction;
+  /** False for a banner on a screen that is not visible, which iOS would otherwise announce. */
+  isAnnounced?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** An inline notice that stays as long as its cause does. Screen readers announce it when it appears. */
-export function Banner({ tone = "info", icon, title, message, action, style }: BannerProps): ReactElement {
+export function Banner({
+  tone = "info",
+  icon,
+  title,
+  message,
+  action,
+  secondaryAction,
+  isAnnounced = true,
+  style,
+}: BannerProps): ReactElement {
   const styles = useStyles();
-  const liveRegionProps = useLiveRegion(title ? `${title}\n${message}` : message);
+  const announcement = title ? `${title}\n${message}` : message;
+  const liveRegionProps = useLiveRegion(isAnnounced ? announcement : undefined);
   const { defaultIcon, color } = TONES[tone];
   return (
     <Card stripColor={color} style={[styles.banner, style]}>
@@ -49,7 +68,12 @@ export function Banner({ tone = "info", icon, title, message, action, style }: B
             {message}
           </AppText>
         </View>
-        {action && <Chip label={action.label} color="text" onPress={action.onPress} style={styles.action} />}
+        {action && (
+          <View style={styles.actions}>
+            <Chip {...action} color="text" />
+            {secondaryAction && <Chip {...secondaryAction} variant="plain" />}
+          </View>
+        )}
       </View>
     </Card>
   );
@@ -58,5 +82,11 @@ export function Banner({ tone = "info", icon, title, message, action, style }: B
 const useStyles = createStylesHook(({ isLargeText }) => ({
   banner: { flexDirection: isLargeText ? "column" : "row", columnGap: 10, paddingVertical: SPACING.md },
   body: { flexShrink: 1 },
-  action: { marginTop: SPACING.xs, marginBottom: -SPACING.xs },
+  actions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: SPACING.xs,
+    marginTop: SPACING.xs,
+    marginBottom: -SPACING.xs,
+  },
 }));

@@ -1,0 +1,1 @@
+export { AccountSwitchScreen as default } from "../../../src/components/account/AccountSwitchScreen";

@@ -1,0 +1,47 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import type { SyncRecord } from "../../core/records";
+import { useAppNavigation } from "../../hooks/useAppNavigation";
+import { useDateFormats } from "../../hooks/useDateFormats";
+import type { RejectedChange } from "../../state/sync/queueSelectors";
+import { SPACING } from "../../theme/metrics";
+import { AppText } from "../ui/AppText";
+import { Card } from "../ui/Card";
+
+function useRecordSummary(record: SyncRecord): { title: string; openEditor?: () => void } {
+  const { t } = useTranslation();
+  const { formatWeekRange } = useDateFormats();
+  const { openIssueEditor, openTaskEditor } = useAppNavigation();
+
+  if (record.deleted) {
+    return { title: t("sync.rejected.deleted") };
+  }
+  switch (record.type) {
+    case "issue":
+      return { title: record.question, openEditor: () => openIssueEditor({ id: record.id }) };
+    case "task":
+      return { title: record.title, openEditor: () => openTaskEditor({ id: record.id }) };
+    case "dropLogEntry":
+      return { title: record.titleSnapshot };
+    case "focusWeek":
+    case "weeklyReview":
+      return { title: formatWeekRange(record.weekStart) };
+  }
+}
+
+export function RejectedChangeCard({ record, message }: RejectedChange): ReactElement {
+  const { t } = useTranslation();
+  const { title, openEditor } = useRecordSummary(record);
+  return (
+    <Card stripColor="danger" label={t(`sync.rejected.type.${record.type}`)} onPress={openEditor} style={styles.card}>
+      <AppText weight="medium">{title}</AppText>
+      <AppText variant="caption" color="mutedText">
+        {t("sync.rejected.reason", { message })}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { marginBottom: SPACING.md } });
