@@ -42,12 +42,14 @@ export function getImpactRank(task: Task, issuesById: IssuesById, focusIssueIds:
   return focusIssueIds.includes(issue.id) ? MAX_LEVERAGE + issue.leverage : issue.leverage;
 }
 
+export function compareByImpact(left: RankedTask, right: RankedTask): number {
+  return right.rank - left.rank || compareByManualOrder(left.task, right.task);
+}
+
 export function sortTasksByImpact(
   tasks: readonly Task[],
   issuesById: IssuesById,
   focusIssueIds: readonly string[],
 ): RankedTask[] {
-  return tasks
-    .map((task) => ({ task, rank: getImpactRank(task, issuesById, focusIssueIds) }))
-    .sort((left, right) => right.rank - left.rank || compareByManualOrder(left.task, right.task));
+  return tasks.map((task) => ({ task, rank: getImpactRank(task, issuesById, focusIssueIds) })).sort(compareByImpact);
 }

@@ -14,9 +14,8 @@ import { Checkbox } from "../ui/Checkbox";
 import { PressableSurface } from "../ui/PressableSurface";
 import type { SwipeAction } from "../ui/SwipeActionPanel";
 import { SwipeRow } from "../ui/SwipeRow";
-import { TaskAddButton } from "./TaskAddButton";
 import { RowHighlight } from "./RowHighlight";
-import { createTaskMenu } from "./taskMenu";
+import { TaskAddButton } from "./TaskAddButton";
 import type { TaskRowModel } from "./useTaskRow";
 
 /** Centers the first line of the title on the checkbox. */
@@ -40,7 +39,7 @@ export function TaskRowFrame({ row, isMuted = false, caption, badge, children }:
   const { t } = useTranslation();
   const styles = useStyles();
   const { isLargeText } = useTheme();
-  const menuProps = useRowMenu(createTaskMenu(t, row));
+  const menuProps = useRowMenu(row.menu);
   const { task, issue, actions } = row;
   const { title } = task;
   const isOpen = task.status === "open";

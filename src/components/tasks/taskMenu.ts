@@ -9,34 +9,42 @@ import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import Sun from "lucide-react-native/icons/sun";
 import Trash from "lucide-react-native/icons/trash";
 
+import type { Issue, Task } from "../../core/records";
 import type { MenuItem, MenuOptions } from "../overlay/menuTypes";
-import type { TaskRowModel } from "./useTaskRow";
 
-function createMoveItems(t: TFunction, { canMoveUp, canMoveDown, actions: { moveTask } }: TaskRowModel): MenuItem[] {
-  const items: MenuItem[] = [];
-  if (moveTask && canMoveUp) {
-    items.push({ label: t("tasks.menu.moveUp"), icon: ArrowUp, onSelect: () => moveTask("up") });
-  }
-  if (moveTask && canMoveDown) {
-    items.push({ label: t("tasks.menu.moveDown"), icon: ArrowDown, onSelect: () => moveTask("down") });
-  }
-  return items;
+export interface TaskRowActions {
+  toggleDone: () => void;
+  toggleToday: () => void;
+  dropTask: () => void;
+  deleteTask: () => void;
+  openEditor: () => void;
+  editFinding: () => void;
+  openLinkPicker: () => void;
+  /** Null if the list has no manual order, or no row of equal rank in that direction. */
+  moveUp: (() => void) | null;
+  moveDown: (() => void) | null;
 }
 
-function createOpenTaskItems(t: TFunction, row: TaskRowModel): MenuItem[] {
-  const { task, issue, actions } = row;
+export interface TaskMenuContext {
+  task: Task;
+  issue: Issue | null;
+  actions: TaskRowActions;
+}
+
+function createOpenTaskItems(t: TFunction, { task, issue, actions }: TaskMenuContext): MenuItem[] {
   const todayLabel = t(task.today ? "tasks.menu.removeFromToday" : "tasks.menu.addToToday");
   const linkLabel = t(issue ? "tasks.menu.changeQuestion" : "tasks.whatsTheQuestion");
   return [
     { label: t("tasks.menu.complete"), icon: Check, onSelect: actions.toggleDone },
     { label: todayLabel, icon: Sun, onSelect: actions.toggleToday },
     { label: linkLabel, icon: Link, onSelect: actions.openLinkPicker },
-    ...createMoveItems(t, row),
+    ...(actions.moveUp ? [{ label: t("tasks.menu.moveUp"), icon: ArrowUp, onSelect: actions.moveUp }] : []),
+    ...(actions.moveDown ? [{ label: t("tasks.menu.moveDown"), icon: ArrowDown, onSelect: actions.moveDown }] : []),
     { label: t(issue ? "common.drop" : "tasks.letGo"), icon: Archive, onSelect: actions.dropTask },
   ];
 }
 
-function createDoneTaskItems(t: TFunction, { task, actions }: TaskRowModel): MenuItem[] {
+function createDoneTaskItems(t: TFunction, { task, actions }: TaskMenuContext): MenuItem[] {
   const findingLabel = t(task.note ? "tasks.menu.editFinding" : "tasks.menu.addFinding");
   return [
     { label: findingLabel, icon: Lightbulb, onSelect: actions.editFinding },
@@ -44,10 +52,10 @@ function createDoneTaskItems(t: TFunction, { task, actions }: TaskRowModel): Men
   ];
 }
 
-export function createTaskMenu(t: TFunction, row: TaskRowModel): MenuOptions {
-  const items = row.task.status === "open" ? createOpenTaskItems(t, row) : createDoneTaskItems(t, row);
+export function createTaskMenu(t: TFunction, context: TaskMenuContext): MenuOptions {
+  const items = context.task.status === "open" ? createOpenTaskItems(t, context) : createDoneTaskItems(t, context);
   return {
-    title: row.task.title,
-    items: [...items, { label: t("common.delete"), icon: Trash, tone: "danger", onSelect: row.actions.deleteTask }],
+    title: context.task.title,
+    items: [...items, { label: t("common.delete"), icon: Trash, tone: "danger", onSelect: context.actions.deleteTask }],
   };
 }

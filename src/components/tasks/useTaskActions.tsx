@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -39,7 +40,7 @@ export function useTaskActions(): TaskActions {
   const { showResult } = useChangeFeedback();
   const { openOverlay } = useOverlay();
   const { requestConfirmation } = useConfirmation();
-  const { openIssueEditor, openTaskEditor } = useAppNavigation();
+  const { openIssueEditor } = useAppNavigation();
 
   return useMemo(() => {
     const getTitle = (taskId: string): string => selectTask(store.getState(), taskId)?.title ?? "";
@@ -69,7 +70,8 @@ export function useTaskActions(): TaskActions {
       completeTask: (taskId) => {
         const findingAction = {
           label: t("tasks.menu.addFinding"),
-          onPress: () => openTaskEditor({ id: taskId, field: "note" }),
+          // The toast can be shown above another task's editor, whose draft `openTaskEditor` would replace.
+          onPress: () => router.push({ pathname: "/task-editor", params: { id: taskId, field: "note" } }),
         };
         const result = runChange(taskThunks.completeTask(taskId), {
           message: t("tasks.toast.completed", { title: getTitle(taskId) }),
@@ -115,5 +117,5 @@ export function useTaskActions(): TaskActions {
         return isConfirmed ? runChange(taskThunks.deleteTask(taskId), { message: t("tasks.toast.deleted") }) : null;
       },
     };
-  }, [t, store, showResult, openOverlay, requestConfirmation, openIssueEditor, openTaskEditor]);
+  }, [t, store, showResult, openOverlay, requestConfirmation, openIssueEditor]);
 }

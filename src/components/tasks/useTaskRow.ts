@@ -1,9 +1,13 @@
-import type { MoveDirection, TaskListKind } from "../../core/manualOrder";
-import type { Issue, Task } from "../../core/records";
+import { useTranslation } from "react-i18next";
+
+import type { TaskListKind } from "../../core/manualOrder";
+import type { Task } from "../../core/records";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAppSelector } from "../../hooks/useAppStore";
 import { selectTask } from "../../state/recordSelectors";
 import { selectLinkedIssue } from "../../state/taskSelectors";
+import type { MenuOptions } from "../overlay/menuTypes";
+import { createTaskMenu, type TaskMenuContext, type TaskRowActions } from "./taskMenu";
 import { useTaskActions } from "./useTaskActions";
 
 /** Primitives and a stable function, so that a memoized row renders only when its own values change. */
@@ -18,22 +22,9 @@ export interface TaskRowProps {
   onCompleted?: (openTask: Task) => void;
 }
 
-interface TaskRowActions {
-  toggleDone: () => void;
-  toggleToday: () => void;
-  dropTask: () => void;
-  deleteTask: () => void;
-  openEditor: () => void;
-  editFinding: () => void;
-  openLinkPicker: () => void;
-  /** Null in a list that has no manual order. */
-  moveTask: ((direction: MoveDirection) => void) | null;
-}
-
-export interface TaskRowModel extends Required<Pick<TaskRowProps, "isToday" | "canMoveUp" | "canMoveDown">> {
-  task: Task;
-  issue: Issue | null;
-  actions: TaskRowActions;
+export interface TaskRowModel extends TaskMenuContext {
+  isToday: boolean;
+  menu: MenuOptions;
 }
 
 /** Subscribes to a row's records and binds its actions. Returns null if the task was just deleted. */
@@ -41,6 +32,7 @@ export function useTaskRow(
   { taskId, isToday, canMoveUp = true, canMoveDown = true, onCompleted }: TaskRowProps,
   listKind?: TaskListKind,
 ): TaskRowModel | null {
+  const { t } = useTranslation();
   const task = useAppSelector((state) => selectTask(state, taskId));
   const issue = useAppSelector((state) => selectLinkedIssue(state, taskId));
   const taskActions = useTaskActions();
@@ -63,7 +55,8 @@ export function useTaskRow(
     openEditor: () => openTaskEditor({ id: taskId }),
     editFinding: () => openTaskEditor({ id: taskId, field: "note" }),
     openLinkPicker: () => taskActions.openLinkPicker(taskId),
-    moveTask: listKind ? (direction) => taskActions.moveTask(taskId, direction, listKind) : null,
+    moveUp: listKind && canMoveUp ? () => taskActions.moveTask(taskId, "up", listKind) : null,
+    moveDown: listKind && canMoveDown ? () => taskActions.moveTask(taskId, "down", listKind) : null,
   };
-  return { task, issue, isToday: isToday ?? task.today, canMoveUp, canMoveDown, actions };
+  return { task, issue, actions, isToday: isToday ?? task.today, menu: createTaskMenu(t, { task, issue, actions }) };
 }

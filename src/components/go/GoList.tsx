@@ -1,0 +1,82 @@
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import CloudDownload from "lucide-react-native/icons/cloud-download";
+import { useCallback, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import type { GoItem } from "../../core/goList";
+import { useAppNavigation } from "../../hooks/useAppNavigation";
+import { useAppSelector } from "../../hooks/useAppStore";
+import { selectDoneTodayCount, selectGoItems, selectHasDoneTasks } from "../../state/goSelectors";
+import { selectIsFirstSyncInProgress } from "../../state/sync/syncSelectors";
+import { SPACING } from "../../theme/metrics";
+import { ListFooterLink } from "../tasks/ListFooterLink";
+import { useDelayedRemoval } from "../tasks/useDelayedRemoval";
+import { Banner } from "../ui/Banner";
+import { SectionHeading } from "../ui/SectionHeading";
+import { VirtualList } from "../ui/VirtualList";
+import { EmptyTodayRow } from "./EmptyTodayRow";
+import { GoEmptyState } from "./GoEmptyState";
+import { GoFocusCard } from "./GoFocusCard";
+import { GoTaskRow } from "./GoTaskRow";
+import { OtherTasksHeading } from "./OtherTasksHeading";
+
+const getItemKey = (item: GoItem): string => (item.type === "task" ? item.taskId : item.type);
+const getItemType = (item: GoItem): string => item.type;
+
+export function GoList({ header }: { header: ReactElement }): ReactElement {
+  const { t } = useTranslation();
+  const { openScreen } = useAppNavigation();
+  const { retainedTasks, retainTask } = useDelayedRemoval();
+  const items = useAppSelector((state) => selectGoItems(state, retainedTasks));
+  const hasDoneTasks = useAppSelector(selectHasDoneTasks);
+  const isFirstSyncInProgress = useAppSelector(selectIsFirstSyncInProgress);
+  // A retained task is not counted yet: a different message could change height and move the rows below it.
+  const doneTodayCount = useAppSelector(selectDoneTodayCount) - retainedTasks.length;
+
+  const renderItem = useCallback(
+    ({ item }: { item: GoItem }) => {
+      switch (item.type) {
+        case "todayHeading":
+          return <SectionHeading label={t("tasks.today")} count={item.taskCount || undefined} isAccented />;
+        case "emptyToday":
+          return <EmptyTodayRow doneTodayCount={doneTodayCount} />;
+        case "otherHeading":
+          return <OtherTasksHeading taskCount={item.taskCount} />;
+        case "task":
+          return <GoTaskRow {...item} onCompleted={retainTask} />;
+      }
+    },
+    [t, doneTodayCount, retainTask],
+  );
+
+  return (
+    <VirtualList
+      data={items}
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
+      renderItem={renderItem}
+      header={
+        <>
+          {header}
+          {isFirstSyncInProgress && items.length > 0 && (
+            <Banner icon={CloudDownload} message={t("go.firstSync.message")} style={styles.banner} />
+          )}
+          <GoFocusCard offersChoice={items.length > 0} />
+        </>
+      }
+      empty={<GoEmptyState isFirstSyncInProgress={isFirstSyncInProgress} />}
+      footer={
+        hasDoneTasks && (
+          <ListFooterLink
+            icon={CircleCheck}
+            label={t("navigation.completed")}
+            onPress={() => openScreen("/completed")}
+          />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ banner: { marginBottom: SPACING.md } });

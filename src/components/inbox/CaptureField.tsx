@@ -1,0 +1,74 @@
+import CornerDownLeft from "lucide-react-native/icons/corner-down-left";
+import Plus from "lucide-react-native/icons/plus";
+import { useState, type ReactElement, type Ref } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, type TextInput } from "react-native";
+
+import { findLengthError, TEXT_LIMITS } from "../../core/text";
+import { useAppDispatch } from "../../hooks/useAppStore";
+import { useTheme } from "../../hooks/useTheme";
+import { playHaptic } from "../../platform/haptics";
+import { createTask } from "../../state/taskThunks";
+import { SPACING } from "../../theme/metrics";
+import { useChangeFeedback } from "../changes/useChangeFeedback";
+import { getLengthMessage } from "../ui/FormTextField";
+import { IconButton } from "../ui/IconButton";
+import { TextField } from "../ui/TextField";
+
+interface CaptureFieldProps {
+  onCaptured: () => void;
+  ref: Ref<TextInput>;
+}
+
+/** Saves its text as an unlinked task. It holds the text itself, so typing does not render the list. */
+export function CaptureField({ onCaptured, ref }: CaptureFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { isLargeText } = useTheme();
+  const { showResult } = useChangeFeedback();
+  const [title, setTitle] = useState("");
+  const lengthError = findLengthError(title, TEXT_LIMITS.title);
+
+  function captureTask(): void {
+    if (lengthError !== null) {
+      return;
+    }
+    const result = dispatch(createTask({ title }));
+    showResult(result);
+    if (result.ok) {
+      setTitle("");
+      playHaptic("selection");
+      onCaptured();
+    }
+  }
+
+  return (
+    <TextField
+      ref={ref}
+      label={t("inbox.capture.label")}
+      isLabelHidden
+      placeholder={t("inbox.capture.placeholder")}
+      icon={isLargeText ? undefined : Plus}
+      value={title}
+      onChangeText={setTitle}
+      onSubmit={captureTask}
+      limits={TEXT_LIMITS.title}
+      error={lengthError === "tooLong" ? getLengthMessage(t, title, TEXT_LIMITS.title) : undefined}
+      trailing={
+        lengthError === null && (
+          <IconButton
+            icon={CornerDownLeft}
+            size={20}
+            color="accentText"
+            label={t("inbox.capture.submit")}
+            onPress={captureTask}
+            style={styles.submitButton}
+          />
+        )
+      }
+      style={styles.field}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ field: { marginBottom: SPACING.sm }, submitButton: { marginRight: SPACING.xs } });

@@ -1,0 +1,49 @@
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { createStylesHook } from "../../hooks/useStyles";
+import { SPACING } from "../../theme/metrics";
+import { TaskRowFrame } from "../tasks/TaskRowFrame";
+import { useTaskRow, type TaskRowProps } from "../tasks/useTaskRow";
+import { Chip } from "../ui/Chip";
+
+export const InboxTaskRow = memo(function InboxTaskRow(props: TaskRowProps): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const row = useTaskRow(props);
+  if (!row) {
+    return null;
+  }
+  const { title, status } = row.task;
+  const letGoLabel = t("tasks.letGo");
+
+  return (
+    <View style={styles.row}>
+      <TaskRowFrame row={row} caption={row.isToday ? { text: t("tasks.today"), color: "accentText" } : undefined}>
+        <View style={styles.actions}>
+          <Chip
+            label={t("tasks.whatsTheQuestion")}
+            aria-label={t("inbox.linkLabel", { title })}
+            color="info"
+            disabled={status !== "open"}
+            onPress={row.actions.openLinkPicker}
+          />
+          <Chip
+            label={letGoLabel}
+            aria-label={t("common.labeledValue", { label: letGoLabel, value: title })}
+            variant="plain"
+            color="mutedText"
+            disabled={status !== "open"}
+            onPress={row.actions.dropTask}
+          />
+        </View>
+      </TaskRowFrame>
+    </View>
+  );
+});
+
+const useStyles = createStylesHook(({ colors }) => ({
+  row: { paddingVertical: SPACING.xs, borderBottomWidth: 1, borderColor: colors.separator },
+  actions: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm, paddingTop: 2, paddingBottom: 5 },
+}));

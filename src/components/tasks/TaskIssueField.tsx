@@ -1,0 +1,29 @@
+import type { ReactElement } from "react";
+import { useController, type Control } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { findLinkedIssue } from "../../core/links";
+import type { TaskInput } from "../../core/records";
+import { useAppSelector } from "../../hooks/useAppStore";
+import { selectIssuesById } from "../../state/recordSelectors";
+import { IssuePickerSheet } from "../issues/IssuePickerSheet";
+import { useOverlay } from "../overlay/useOverlay";
+import { PickerField } from "../ui/PickerField";
+
+export function TaskIssueField({ control }: { control: Control<TaskInput> }): ReactElement {
+  const { t } = useTranslation();
+  const { openOverlay } = useOverlay();
+  const { value: issueId, onChange } = useController({ control, name: "issueId" }).field;
+  const issue = useAppSelector((state) => findLinkedIssue({ issueId }, selectIssuesById(state)));
+  const noIssueLabel = t("tasks.editor.noIssue");
+  return (
+    <PickerField
+      label={t("tasks.editor.issue")}
+      value={issue?.question ?? null}
+      placeholder={noIssueLabel}
+      onPress={() =>
+        openOverlay(<IssuePickerSheet selectedIssueId={issue?.id} noneLabel={noIssueLabel} onSelect={onChange} />)
+      }
+    />
+  );
+}

@@ -1,0 +1,88 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useRef, useState } from "react";
+import { useForm, useWatch, type Control } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { pickChangedFields } from "../../core/changedFields";
+import type { Task, TaskInput } from "../../core/records";
+import { taskInputSchema } from "../../core/recordSchemas";
+import { findLengthError, TEXT_LIMITS } from "../../core/text";
+import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
+import type { CommitResult } from "../../state/commitChanges";
+import { selectTask } from "../../state/recordSelectors";
+import { createTask, updateTask } from "../../state/taskThunks";
+import { useChangeFeedback } from "../changes/useChangeFeedback";
+import { useModalScreen } from "../overlay/useModalScreen";
+import { useTaskActions } from "./useTaskActions";
+
+interface TaskFormModel {
+  control: Control<TaskInput>;
+  /** Undefined for a new task, and for one that was deleted elsewhere. Saving then creates a task. */
+  task: Task | undefined;
+  isTooLong: boolean;
+  saveTask: () => void;
+  /** Saves the edits first, so that a restored task has them. */
+  dropTask: (taskId: string) => void;
+  deleteTask: (taskId: string) => Promise<void>;
+  closeScreen: () => void;
+}
+
+function hasTooLongText(values: TaskInput): boolean {
+  return (["title", "note"] as const).some((name) => findLengthError(values[name], TEXT_LIMITS[name]) === "tooLong");
+}
+
+export function useTaskForm(taskId: string | null, initialValues: TaskInput): TaskFormModel {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { showResult } = useChangeFeedback();
+  const taskActions = useTaskActions();
+  const { control, handleSubmit, formState } = useForm<TaskInput>({
+    defaultValues: initialValues,
+    resolver: zodResolver(taskInputSchema),
+  });
+  const isTooLong = useWatch({ control, compute: hasTooLongText });
+  const { closeScreen } = useModalScreen({ isDirty: formState.isDirty });
+  const storedTask = useAppSelector((state) => (taskId === null ? undefined : selectTask(state, taskId)));
+  // Shown while the editor closes, so that its own drop or deletion adds no banner.
+  const [closingTask, setClosingTask] = useState<Task>();
+  // Validation is asynchronous, so a double tap submits twice before the editor closes.
+  const isSavedRef = useRef(false);
+
+  function commitValues(values: TaskInput): CommitResult {
+    const result = dispatch(
+      storedTask ? updateTask(storedTask.id, pickChangedFields(initialValues, values)) : createTask(values),
+    );
+    showResult(result, storedTask ? undefined : { message: t("tasks.toast.created", { title: values.title }) });
+    return result;
+  }
+
+  function saveAndClose(onSaved?: () => void): void {
+    void handleSubmit((values) => {
+      if (!isSavedRef.current && commitValues(values).ok) {
+        isSavedRef.current = true;
+        setClosingTask(storedTask);
+        onSaved?.();
+        closeScreen();
+      }
+    })();
+  }
+
+  async function deleteTask(id: string): Promise<void> {
+    setClosingTask(storedTask);
+    if (await taskActions.deleteTask(id)) {
+      closeScreen();
+    } else {
+      setClosingTask(undefined);
+    }
+  }
+
+  return {
+    control,
+    task: closingTask ?? storedTask,
+    isTooLong,
+    saveTask: () => saveAndClose(),
+    dropTask: (id) => saveAndClose(() => taskActions.dropTask(id)),
+    deleteTask,
+    closeScreen,
+  };
+}
