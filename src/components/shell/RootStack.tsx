@@ -2,11 +2,16 @@ import { DefaultTheme, Stack, ThemeProvider, type Theme } from "expo-router";
 import { useMemo, type ReactElement } from "react";
 
 import { isModalRoute, ONBOARDING_ROUTE_NAME } from "../../hooks/routeMap";
+import { useAppSelector } from "../../hooks/useAppStore";
 import { useTheme } from "../../hooks/useTheme";
+import { OnboardingGuard } from "../onboarding/OnboardingGuard";
 import { MODAL_SCREEN_OPTIONS } from "../overlay/modalScreenOptions";
 import { SidebarLayout } from "./SidebarLayout";
 
 const ONBOARDING_OPTIONS = { animation: "fade", gestureEnabled: false } as const;
+
+/** Until onboarding is done, every screen has its layout, which has no sidebar. */
+const ONBOARDING_ROUTES = [{ key: ONBOARDING_ROUTE_NAME, name: ONBOARDING_ROUTE_NAME }];
 
 /** The navigators paint these colors behind each screen and during transitions. */
 function useNavigationTheme(): Theme {
@@ -23,13 +28,19 @@ function useNavigationTheme(): Theme {
 
 export function RootStack(): ReactElement {
   const navigationTheme = useNavigationTheme();
+  const isOnboardingDone = useAppSelector((state) => state.settings.onboardingDone);
 
   return (
     <ThemeProvider value={navigationTheme}>
       <Stack
-        layout={({ state, children }) => <SidebarLayout routes={state.routes}>{children}</SidebarLayout>}
+        layout={({ state, children }) => (
+          <SidebarLayout routes={isOnboardingDone ? state.routes : ONBOARDING_ROUTES}>{children}</SidebarLayout>
+        )}
+        screenLayout={({ route, children }) => <OnboardingGuard route={route}>{children}</OnboardingGuard>}
         screenOptions={({ route }) => ({
           headerShown: false,
+          // On iOS 26 the default is true, and a back swipe from anywhere would compete with row swipes.
+          fullScreenGestureEnabled: false,
           ...(isModalRoute(route.name) && MODAL_SCREEN_OPTIONS),
           ...(route.name === ONBOARDING_ROUTE_NAME && ONBOARDING_OPTIONS),
         })}

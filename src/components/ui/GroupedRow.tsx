@@ -33,6 +33,7 @@ export function GroupedRow({
 }: GroupedRowProps): ReactElement {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
+  const labeledValue = value ? t("common.labeledValue", { label, value }) : undefined;
   const content = (
     <>
       {icon && !isLargeText && <Icon icon={icon} size={20} color={isDanger ? "danger" : "mutedText"} />}
@@ -56,11 +57,20 @@ export function GroupedRow({
   );
 
   if (!surfaceProps.onPress) {
-    return <View style={styles.row}>{content}</View>;
+    // A screen reader reads the label and the value as one element, unless that would hide a trailing control.
+    const accessibilityProps =
+      labeledValue &&
+      !trailing &&
+      ({ accessible: true, role: "group", "aria-label": labeledValue, accessibilityHint: caption } as const);
+    return (
+      <View {...accessibilityProps} style={styles.row}>
+        {content}
+      </View>
+    );
   }
   return (
     <PressableSurface
-      aria-label={value ? t("common.labeledValue", { label, value }) : label}
+      aria-label={labeledValue ?? label}
       accessibilityHint={caption}
       {...surfaceProps}
       style={styles.row}

@@ -1,0 +1,37 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useAppNavigation } from "../../hooks/useAppNavigation";
+import { useAppDispatch } from "../../hooks/useAppStore";
+import { createExample } from "../../state/exampleThunks";
+import { Button } from "../ui/Button";
+import { Guide } from "./Guide";
+import { useOnboardingNavigation } from "./useOnboardingNavigation";
+
+export function FirstLaunchGuide(): ReactElement {
+  const { t, i18n } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { openScreen } = useAppNavigation();
+  const { finishOnboarding } = useOnboardingNavigation();
+
+  function startWithExample(): void {
+    dispatch(createExample(i18n.language));
+    finishOnboarding();
+  }
+
+  const signInButton = (
+    <Button
+      label={t("onboarding.signIn")}
+      variant="plain"
+      size="compact"
+      onPress={() => openScreen("/account/sign-in")}
+    />
+  );
+
+  return (
+    <Guide headerAction={signInButton}>
+      <Button label={t("onboarding.tryExample")} onPress={startWithExample} />
+      <Button label={t("onboarding.startEmpty")} variant="secondary" onPress={finishOnboarding} />
+    </Guide>
+  );
+}

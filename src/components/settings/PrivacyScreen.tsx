@@ -1,0 +1,51 @@
+import KeyRound from "lucide-react-native/icons/key-round";
+import Server from "lucide-react-native/icons/server";
+import Smartphone from "lucide-react-native/icons/smartphone";
+import Trash from "lucide-react-native/icons/trash-2";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { useTheme } from "../../hooks/useTheme";
+import { SPACING } from "../../theme/metrics";
+import { SubScreen } from "../shell/SubScreen";
+import { AppText } from "../ui/AppText";
+import { Card } from "../ui/Card";
+import { Icon } from "../ui/Icon";
+
+const TOPICS = [
+  { name: "device", icon: Smartphone },
+  { name: "server", icon: Server },
+  { name: "encryption", icon: KeyRound },
+  { name: "deletion", icon: Trash },
+] as const;
+
+export function PrivacyScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { isLargeText } = useTheme();
+
+  return (
+    <SubScreen title={t("settings.privacy.title")}>
+      <Card stripColor="accent" label={t("settings.privacy.summaryLabel")}>
+        <AppText weight="medium">{t("settings.privacy.summary")}</AppText>
+      </Card>
+      {TOPICS.map(({ name, icon }) => (
+        <View key={name} style={styles.topic}>
+          <View style={styles.heading}>
+            {!isLargeText && <Icon icon={icon} size={20} color="accentText" alignWith="body" />}
+            <AppText weight="semibold" headingLevel={2} style={styles.title}>
+              {t(`settings.privacy.${name}.title`)}
+            </AppText>
+          </View>
+          <AppText color="secondaryText">{t(`settings.privacy.${name}.text`)}</AppText>
+        </View>
+      ))}
+    </SubScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  topic: { gap: SPACING.sm, marginTop: SPACING.xxl },
+  heading: { flexDirection: "row", gap: SPACING.sm },
+  title: { flexShrink: 1 },
+});

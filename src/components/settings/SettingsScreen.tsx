@@ -1,0 +1,38 @@
+import Info from "lucide-react-native/icons/info";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { useAppNavigation } from "../../hooks/useAppNavigation";
+import { getAppVersion } from "../../platform/appVersion";
+import { SPACING } from "../../theme/metrics";
+import { SubScreen } from "../shell/SubScreen";
+import { GroupedList } from "../ui/GroupedList";
+import { GroupedRow } from "../ui/GroupedRow";
+import { DataSettingsGroup } from "./DataSettingsGroup";
+import { GeneralSettingsGroup } from "./GeneralSettingsGroup";
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { openScreen } = useAppNavigation();
+
+  return (
+    <SubScreen title={t("navigation.settings")}>
+      <View style={styles.groups}>
+        <GeneralSettingsGroup />
+        <DataSettingsGroup />
+        <GroupedList label={t("settings.about")}>
+          <GroupedRow
+            icon={ShieldCheck}
+            label={t("settings.privacy.title")}
+            onPress={() => openScreen("/settings/privacy")}
+          />
+          <GroupedRow icon={Info} label={t("settings.version")} value={getAppVersion()} />
+        </GroupedList>
+      </View>
+    </SubScreen>
+  );
+}
+
+const styles = StyleSheet.create({ groups: { gap: SPACING.xxl } });

@@ -1,0 +1,155 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import { buildIssue, buildTask } from "../../../test/builders";
+import type { TestStoreOptions } from "../../../test/createTestStore";
+import { advanceTime, finishAnimations, pressAndroidBack, pressControl } from "../../../test/jest/interactions";
+import { renderApp } from "../../../test/renderApp";
+import { listServerTaskTitles } from "../../../test/syncDevices";
+import { createSignedInEnvironment, FAKE_CREDENTIALS } from "../../../test/syncEnvironment";
+import { selectIssues, selectTasks } from "../../state/recordSelectors";
+import { signOut } from "../../state/sync/sessionThunks";
+
+/** Longer than the delay between an edit and its push. */
+const SYNC_TIMEOUT_MS = 2000;
+
+function renderSettings(options: TestStoreOptions) {
+  return renderApp({ ...options, initialUrl: "/settings" });
+}
+
+describe("Delete example data", () => {
+  const exampleIssue = buildIssue({ isExample: true });
+
+  it("is not offered without an example", async () => {
+    await renderSettings({ records: [buildIssue()] });
+
+    expect(screen.queryByRole("button", { name: "Delete example data" })).toBeNull();
+  });
+
+  it("deletes nothing when it is canceled", async () => {
+    const { store } = await renderSettings({ records: [exampleIssue] });
+    await pressControl("Delete example data");
+
+    await pressControl("Cancel");
+
+    expect(selectIssues(store.getState())).toEqual([exampleIssue]);
+  });
+
+  it("keeps a task that the user added under the example", async () => {
+    const userTask = buildTask({ issueId: exampleIssue.id });
+    const exampleTask = buildTask({ issueId: exampleIssue.id, isExample: true });
+    const { store } = await renderSettings({ records: [exampleIssue, exampleTask, userTask] });
+    await pressControl("Delete example data");
+
+    await pressControl("Delete");
+
+    expect(selectTasks(store.getState())).toMatchObject([{ id: userTask.id, issueId: null }]);
+  });
+});
+
+describe("Delete all data", () => {
+  const task = buildTask();
+  const getField = () => screen.getByLabelText("Type “DELETE” to confirm");
+
+  async function openSheet(options: TestStoreOptions = {}) {
+    const app = await renderSettings({ records: [task], ...options });
+    await pressControl("Delete all data");
+    return app;
+  }
+
+  async function confirmDeletion(word = "DELETE") {
+    fireEvent.changeText(getField(), word);
+    await pressControl("Delete everything");
+  }
+
+  it("is disabled until the word is complete", async () => {
+    await openSheet();
+
+    fireEvent.changeText(getField(), "DELET");
+
+    expect(screen.getByRole("button", { name: "Delete everything" })).toBeDisabled();
+  });
+
+  it("ignores Enter without the word", async () => {
+    const { store, user } = await openSheet();
+
+    await user.type(getField(), "no", { submitEditing: true });
+
+    expect(selectTasks(store.getState())).toEqual([task]);
+  });
+
+  it.each(["DELETE", "ｄｅｌｅｔｅ", "削除"])("deletes durably after %s is typed", async (word) => {
+    const { restartApp } = await openSheet();
+
+    await confirmDeletion(word);
+
+    const { store } = await restartApp();
+    expect(selectTasks(store.getState())).toEqual([]);
+  });
+
+  it("closes and reports the deletion", async () => {
+    await openSheet();
+
+    await confirmDeletion();
+
+    expect(screen.queryByRole("heading", { name: "Delete all data?" })).toBeNull();
+    expect(screen.getByText("All data deleted")).toBeOnTheScreen();
+  });
+
+  it("names this device only when there is no account", async () => {
+    await openSheet();
+
+    expect(screen.getByText("This clears this device only.")).toBeOnTheScreen();
+  });
+
+  it("states that the account keeps its data after a sign-out", async () => {
+    const { store } = await openSheet(createSignedInEnvironment().options);
+
+    await act(() => store.dispatch(signOut()));
+
+    expect(screen.getByText(/this device only\. What has synced stays in the account “mika”/)).toBeOnTheScreen();
+  });
+
+  it("names the account when signed in", async () => {
+    await openSheet(createSignedInEnvironment().options);
+
+    expect(screen.getByText("This clears the account “mika” and every device signed in to it.")).toBeOnTheScreen();
+  });
+
+  it("refers to the next sync when offline", async () => {
+    const environment = createSignedInEnvironment();
+    environment.setConnected(false);
+
+    await openSheet(environment.options);
+
+    expect(screen.getByText(/out of reach.*other devices are cleared at the next sync/)).toBeOnTheScreen();
+  });
+
+  it("refers to the next sync when sync is off", async () => {
+    await openSheet(createSignedInEnvironment({ settings: { syncEnabled: false } }).options);
+
+    expect(screen.getByText(/Sync is off.*other devices are cleared at the next sync/)).toBeOnTheScreen();
+  });
+
+  it("deletes a record that only the server has when signed in", async () => {
+    const { options, server } = createSignedInEnvironment();
+    await openSheet(options);
+    server.addRecords(FAKE_CREDENTIALS.username, [buildTask({ title: "From another device" })]);
+
+    await confirmDeletion();
+    await advanceTime(SYNC_TIMEOUT_MS);
+
+    expect(listServerTaskTitles(server)).toEqual([]);
+  });
+
+  it("cannot be dismissed while it waits for the server", async () => {
+    const { options, connection } = createSignedInEnvironment();
+    await openSheet(options);
+    connection.holdNextResponse();
+    await confirmDeletion();
+
+    await pressAndroidBack();
+
+    expect(screen.getByRole("button", { name: "Delete everything" })).toBeBusy();
+    expect(screen.queryByRole("button", { name: "Cancel" })).toBeNull();
+  });
+});
