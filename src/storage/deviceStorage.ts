@@ -62,6 +62,8 @@ export function createDeviceStorage(keyValueStore: KeyValueStore): DeviceStorage
     readRawValues,
     async loadData() {
       isLoaded = false;
+      // A value left by a failed write would overwrite what another desktop window has stored since.
+      writeQueue.discardValues();
       const { documents, entriesByBucketKey } = parseStorage(await readRawValues());
       const storedEntries = [...entriesByBucketKey.values()].flat();
       bucketsByKey = new Map([...entriesByBucketKey].map(([key, entries]) => [key, createBucket(entries)]));

@@ -6,6 +6,7 @@ export interface WriteQueue {
   enqueueValue: (key: string, data: unknown) => void;
   /** Writes all queued values in one call, after any earlier write. If it rejects, the values stay queued. */
   flushValues: () => Promise<void>;
+  discardValues: () => void;
 }
 
 export function createWriteQueue(keyValueStore: KeyValueStore): WriteQueue {
@@ -33,6 +34,9 @@ export function createWriteQueue(keyValueStore: KeyValueStore): WriteQueue {
     flushValues() {
       lastWrite = lastWrite.then(writeQueuedValues, writeQueuedValues);
       return lastWrite;
+    },
+    discardValues() {
+      queuedData.clear();
     },
   };
 }
