@@ -3,7 +3,7 @@ import type { RecordEntry, SyncRecord } from "./records";
 import type { TextFieldName } from "./text";
 import { compareVersions } from "./versions";
 
-export interface MergeResult {
+interface MergeResult {
   /** The same object as the local entry if the merge changes nothing. */
   entry: RecordEntry;
   /** The fields whose text was typed on this device and replaced by a version written without that text. */
@@ -20,20 +20,28 @@ function setPending(entry: RecordEntry, isPending: boolean): MergeResult {
   return { entry: entry.isPending === isPending ? entry : { ...entry, isPending }, overwrittenFieldNames: [] };
 }
 
-function replaceRecord(local: RecordEntry | undefined, incoming: SyncRecord, deviceId: string): MergeResult {
+/** True if `incoming` descends from the edit that this device made to `local` at `editTime`. */
+function includesEdit(incoming: SyncRecord, local: SyncRecord, editTime: string, deviceId: string): boolean {
+  const hasWrittenSinceEdit = (record: SyncRecord, id: string): boolean => (record.versionVector[id] ?? "") >= editTime;
+  const writerIds = Object.keys(local.versionVector).filter((id) => hasWrittenSinceEdit(local, id));
+  // A sign-in can change `deviceId`. An edit from before that was made under one of `writerIds`.
+  const editorIds = writerIds.length === 0 || writerIds.includes(deviceId) ? [deviceId] : writerIds;
+  return editorIds.every((id) => hasWrittenSinceEdit(incoming, id));
+}
+
+function replaceRecord(local: RecordEntry, incoming: SyncRecord, deviceId: string): MergeResult {
   const incomingTexts = getTextFields(incoming);
-  const lastIncludedEditTime = incoming.versionVector[deviceId] ?? "";
   const textEditTimes: RecordEntry["textEditTimes"] = {};
   const overwrittenFieldNames: TextFieldName[] = [];
-  for (const [fieldName, text] of getTextFields(local?.record)) {
-    const editTime = local?.textEditTimes[fieldName];
+  for (const [fieldName, text] of getTextFields(local.record)) {
+    const editTime = local.textEditTimes[fieldName];
     if (editTime === undefined) {
       continue;
     }
     if (incomingTexts.get(fieldName) === text) {
       // The time is kept because a later version from a third device can still overwrite the text.
       textEditTimes[fieldName] = editTime;
-    } else if (lastIncludedEditTime < editTime) {
+    } else if (!includesEdit(incoming, local.record, editTime, deviceId)) {
       overwrittenFieldNames.push(fieldName);
     }
   }
@@ -42,11 +50,14 @@ function replaceRecord(local: RecordEntry | undefined, incoming: SyncRecord, dev
 
 /** Merges the server's version of a record. The entry is pending afterwards only if the local version is newer. */
 export function mergeRecord(local: RecordEntry | undefined, incoming: SyncRecord, deviceId: string): MergeResult {
-  const versionOrder = local ? compareVersions(incoming, local.record) : 1;
-  if (local && versionOrder < 0) {
+  if (!local) {
+    return { entry: { record: incoming, isPending: false, textEditTimes: {} }, overwrittenFieldNames: [] };
+  }
+  const versionOrder = compareVersions(incoming, local.record);
+  if (versionOrder < 0) {
     return setPending(local, true);
   }
-  if (local && versionOrder === 0 && hasEqualFields(local.record, incoming)) {
+  if (versionOrder === 0 && hasEqualFields(local.record, incoming)) {
     return setPending(local, false);
   }
   return replaceRecord(local, incoming, deviceId);

@@ -4,7 +4,7 @@ import { TOMBSTONE_RETENTION_MS } from "./syncProtocol";
 /** An issue, its two tasks and its sub-issue. */
 const EXAMPLE_RECORD_COUNT = 4;
 
-export interface Reconciliation {
+interface Reconciliation {
   pendingEntries: RecordEntry[];
   expiredTombstones: RecordReference[];
 }

@@ -5,8 +5,10 @@ import {
   createDevicePair,
   DAY_MS,
   interruptSync,
+  listTaskTitles,
   MINUTE_MS,
   restartDevice,
+  signInAndSync,
   syncDevices,
 } from "../../../test/syncDevices";
 import { getBucketKey } from "../../storage/storageFormat";
@@ -14,6 +16,7 @@ import { deleteAllData } from "../dataDeletionThunks";
 import { deleteIssue, updateIssue } from "../issueThunks";
 import { readRawData, saveChanges } from "../persistenceThunks";
 import { selectIssue } from "../recordSelectors";
+import { createTask, updateTask } from "../taskThunks";
 import { conflictCopiesSeen, conflictCopyDiscarded } from "./conflictCopiesSlice";
 import { selectConflictCopies, selectUnseenConflictCopyCount } from "./conflictCopySelectors";
 import { restoreConflictCopy } from "./conflictCopyThunks";
@@ -64,6 +67,33 @@ describe("a conflict", () => {
     await syncDevices(deviceB, deviceA);
 
     expect(listCopyTexts(deviceA)).toEqual([]);
+  });
+
+  it("does not occur when the replaced text was typed under an earlier deviceId", async () => {
+    const { deviceB, createDevice } = await createDevicePair();
+    const device = await createDevice();
+    const { createdId } = device.dispatch(createTask({ title: "Typed before the first sign-in" }));
+    await syncDevices(await signInAndSync(device), deviceB);
+    deviceB.dispatch(updateTask(createdId, { title: "Renamed" }));
+
+    await syncDevices(deviceB, device);
+
+    expect(listTaskTitles(device)).toEqual(["Renamed"]);
+    expect(listCopyTexts(device)).toEqual([]);
+  });
+
+  it("is detected between a phone and another that was restored from its system backup", async () => {
+    const { deviceA, createDevice, advanceClock } = await createDevicePair([issue]);
+    const restoredDevice = await restartDevice({ ...(await createDevice()), keyValueStore: deviceA.keyValueStore });
+    await syncDevices(restoredDevice);
+    await signInAndSync(restoredDevice);
+    deviceA.dispatch(updateIssue(issue.id, { hypothesis: "Rewritten" }));
+    advanceClock(MINUTE_MS);
+    restoredDevice.dispatch(updateIssue(issue.id, { leverage: 5 }));
+
+    await syncDevices(restoredDevice, deviceA);
+
+    expect(listCopyTexts(deviceA)).toEqual(["Rewritten"]);
   });
 
   it("is detected again after a crash on a full disk", async () => {

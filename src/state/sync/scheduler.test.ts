@@ -7,7 +7,7 @@ import { createSignedInEnvironment, createSyncEnvironment, FAKE_CREDENTIALS } fr
 import { startBackgroundJobs } from "../backgroundJobs";
 import { createTask } from "../taskThunks";
 import { selectPendingCount } from "./queueSelectors";
-import { EDIT_SYNC_DELAY_MS, POLL_INTERVAL_MS } from "./scheduler";
+import { EDIT_SYNC_DELAY_MS, PERIODIC_SYNC_INTERVAL_MS } from "./scheduler";
 import { selectSyncStatus } from "./syncSelectors";
 import { setSyncEnabled, syncNow } from "./syncThunks";
 
@@ -60,7 +60,7 @@ describe("a run starts", () => {
   it("one second after a run during which an edit was made", async () => {
     const app = await launchApp();
     const response = app.connection.holdNextResponse();
-    await vi.advanceTimersByTimeAsync(POLL_INTERVAL_MS);
+    await vi.advanceTimersByTimeAsync(PERIODIC_SYNC_INTERVAL_MS);
     app.dispatch(createTask({ title: "Call supplier" }));
     await vi.advanceTimersByTimeAsync(5 * EDIT_SYNC_DELAY_MS);
 

@@ -10,7 +10,7 @@ import { selectCanSync } from "./syncSelectors";
 import { syncChanges } from "./syncThunks";
 
 export const EDIT_SYNC_DELAY_MS = 1000;
-export const POLL_INTERVAL_MS = 15_000;
+export const PERIODIC_SYNC_INTERVAL_MS = 15_000;
 
 /** A trigger replaces the scheduled run only if it has a higher priority. An edit thus never shortens a backoff. */
 const TRIGGER_PRIORITIES = { poll: 1, edit: 2, retry: 3, resume: 4, rateLimit: 5 } as const;
@@ -54,7 +54,7 @@ export function startSyncScheduler(): AppThunk<() => void> {
       } else if (selectPushableRecords(getState()).length > 0) {
         scheduleRun("edit", EDIT_SYNC_DELAY_MS);
       } else {
-        scheduleRun("poll", POLL_INTERVAL_MS);
+        scheduleRun("poll", PERIODIC_SYNC_INTERVAL_MS);
       }
     }
 
