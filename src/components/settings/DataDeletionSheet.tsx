@@ -1,3 +1,4 @@
+import Download from "lucide-react-native/icons/download";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -5,6 +6,7 @@ import { isConfirmationWord } from "../../core/deletionConfirmation";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
 import { deleteAllData } from "../../state/dataDeletionThunks";
 import { selectSyncStatus, type SyncStatus } from "../../state/sync/syncSelectors";
+import { useBackupExport } from "../backup/useBackupExport";
 import { SheetLayout } from "../overlay/SheetLayout";
 import { useCloseOverlay } from "../overlay/useOverlay";
 import { useToast } from "../overlay/useToast";
@@ -39,6 +41,7 @@ export function DataDeletionSheet(): ReactElement {
   const dispatch = useAppDispatch();
   const closeOverlay = useCloseOverlay();
   const { showToast } = useToast();
+  const exportBackup = useBackupExport();
   const scopeMessage = useScopeMessage();
   const [typedText, setTypedText] = useState("");
   const [isDeleting, setIsDeleting] = useState(false);
@@ -71,6 +74,13 @@ export function DataDeletionSheet(): ReactElement {
     >
       <AppText color="secondaryText">{t("settings.deleteAll.message")}</AppText>
       <AppText color="secondaryText">{scopeMessage}</AppText>
+      <Button
+        icon={Download}
+        label={t("settings.deleteAll.exportFirst")}
+        variant="secondary"
+        disabled={isDeleting}
+        onPress={() => void exportBackup()}
+      />
       <TextField
         label={t("settings.deleteAll.fieldLabel")}
         value={typedText}

@@ -8,6 +8,7 @@ import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { getAppVersion } from "../../platform/appVersion";
 import { SPACING } from "../../theme/metrics";
 import { SubScreen } from "../shell/SubScreen";
+import { SyncSettingsGroup } from "../sync/SyncSettingsGroup";
 import { GroupedList } from "../ui/GroupedList";
 import { GroupedRow } from "../ui/GroupedRow";
 import { DataSettingsGroup } from "./DataSettingsGroup";
@@ -21,6 +22,7 @@ export function SettingsScreen(): ReactElement {
     <SubScreen title={t("navigation.settings")}>
       <View style={styles.groups}>
         <GeneralSettingsGroup />
+        <SyncSettingsGroup />
         <DataSettingsGroup />
         <GroupedList label={t("settings.about")}>
           <GroupedRow

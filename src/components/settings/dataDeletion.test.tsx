@@ -6,8 +6,11 @@ import { advanceTime, finishAnimations, pressAndroidBack, pressControl } from ".
 import { renderApp } from "../../../test/renderApp";
 import { listServerTaskTitles } from "../../../test/syncDevices";
 import { createSignedInEnvironment, FAKE_CREDENTIALS } from "../../../test/syncEnvironment";
+import { saveTextFile } from "../../platform/files";
 import { selectIssues, selectTasks } from "../../state/recordSelectors";
 import { signOut } from "../../state/sync/sessionThunks";
+
+jest.mock("../../platform/files", () => ({ saveTextFile: jest.fn() }));
 
 /** Longer than the delay between an edit and its push. */
 const SYNC_TIMEOUT_MS = 2000;
@@ -93,6 +96,15 @@ describe("Delete all data", () => {
 
     expect(screen.queryByRole("heading", { name: "Delete all data?" })).toBeNull();
     expect(screen.getByText("All data deleted")).toBeOnTheScreen();
+  });
+
+  it("exports a backup and stays open", async () => {
+    await openSheet();
+
+    await pressControl("Export a backup first");
+
+    expect(jest.mocked(saveTextFile).mock.lastCall?.[0].text).toContain(task.title);
+    expect(getField()).toBeOnTheScreen();
   });
 
   it("names this device only when there is no account", async () => {

@@ -18,7 +18,7 @@ export const onboarding: Translation<typeof english> = {
     },
     focus: {
       title: "大事な問いに絞ろう",
-      message: "答えの影響が大きい順に並べて、毎週1つか2つに集中します。",
+      message: "問いは影響度の高い順に並びます。フォーカスは、週に1つか2つだけ。",
       illustration: "4つの問いが影響度の高い順に並び、上の2つに今週のフォーカスの星が付いています。",
     },
     routine: {
