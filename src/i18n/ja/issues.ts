@@ -6,7 +6,7 @@ export const issues: Translation<typeof english> = {
   hypothesis: "仮説",
   conclusion: "結論",
   previousConclusion: "前回の結論",
-  findings: "気づき",
+  findings: "わかったこと",
   subIssues: "サブイシュー",
   parent: "親イシュー",
   focus: "今週のフォーカス",
