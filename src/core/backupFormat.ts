@@ -20,7 +20,7 @@ export interface Backup {
 
 /** `recordNumber` is the 1-based position in `records`. */
 export type BackupError =
-  | { kind: "tooLarge" | "notJson" | "notBackup" | "newerFormat" }
+  | { kind: "tooLarge" | "notUtf8" | "notJson" | "notBackup" | "newerFormat" }
   | { kind: "invalidField"; fieldName: string }
   | { kind: "invalidRecord"; recordNumber: number; fieldName: string }
   | { kind: "duplicateId"; recordNumber: number };
@@ -52,12 +52,10 @@ function parseRecords({ exportedAt, records }: z.infer<typeof bodySchema>): Back
   return { ok: true, backup: { exportedAt, records: [...recordsById.values()] } };
 }
 
-/** Validates the whole text and stops at the first error. */
-export function parseBackup(text: string): BackupParseResult {
+function parseText(text: string): BackupParseResult {
   let value: unknown;
   try {
-    // `trim` also removes a byte order mark, which Android's decoder keeps.
-    value = JSON.parse(text.trim());
+    value = JSON.parse(text);
   } catch {
     return { ok: false, error: { kind: "notJson" } };
   }
@@ -74,11 +72,24 @@ export function parseBackup(text: string): BackupParseResult {
     : { ok: false, error: { kind: "invalidField", fieldName: getInvalidFieldName(body.error) } };
 }
 
+/** Validates the whole file and stops at the first error. */
+export function parseBackup(bytes: Uint8Array): BackupParseResult {
+  let text: string;
+  try {
+    // The decoder removes a byte order mark. Without `fatal`, it would replace text in another encoding with U+FFFD.
+    text = new TextDecoder("utf-8", { fatal: true }).decode(bytes);
+  } catch {
+    return { ok: false, error: { kind: "notUtf8" } };
+  }
+  return parseText(text);
+}
+
 /** Returns the error with which an import would refuse a file that holds `text`. */
 export function findBackupError(text: string): BackupError | null {
-  if (new TextEncoder().encode(text).length > MAX_BACKUP_BYTE_COUNT) {
+  const bytes = new TextEncoder().encode(text);
+  if (bytes.length > MAX_BACKUP_BYTE_COUNT) {
     return { kind: "tooLarge" };
   }
-  const result = parseBackup(text);
+  const result = parseBackup(bytes);
   return result.ok ? null : result.error;
 }

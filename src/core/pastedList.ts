@@ -11,6 +11,8 @@ export const MAX_PASTED_LINE_COUNT = 5000;
 const LINE = /([^\n\v\f\r\u0085\u2028\u2029]*)(?:\r\n|[^]|$)/g;
 /** White space, zero-width spaces and horizontal rules such as "---". */
 const BLANK_LINE = /^[-*_=\s\u200b]*$/;
+/** Tabs between spreadsheet cells, no-break spaces from web pages, and NUL padding. */
+const SPACE_VARIANTS = /[\t\u00a0\u202f\0]+/g;
 
 export interface PastedLine extends ListItem {
   /** 1-based, counting blank lines. */
@@ -30,7 +32,7 @@ export function parsePastedList(text: string): PastedLine[] | null {
     if (lines.length === MAX_PASTED_LINE_COUNT) {
       return null;
     }
-    const item = parseListItem(line);
+    const item = parseListItem(line.replace(SPACE_VARIANTS, " "));
     lines.push({ ...item, lineNumber, isTooLong: findLengthError(item.title, TEXT_LIMITS.title) === "tooLong" });
   }
   return lines.filter((line) => line.title !== "");

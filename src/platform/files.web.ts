@@ -19,5 +19,5 @@ export function saveTextFile({ fileName, mimeType, text }: TextFile): Promise<vo
 export async function pickFile(): Promise<PickedFile | null> {
   // With the default `base64: true`, the picker reads the whole file before its size can be checked.
   const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
-  return file ? { byteCount: file.size, readText: () => file.text() } : null;
+  return file ? { byteCount: file.size, readBytes: async () => new Uint8Array(await file.arrayBuffer()) } : null;
 }

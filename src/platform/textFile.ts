@@ -7,5 +7,5 @@ export interface TextFile {
 /** A file that the user chose. Its size is known before its content is read. */
 export interface PickedFile {
   byteCount: number;
-  readText: () => Promise<string>;
+  readBytes: () => Promise<Uint8Array>;
 }

@@ -1,61 +1,80 @@
 import FileDown from "lucide-react-native/icons/file-down";
 import FileUp from "lucide-react-native/icons/file-up";
-import { useTransition, type ReactElement, type ReactNode } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useLayout } from "../../hooks/useLayout";
 import { SPACING } from "../../theme/metrics";
 import { SubScreen } from "../shell/SubScreen";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
+import { SectionHeading } from "../ui/SectionHeading";
 import { ImportOutcomeBanner } from "./ImportOutcomeBanner";
 import { useBackupExport } from "./useBackupExport";
 import { useBackupImport } from "./useBackupImport";
 
-function BackupCard({ operation, children }: { operation: "export" | "import"; children: ReactNode }): ReactElement {
+function OperationDescription({ operation }: { operation: "export" | "import" }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Card stripColor={operation === "export" ? "accent" : "info"} label={t(`backup.${operation}.label`)}>
+    <View style={styles.description}>
       <AppText>{t(`backup.${operation}.description`)}</AppText>
-      <AppText variant="caption" color="mutedText" style={styles.caption}>
+      <AppText variant="caption" color="mutedText">
         {t(`backup.${operation}.caption`)}
       </AppText>
-      {children}
-    </Card>
+    </View>
   );
 }
 
 export function BackupScreen(): ReactElement {
   const { t } = useTranslation();
   const exportBackup = useBackupExport();
-  const [isExporting, startExport] = useTransition();
+  const [isExporting, setIsExporting] = useState(false);
   const { isBusy: isImporting, outcome, startImport } = useBackupImport();
+  const buttonStyle = useLayout().isWide && styles.wideButton;
+
+  function startExport(): void {
+    setIsExporting(true);
+    void exportBackup().finally(() => setIsExporting(false));
+  }
 
   return (
     <SubScreen title={t("backup.title")} subtitle={t("backup.subtitle")}>
-      <View style={styles.cards}>
-        <BackupCard operation="export">
+      <Card stripColor="accent" label={t("backup.export.label")} style={styles.card}>
+        <View style={styles.operation}>
+          <OperationDescription operation="export" />
           <Button
             label={t("backup.export.action")}
             icon={FileUp}
             isBusy={isExporting}
-            onPress={() => startExport(exportBackup)}
+            onPress={startExport}
+            style={buttonStyle}
           />
-        </BackupCard>
-        <BackupCard operation="import">
-          <Button
-            label={t("backup.import.action")}
-            variant="secondary"
-            icon={FileDown}
-            isBusy={isImporting}
-            onPress={startImport}
-          />
-        </BackupCard>
+        </View>
+      </Card>
+      <SectionHeading label={t("backup.import.label")} />
+      <View style={[styles.operation, styles.importOperation]}>
+        <OperationDescription operation="import" />
+        {/* It appears where the button was, which is in view at any text size. */}
         {outcome && <ImportOutcomeBanner outcome={outcome} />}
+        <Button
+          label={t("backup.import.action")}
+          variant="secondary"
+          icon={FileDown}
+          isBusy={isImporting}
+          onPress={startImport}
+          style={buttonStyle}
+        />
       </View>
     </SubScreen>
   );
 }
 
-const styles = StyleSheet.create({ cards: { gap: SPACING.lg }, caption: { marginBottom: SPACING.md } });
+const styles = StyleSheet.create({
+  card: { marginBottom: SPACING.sm },
+  operation: { gap: SPACING.lg },
+  importOperation: { marginTop: SPACING.sm },
+  description: { gap: SPACING.xs },
+  wideButton: { alignSelf: "flex-start" },
+});

@@ -14,7 +14,7 @@ export async function pickBackup(): Promise<PickBackupResult | null> {
     if (file.byteCount > MAX_BACKUP_BYTE_COUNT) {
       return { ok: false, error: { kind: "tooLarge" } };
     }
-    return parseBackup(await file.readText());
+    return parseBackup(await file.readBytes());
   } catch {
     return { ok: false, error: { kind: "unreadable" } };
   }

@@ -3,7 +3,7 @@ export const backup = {
   subtitle: "Your questions and moves, in a file you keep",
   export: {
     label: "Export",
-    description: "Saves every issue and task, with your focus, reviews and Dropped log, as one file.",
+    description: "One file with every issue and task, plus your focus, reviews and Dropped log.",
     caption: "Your account and settings stay out of it. The file isn’t encrypted, so keep it somewhere private.",
     action: "Export a backup",
     failed: "The backup couldn’t be saved. Free up some space and try again.",
@@ -45,6 +45,7 @@ export const backup = {
   error: {
     unreadable: "The file couldn’t be opened. Save it to this device and try again.",
     tooLarge: "The file is over the {{maxMegabytes}} MB limit.",
+    notUtf8: "The file isn’t UTF-8 text. Choose the file as Toido exported it.",
     notJson: "The file isn’t JSON, or part of it is missing. Choose the file as Toido exported it.",
     notBackup: "The file isn’t a Toido backup. Look for a name that starts with “toido-backup”.",
     newerFormat: "The backup is from a newer version of Toido. Update the app and try again.",

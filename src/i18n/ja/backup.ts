@@ -19,7 +19,7 @@ export const backup: Translation<typeof english> = {
     description: "足りないデータを取り戻します。何も削除されず、新しい内容はそのまま残ります。",
     caption: "読み込む前に、変わる内容を確認できます。",
     action: "バックアップを読み込む",
-    refusedTitle: "読み込みは行われませんでした",
+    refusedTitle: "読み込めませんでした",
     doneTitle: "バックアップを読み込みました",
     doneMessage: "追加{{addedCount}}件、更新{{updatedCount}}件。",
     unchangedTitle: "すでに最新です",
@@ -50,6 +50,7 @@ export const backup: Translation<typeof english> = {
   error: {
     unreadable: "ファイルを開けませんでした。この端末に保存してから、もう一度お試しください。",
     tooLarge: "ファイルが上限の{{maxMegabytes}} MBを超えています。",
+    notUtf8: "UTF-8のテキストではありません。Toidoで書き出したままのファイルを選んでください。",
     notJson: "JSON形式ではないか、一部が欠けています。Toidoで書き出したままのファイルを選んでください。",
     notBackup: "Toidoのバックアップではありません。名前が「toido-backup」で始まるファイルを選んでください。",
     newerFormat: "新しいバージョンのToidoで作られたバックアップです。アプリを更新してからお試しください。",

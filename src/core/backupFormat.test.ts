@@ -1,0 +1,82 @@
+import { describe, expect, it } from "vitest";
+
+import { buildTask, buildTombstone, TEST_NOW } from "../../test/builders";
+import fixture from "../../test/fixtures/backupFormat1.json";
+import { findBackupError, MAX_BACKUP_BYTE_COUNT, parseBackup, serializeBackup } from "./backupFormat";
+
+const FIXTURE_TEXT = JSON.stringify(fixture);
+const FIXTURE_RESULT = { ok: true, backup: { exportedAt: fixture.exportedAt, records: fixture.records } };
+const task = buildTask();
+
+function parseBackupText(text) {
+  return parseBackup(Buffer.from(text));
+}
+
+function buildBackupText(overrides) {
+  return JSON.stringify({ ...fixture, ...overrides });
+}
+
+describe("parseBackup", () => {
+  it("reads every field of every record of a format 1 backup", () => {
+    expect(parseBackupText(FIXTURE_TEXT)).toEqual(FIXTURE_RESULT);
+  });
+
+  it.each([
+    ["a byte order mark", `\ufeff${FIXTURE_TEXT}`],
+    ["tab indentation", JSON.stringify(fixture, null, "\t")],
+    ["CRLF line endings", `${JSON.stringify(fixture, null, 4)}\n`.replaceAll("\n", "\r\n")],
+  ])("gives the same result with %s", (_description, text) => {
+    expect(parseBackupText(text)).toEqual(FIXTURE_RESULT);
+  });
+
+  it.each([
+    ["an empty file", "", "notJson"],
+    ["a truncated file", FIXTURE_TEXT.slice(0, -10), "notJson"],
+    ["null", "null", "notBackup"],
+    ["the JSON of another app", '{"formatVersion":1,"records":[]}', "notBackup"],
+    ["a later format, whatever its content", buildBackupText({ formatVersion: 2, records: null }), "newerFormat"],
+  ])("refuses %s", (_description, text, kind) => {
+    expect(parseBackupText(text)).toEqual({ ok: false, error: { kind } });
+  });
+
+  it.each(["latin1", "utf16le"])("refuses a file that was saved again as %s", (encoding) => {
+    const bytes = Buffer.from(buildBackupText({ records: [buildTask({ title: "Café" })] }), encoding);
+
+    expect(parseBackup(bytes).error).toEqual({ kind: "notUtf8" });
+  });
+
+  it("names an invalid top-level field", () => {
+    expect(parseBackupText(buildBackupText({ records: {} })).error).toEqual({
+      kind: "invalidField",
+      fieldName: "records",
+    });
+  });
+
+  it.each([
+    ["title", buildTask({ title: "a".repeat(201) })],
+    ["updatedAt", buildTask({ updatedAt: "yesterday" })],
+    ["deleted", buildTombstone()],
+    ["type", { ...task, type: "project" }],
+    ["type", null],
+  ])("names the record and its invalid %s", (fieldName, record) => {
+    const { error } = parseBackupText(buildBackupText({ records: [task, record] }));
+
+    expect(error).toEqual({ kind: "invalidRecord", recordNumber: 2, fieldName });
+  });
+
+  it("names the record that repeats an id", () => {
+    const { error } = parseBackupText(buildBackupText({ records: [task, task] }));
+
+    expect(error).toEqual({ kind: "duplicateId", recordNumber: 2 });
+  });
+});
+
+describe("findBackupError", () => {
+  it("accepts the output of serializeBackup", () => {
+    expect(findBackupError(serializeBackup({ exportedAt: TEST_NOW, records: [task] }))).toBeNull();
+  });
+
+  it("measures the size in UTF-8 bytes", () => {
+    expect(findBackupError("あ".repeat(MAX_BACKUP_BYTE_COUNT / 3 + 1))).toEqual({ kind: "tooLarge" });
+  }, 30_000);
+});
