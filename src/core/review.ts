@@ -1,5 +1,6 @@
 import * as z from "zod/mini";
 
+import { compareStrings } from "./collections";
 import { findNextFocusWeek, getFocusIssueIds, planWeekFocus } from "./focus";
 import { findLinkedIssue } from "./links";
 import type { RecordSet, WeeklyReview } from "./records";
@@ -9,13 +10,18 @@ import { getNextWeekStart, getWeekStart } from "./weeks";
 
 export const REVIEW_STEPS = ["unlinkedTasks", "openIssues", "focus", "dropLog"] as const;
 
+export type ReviewStep = (typeof REVIEW_STEPS)[number];
+
 export const reviewDraftSchema = z.object({
   startedAt: timestampSchema,
   step: z.enum(REVIEW_STEPS),
   keptTaskIds: z.array(z.string()),
-  linkedTaskIds: z.array(z.string()),
+  /** The tasks for which the issue picker was opened. Those that have an issue at the end count as linked. */
+  linkCandidateIds: z.array(z.string()),
   droppedRecordIds: z.array(z.string()),
   selectedIssueIds: z.array(z.string()),
+  /** By issue id, typed hypotheses that exceed the length limit and therefore cannot be saved to the issue. */
+  unsavedHypotheses: z.record(z.string(), z.string()),
 });
 
 /** The device-local progress of an unfinished weekly review. */
@@ -27,10 +33,27 @@ export function createReviewDraft({ records, now, today }: RuleContext): ReviewD
     startedAt: now,
     step: "unlinkedTasks",
     keptTaskIds: [],
-    linkedTaskIds: [],
+    linkCandidateIds: [],
     droppedRecordIds: [],
     selectedIssueIds: getFocusIssueIds(findNextFocusWeek(records.focusWeeks, today), records.issuesById),
+    unsavedHypotheses: {},
   };
+}
+
+/** Returns the position of `step`, starting at 1. */
+export function getStepNumber(step: ReviewStep): number {
+  return REVIEW_STEPS.indexOf(step) + 1;
+}
+
+export function findLastReview(reviews: readonly WeeklyReview[]): WeeklyReview | undefined {
+  return [...reviews].sort((left, right) => compareStrings(left.completedAt, right.completedAt)).at(-1);
+}
+
+/** Sorts `ids` in the order of `referenceIds`. An id that is not in `referenceIds` sorts last. */
+export function sortByReferenceOrder(ids: readonly string[], referenceIds: readonly string[]): string[] {
+  const indexesById = new Map(referenceIds.map((id, index) => [id, index]));
+  const getIndex = (id: string): number => indexesById.get(id) ?? referenceIds.length;
+  return [...ids].sort((left, right) => getIndex(left) - getIndex(right));
 }
 
 /** A link that was undone or a drop that was restored does not count. */
@@ -38,11 +61,11 @@ function countReviewActions(
   { issuesById, tasks }: RecordSet,
   draft: ReviewDraft,
 ): Pick<WeeklyReview, "linkedCount" | "droppedCount"> {
-  const linkedIds = new Set(draft.linkedTaskIds);
+  const candidateIds = new Set(draft.linkCandidateIds);
   const droppedIds = new Set(draft.droppedRecordIds);
   const droppedRecords = [...issuesById.values(), ...tasks].filter((record) => record.status === "dropped");
   return {
-    linkedCount: tasks.filter((task) => linkedIds.has(task.id) && findLinkedIssue(task, issuesById)).length,
+    linkedCount: tasks.filter((task) => candidateIds.has(task.id) && findLinkedIssue(task, issuesById)).length,
     droppedCount: droppedRecords.filter((record) => droppedIds.has(record.id)).length,
   };
 }

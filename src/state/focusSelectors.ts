@@ -2,7 +2,7 @@ import { findCurrentFocusWeek, findNextFocusWeek, getFocusIssueIds } from "../co
 import { createAppSelector, selectFocusWeeks, selectIssuesById } from "./recordSelectors";
 
 const selectCurrentFocusWeek = createAppSelector([selectFocusWeeks, (state) => state.today], findCurrentFocusWeek);
-const selectNextFocusWeek = createAppSelector([selectFocusWeeks, (state) => state.today], findNextFocusWeek);
+export const selectNextFocusWeek = createAppSelector([selectFocusWeeks, (state) => state.today], findNextFocusWeek);
 
 export const selectFocusIssueIds = createAppSelector([selectCurrentFocusWeek, selectIssuesById], getFocusIssueIds);
 export const selectNextFocusIssueIds = createAppSelector([selectNextFocusWeek, selectIssuesById], getFocusIssueIds);

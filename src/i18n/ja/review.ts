@@ -1,4 +1,87 @@
 import type { review as english } from "../en/review";
 import type { Translation } from "../translation";
 
-export const review: Translation<typeof english> = {};
+export const review: Translation<typeof english> = {
+  subtitle: "1週間を見直して、次の問いを選ぶ",
+  stepCounter: "ステップ {{number}} / {{total}}",
+  thisWeek: "今週",
+  nextWeek: "来週・{{dates}}",
+  counts: "つなげた {{linkedCount}}件・見送り {{droppedCount}}件",
+  start: {
+    title: "{{dates}}に向けて",
+    finishedTitle: "{{dates}}の準備完了",
+    unlinkedTaskCount_one: "問いのないタスク {{count}}件",
+    unlinkedTaskCount_other: "問いのないタスク {{count}}件",
+    openIssueCount_one: "検証中の問い {{count}}件",
+    openIssueCount_other: "検証中の問い {{count}}件",
+    progress: "ステップ {{number}} / {{total}}（{{date}}に開始）",
+    label: { notStarted: "週の振り返り", inProgress: "振り返りの途中", finished: "今週は振り返り済み" },
+    action: { notStarted: "振り返りをはじめる", inProgress: "続きから再開", finished: "もう一度振り返る" },
+  },
+  restart: {
+    action: "やり直す",
+    title: "最初からやり直しますか？",
+    message: "ステップ1に戻り、フォーカスを選び直します。つなげたタスク、見送り、編集した内容はそのまま残ります。",
+  },
+  overview: {
+    noFocus: "まだ決めていません。取り組みたい問いに、いつでも星をつけられます。",
+    history: "これまで",
+    lastReview: "前回の振り返り",
+    noReview: "まだありません",
+  },
+  chart: {
+    title: "今週、力を注いだところ",
+    total_one: "{{count}}件完了",
+    total_other: "{{count}}件完了",
+    totalWithFocus_one: "{{count}}件完了、うち{{focusCount}}件がフォーカス",
+    totalWithFocus_other: "{{count}}件完了、うち{{focusCount}}件がフォーカス",
+    caption: "問いの影響度ごとの内訳",
+    focus: "フォーカス",
+    otherIssues: "ほかの問い",
+    issues: "問いあり",
+    unlinked: "問いなし",
+    empty: "今週完了したタスクが、ここに積み上がっていきます。",
+  },
+  unlinkedTasks: {
+    title: "問いのないタスク",
+    subtitle: "つなげるか、見送るか、残すかを決めましょう。",
+    undecidedCount: "残り{{number}}件",
+    allDecided: "すべて確認済み",
+    link: "問いにつなげる",
+    keep: "このまま残す",
+    keepAll: "すべて残す",
+    droppedIssue: "見送った問い：{{question}}",
+    empty: { title: "すっきり片づいています", message: "整理するタスクはありません。" },
+  },
+  openIssues: {
+    title: "問いを見直す",
+    subtitle: "今の考えに更新しましょう。自動で保存されます。",
+    tooLong: "まだ保存されていません。{{maxLength}}文字以内にしてください。",
+    empty: { title: "検証中の問いはありません", message: "いま、確かめたいことはありますか？" },
+  },
+  focus: {
+    title: "フォーカスを選ぶ",
+    subtitle: "{{dates}}に取り組む問いを、2つまで。",
+    empty: { title: "選べる問いがありません", message: "決めずに進んでもかまいません。" },
+  },
+  dropLog: {
+    subtitle: "やっぱり必要なものは、ここで復元できます。",
+    sinceLastReview: "前回の振り返りから先週まで",
+    earlier: "先週まで",
+    empty: { title: "今週の見送りはありません", message: "確認はこれでおしまいです。" },
+  },
+  finish: "振り返りを終える",
+  unsaved: {
+    title_one: "長すぎて保存できない仮説があります",
+    title_other: "長すぎて保存できない仮説が{{count}}件あります",
+    message: "仮説は{{maxLength}}文字までです。このまま終えると、保存されていない文章は破棄されます。",
+    edit: "戻って短くする",
+    discard: "破棄して終える",
+  },
+  summary: {
+    title: "おつかれさまでした",
+    noFocus: "フォーカスは決めていません。そんな週があっても大丈夫です。",
+    useThisWeek: "今週のフォーカスにもする",
+    usedThisWeek: "今週のフォーカスでもあります",
+  },
+};

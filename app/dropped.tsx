@@ -1,0 +1,1 @@
+export { DropLogScreen as default } from "../src/components/dropLog/DropLogScreen";

@@ -1,0 +1,51 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { shallowEqual } from "react-redux";
+
+import { useAppNavigation } from "../../hooks/useAppNavigation";
+import { useAppSelector } from "../../hooks/useAppStore";
+import { useDateFormats } from "../../hooks/useDateFormats";
+import { selectFocusIssueIds, selectNextFocusIssueIds } from "../../state/focusSelectors";
+import { selectNextFocusWeekStart } from "../../state/reviewSelectors";
+import { RADII, SPACING } from "../../theme/metrics";
+import { AppText } from "../ui/AppText";
+import { PressableSurface } from "../ui/PressableSurface";
+import { SectionHeading } from "../ui/SectionHeading";
+import { FocusQuestion } from "./FocusQuestion";
+
+export function FocusOverview(): ReactElement {
+  const { t } = useTranslation();
+  const { openIssue } = useAppNavigation();
+  const { formatWeekRange } = useDateFormats();
+  const issueIds = useAppSelector(selectFocusIssueIds, shallowEqual);
+  const nextIssueIds = useAppSelector(selectNextFocusIssueIds, shallowEqual);
+  const dates = formatWeekRange(useAppSelector(selectNextFocusWeekStart));
+
+  function renderRow(issueId: string): ReactElement {
+    return (
+      <PressableSurface key={issueId} onPress={() => openIssue(issueId)} style={styles.row}>
+        <FocusQuestion issueId={issueId} />
+      </PressableSurface>
+    );
+  }
+
+  return (
+    <>
+      <SectionHeading label={t("issues.focus")} isAccented />
+      {issueIds.map(renderRow)}
+      {issueIds.length === 0 && (
+        <AppText variant="subtitle" color="mutedText" style={styles.emptyMessage}>
+          {t("review.overview.noFocus")}
+        </AppText>
+      )}
+      {nextIssueIds.length > 0 && <SectionHeading label={t("review.nextWeek", { dates })} />}
+      {nextIssueIds.map(renderRow)}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { justifyContent: "center", marginHorizontal: -SPACING.sm, padding: SPACING.sm, borderRadius: RADII.control },
+  emptyMessage: { paddingVertical: SPACING.sm },
+});

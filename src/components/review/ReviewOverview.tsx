@@ -1,0 +1,50 @@
+import Archive from "lucide-react-native/icons/archive";
+import CalendarCheck from "lucide-react-native/icons/calendar-check";
+import SquareCheck from "lucide-react-native/icons/square-check";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { useAppNavigation } from "../../hooks/useAppNavigation";
+import { useAppSelector } from "../../hooks/useAppStore";
+import { useDateFormats } from "../../hooks/useDateFormats";
+import { selectLastReview } from "../../state/reviewSelectors";
+import { SPACING } from "../../theme/metrics";
+import { TabScreen } from "../shell/TabScreen";
+import { GroupedList } from "../ui/GroupedList";
+import { GroupedRow } from "../ui/GroupedRow";
+import { FocusOverview } from "./FocusOverview";
+import { ReviewStartCard } from "./ReviewStartCard";
+import { WeekChart } from "./WeekChart";
+
+export function ReviewOverview(): ReactElement {
+  const { t } = useTranslation();
+  const { openScreen } = useAppNavigation();
+  const { formatDate } = useDateFormats();
+  const lastReview = useAppSelector(selectLastReview);
+
+  return (
+    <TabScreen title={t("navigation.review")} subtitle={t("review.subtitle")}>
+      <ReviewStartCard />
+      <FocusOverview />
+      <WeekChart />
+      <View style={styles.history}>
+        <GroupedList label={t("review.overview.history")}>
+          <GroupedRow
+            icon={CalendarCheck}
+            label={t("review.overview.lastReview")}
+            value={lastReview ? formatDate(lastReview.completedAt) : t("review.overview.noReview")}
+            caption={
+              lastReview &&
+              t("review.counts", { linkedCount: lastReview.linkedCount, droppedCount: lastReview.droppedCount })
+            }
+          />
+          <GroupedRow icon={SquareCheck} label={t("navigation.completed")} onPress={() => openScreen("/completed")} />
+          <GroupedRow icon={Archive} label={t("navigation.dropped")} onPress={() => openScreen("/dropped")} />
+        </GroupedList>
+      </View>
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({ history: { marginTop: SPACING.xxxl } });

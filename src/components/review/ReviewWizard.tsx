@@ -1,0 +1,72 @@
+import { useFocusEffect } from "expo-router";
+import { useCallback, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { REVIEW_STEPS, type ReviewStep } from "../../core/review";
+import { useAppNavigation } from "../../hooks/useAppNavigation";
+import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
+import { reviewDraftChanged } from "../../state/reviewDraftSlice";
+import { startOrResumeReview } from "../../state/reviewThunks";
+import { Button } from "../ui/Button";
+import { FooterBar } from "../ui/FooterBar";
+import { ScreenFrame } from "../ui/ScreenFrame";
+import { DropLogStep } from "./DropLogStep";
+import { FocusStep } from "./FocusStep";
+import { OpenIssuesStep } from "./OpenIssuesStep";
+import { UnlinkedTasksStep } from "./UnlinkedTasksStep";
+import { useFinishReview } from "./useFinishReview";
+import { useReviewKeys } from "./useReviewKeys";
+import { WizardHeader } from "./WizardHeader";
+
+const STEP_COMPONENTS: Record<ReviewStep, () => ReactElement> = {
+  unlinkedTasks: UnlinkedTasksStep,
+  openIssues: OpenIssuesStep,
+  focus: FocusStep,
+  dropLog: DropLogStep,
+};
+
+/** All progress is in the stored review draft, so the screen can be left at any time without a confirmation. */
+export function ReviewWizard({ onFinished }: { onFinished: (reviewId: string) => void }): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { openTab } = useAppNavigation();
+  const finishReview = useFinishReview(onFinished);
+  const step = useAppSelector((state) => state.reviewDraft?.step ?? REVIEW_STEPS[0]);
+  const previousStep = REVIEW_STEPS[REVIEW_STEPS.indexOf(step) - 1];
+  const nextStep = REVIEW_STEPS[REVIEW_STEPS.indexOf(step) + 1];
+  const StepComponent = STEP_COMPONENTS[step];
+
+  function closeWizard(): void {
+    openTab("review");
+  }
+
+  function advanceStep(): void {
+    if (nextStep) {
+      dispatch(reviewDraftChanged({ step: nextStep }));
+    } else {
+      void finishReview();
+    }
+  }
+
+  useFocusEffect(useCallback(() => dispatch(startOrResumeReview()), [dispatch]));
+  useReviewKeys({ onDismiss: closeWizard, onSubmit: advanceStep });
+
+  return (
+    <ScreenFrame header={<WizardHeader step={step} onClose={closeWizard} />}>
+      <StepComponent />
+      <FooterBar direction="row" isPlain>
+        {previousStep && (
+          <Button
+            label={t("common.back")}
+            variant="secondary"
+            onPress={() => dispatch(reviewDraftChanged({ step: previousStep }))}
+          />
+        )}
+        <Button label={t(nextStep ? "common.next" : "review.finish")} onPress={advanceStep} style={styles.mainButton} />
+      </FooterBar>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({ mainButton: { flexGrow: 1 } });

@@ -1,0 +1,23 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SPACING } from "../../theme/metrics";
+import { AppText } from "../ui/AppText";
+import { useInitialFocus } from "./useInitialFocus";
+
+/** Takes the focus, so that after a step change screen readers and the Tab key continue from the top of the step. */
+export function StepHeading({ title, subtitle }: { title: string; subtitle: string }): ReactElement {
+  const titleRef = useInitialFocus();
+  return (
+    <View style={styles.heading}>
+      <AppText ref={titleRef} variant="title" headingLevel={1}>
+        {title}
+      </AppText>
+      <AppText variant="subtitle" color="mutedText">
+        {subtitle}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { paddingTop: SPACING.lg, paddingBottom: SPACING.lg } });
