@@ -51,7 +51,7 @@ export function QuestionLine({ row }: { row: TaskRowModel }): ReactElement {
     >
       {isInFocus && <FocusStar size={12} alignWith="caption" />}
       {isAnswered && <Tag label={t("go.issueAnswered")} color="success" />}
-      <AppText variant="caption" color="mutedText" numberOfLines={isLargeText ? undefined : 2} style={styles.question}>
+      <AppText variant="caption" color="mutedText" numberOfLines={isLargeText ? undefined : 1} style={styles.question}>
         {issue.question}
       </AppText>
     </PressableSurface>

@@ -48,6 +48,7 @@ export function CaptureField({ onCaptured, ref }: CaptureFieldProps): ReactEleme
       label={t("inbox.capture.label")}
       isLabelHidden
       placeholder={t("inbox.capture.placeholder")}
+      mode={isLargeText ? "paragraph" : "singleLine"}
       icon={isLargeText ? undefined : Plus}
       value={title}
       onChangeText={setTitle}

@@ -3,14 +3,13 @@ import { useRef, useState } from "react";
 import { useForm, useWatch, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { pickChangedFields } from "../../core/changedFields";
 import type { Task, TaskInput } from "../../core/records";
 import { taskInputSchema } from "../../core/recordSchemas";
 import { findLengthError, TEXT_LIMITS } from "../../core/text";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
 import type { CommitResult } from "../../state/commitChanges";
 import { selectTask } from "../../state/recordSelectors";
-import { createTask, updateTask } from "../../state/taskThunks";
+import { saveTaskDraft } from "../../state/taskDraftThunks";
 import { useChangeFeedback } from "../changes/useChangeFeedback";
 import { useModalScreen } from "../overlay/useModalScreen";
 import { useTaskActions } from "./useTaskActions";
@@ -49,9 +48,7 @@ export function useTaskForm(taskId: string | null, initialValues: TaskInput): Ta
   const isSavedRef = useRef(false);
 
   function commitValues(values: TaskInput): CommitResult {
-    const result = dispatch(
-      storedTask ? updateTask(storedTask.id, pickChangedFields(initialValues, values)) : createTask(values),
-    );
+    const result = dispatch(saveTaskDraft({ taskId, initialValues, values }));
     showResult(result, storedTask ? undefined : { message: t("tasks.toast.created", { title: values.title }) });
     return result;
   }
