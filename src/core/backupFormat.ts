@@ -25,7 +25,7 @@ export type BackupError =
   | { kind: "invalidRecord"; recordNumber: number; fieldName: string }
   | { kind: "duplicateId"; recordNumber: number };
 
-export type BackupParseResult = { ok: true; backup: Backup } | { ok: false; error: BackupError };
+type BackupParseResult = { ok: true; backup: Backup } | { ok: false; error: BackupError };
 
 export function serializeBackup({ exportedAt, records }: Backup): string {
   return JSON.stringify({ format: FORMAT_NAME, formatVersion: FORMAT_VERSION, exportedAt, records });

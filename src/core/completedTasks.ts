@@ -3,7 +3,7 @@ import { compareByManualOrder } from "./ordering";
 import type { Task } from "./records";
 import { formatCalendarDate, getStartTimeOfDate } from "./weeks";
 
-export interface CompletedDay {
+interface CompletedDay {
   /** Local calendar date, `yyyy-MM-dd`. */
   date: string;
   taskIds: string[];

@@ -20,5 +20,6 @@ export async function pickFile(): Promise<PickedFile | null> {
   }
   // `asset.size` can be missing on Android, so the size is that of the picker's copy in the cache.
   const file = new File(asset.uri);
-  return { byteCount: file.size, readBytes: () => file.bytes() };
+  // The copy is deleted because "Delete all data" does not clear the cache.
+  return { byteCount: file.size, readBytes: () => file.bytes().finally(() => file.delete()) };
 }

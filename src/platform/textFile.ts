@@ -7,5 +7,6 @@ export interface TextFile {
 /** A file that the user chose. Its size is known before its content is read. */
 export interface PickedFile {
   byteCount: number;
+  /** Can be called once. */
   readBytes: () => Promise<Uint8Array>;
 }

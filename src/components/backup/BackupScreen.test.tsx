@@ -158,6 +158,14 @@ describe("import", () => {
     expect(readBytes).not.toHaveBeenCalled();
   });
 
+  it("deletes the picker's copy of the file", async () => {
+    await renderBackup();
+
+    await chooseBackup([task]);
+
+    expect(new File(Paths.cache, "chosen.json").exists).toBe(false);
+  });
+
   it("reports a file that cannot be opened", async () => {
     jest.mocked(getDocumentAsync).mockRejectedValueOnce(new Error("Failed to read the selected document"));
     await renderBackup();

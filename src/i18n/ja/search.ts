@@ -3,7 +3,7 @@ import type { Translation } from "../translation";
 
 export const search: Translation<typeof english> = {
   field: "イシューとタスクを検索",
-  placeholder: "覚えている言葉で検索",
+  placeholder: "キーワード",
   clear: "検索語を消去",
   promptTitle: "書いたことをすべて検索",
   promptMessage: "問い、仮説、結論、タスク、メモから探します。答えが出たものや見送ったものも見つかります。",
