@@ -1,7 +1,7 @@
 import Archive from "lucide-react-native/icons/archive";
 import Sun from "lucide-react-native/icons/sun";
 import Trash from "lucide-react-native/icons/trash";
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -31,8 +31,18 @@ export interface TaskFormProps {
 export function TaskForm({ taskId, initialValues, focusedField, isFinding }: TaskFormProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { control, task, isTooLong, saveTask, dropTask, deleteTask, closeScreen } = useTaskForm(taskId, initialValues);
+  const { control, setFocus, task, isTooLong, saveTask, dropTask, deleteTask, closeScreen } = useTaskForm(
+    taskId,
+    initialValues,
+  );
   const { value: today, onChange: setToday } = useController({ control, name: "today" }).field;
+
+  // A browser ignores `autoFocus` if the editor mounts behind the change prompt, which is hidden one render later.
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => focusedField === "note" && setFocus("note"));
+    return () => cancelAnimationFrame(frameId);
+  }, [focusedField, setFocus]);
+
   const noteKind = isFinding ? "finding" : "note";
   const noteField = (
     <FormTextField

@@ -34,7 +34,7 @@ interface TaskRowFrameProps {
   children?: ReactNode;
 }
 
-/** What every task row has: checkbox, title, "+", swipes and the row menu. At large text sizes the title has its own line. */
+/** What every task row has: checkbox, title, "+", swipes and the row menu. Large text stacks them. */
 export function TaskRowFrame({ row, isMuted = false, caption, badge, children }: TaskRowFrameProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -16,7 +16,7 @@ interface DelayedRemoval {
   retainTask: (openTask: Task) => void;
 }
 
-/** Keeps done rows in position until `REMOVAL_DELAY_MS` after the list's last completion, so no row moves between taps. */
+/** Keeps done rows in position until `REMOVAL_DELAY_MS` after the last completion, so no row moves between taps. */
 export function useDelayedRemoval(): DelayedRemoval {
   const [todayByTaskId, setTodayByTaskId] = useState(NO_TODAY_FLAGS);
   const storedTasks = useAppSelector(

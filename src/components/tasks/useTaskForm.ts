@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useRef, useState } from "react";
-import { useForm, useWatch, type Control } from "react-hook-form";
+import { useForm, useWatch, type Control, type UseFormSetFocus } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import type { Task, TaskInput } from "../../core/records";
@@ -16,6 +16,7 @@ import { useTaskActions } from "./useTaskActions";
 
 interface TaskFormModel {
   control: Control<TaskInput>;
+  setFocus: UseFormSetFocus<TaskInput>;
   /** Undefined for a new task, and for one that was deleted elsewhere. Saving then creates a task. */
   task: Task | undefined;
   isTooLong: boolean;
@@ -35,7 +36,7 @@ export function useTaskForm(taskId: string | null, initialValues: TaskInput): Ta
   const dispatch = useAppDispatch();
   const { showResult } = useChangeFeedback();
   const taskActions = useTaskActions();
-  const { control, handleSubmit, formState } = useForm<TaskInput>({
+  const { control, setFocus, handleSubmit, formState } = useForm<TaskInput>({
     defaultValues: initialValues,
     resolver: zodResolver(taskInputSchema),
   });
@@ -75,6 +76,7 @@ export function useTaskForm(taskId: string | null, initialValues: TaskInput): Ta
 
   return {
     control,
+    setFocus,
     task: closingTask ?? storedTask,
     isTooLong,
     saveTask: () => saveAndClose(),
