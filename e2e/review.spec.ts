@@ -99,7 +99,7 @@ test("Escape closes a dialog without closing the review", async ({ page, openApp
   await expect(getButton(page, "Link: Call supplier")).toBeFocused();
 });
 
-test("a reload of the summary does not start another review", async ({ page, openApp }) => {
+test("a reloaded summary still closes to a finished review", async ({ page, openApp }) => {
   await openApp({ path: "/weekly-review" });
   for (const name of ["Next", "Next", "Next", "Finish"]) {
     await getButton(page, name).click();
@@ -108,6 +108,7 @@ test("a reload of the summary does not start another review", async ({ page, ope
 
   await page.reload();
   await getButton(page, "Done").click();
+  await getButton(page, "Review again").click();
 
-  await expect(getButton(page, "Review again")).toBeVisible();
+  await expect(getTitle(page, "Floating tasks")).toBeVisible();
 });
