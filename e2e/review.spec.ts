@@ -52,7 +52,7 @@ test("a whole review works by keyboard alone", async ({ page, openApp }) => {
   await pressKeys(page, "ControlOrMeta+Enter");
 
   await expect(getTitle(page, "Revisit questions")).toBeFocused();
-  await pressKeys(page, "Tab");
+  await pressKeys(page, "Tab", "Tab");
   await page.keyboard.type("not now");
   await expect(getHypothesisField(page)).toHaveValue("not now");
   await pressKeys(page, "ControlOrMeta+Enter");

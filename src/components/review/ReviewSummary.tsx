@@ -21,8 +21,8 @@ import { Icon } from "../ui/Icon";
 import { ScreenFrame } from "../ui/ScreenFrame";
 import { ScrollBody } from "../ui/ScrollBody";
 import { FocusQuestion } from "./FocusQuestion";
-import { useInitialFocus } from "./useInitialFocus";
 import { useReviewKeys } from "./useReviewKeys";
+import { useTextFocus } from "./useTextFocus";
 
 export function ReviewSummary({ reviewId }: { reviewId: string }): ReactElement {
   const styles = useStyles();
@@ -31,7 +31,7 @@ export function ReviewSummary({ reviewId }: { reviewId: string }): ReactElement 
   const { openTab } = useAppNavigation();
   const { showResult } = useChangeFeedback();
   const { formatWeekRange } = useDateFormats();
-  const titleRef = useInitialFocus();
+  const titleRef = useTextFocus();
   const review = useAppSelector((state) => selectWeeklyReviews(state).find(({ id }) => id === reviewId));
   const nextFocusIssueIds = useAppSelector(selectNextFocusIssueIds);
   const hasCurrentFocus = useAppSelector((state) => selectFocusIssueIds(state).length > 0);

@@ -3,11 +3,11 @@ import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../../theme/metrics";
 import { AppText } from "../ui/AppText";
-import { useInitialFocus } from "./useInitialFocus";
+import { useTextFocus } from "./useTextFocus";
 
 /** Takes the focus, so that after a step change screen readers and the Tab key continue from the top of the step. */
 export function StepHeading({ title, subtitle }: { title: string; subtitle: string }): ReactElement {
-  const titleRef = useInitialFocus();
+  const titleRef = useTextFocus();
   return (
     <View style={styles.heading}>
       <AppText ref={titleRef} variant="title" headingLevel={1}>

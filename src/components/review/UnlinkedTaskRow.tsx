@@ -1,5 +1,5 @@
 import Check from "lucide-react-native/icons/check";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -14,18 +14,27 @@ import { SPACING } from "../../theme/metrics";
 import { useTaskActions } from "../tasks/useTaskActions";
 import { AppText } from "../ui/AppText";
 import { RowChip } from "../ui/RowChip";
+import { useTextFocus } from "./useTextFocus";
 
-export const UnlinkedTaskRow = memo(function UnlinkedTaskRow({ task }: { task: Task }): ReactElement {
+interface UnlinkedTaskRowProps {
+  task: Task;
+  isFocusRequested: boolean;
+  onFocused: () => void;
+  onLinked: () => void;
+}
+
+export function UnlinkedTaskRow({ task, isFocusRequested, onFocused, onLinked }: UnlinkedTaskRowProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const taskActions = useTaskActions();
+  const titleRef = useTextFocus(isFocusRequested, onFocused);
   const isKept = useAppSelector((state) => selectKeptTaskIds(state).has(task.id));
   const droppedIssue = useAppSelector((state) => (task.issueId ? selectIssue(state, task.issueId) : undefined));
 
   function openLinkPicker(): void {
     dispatch(linkCandidateAdded(task.id));
-    taskActions.openLinkPicker(task.id);
+    taskActions.openLinkPicker(task.id, onLinked);
   }
 
   function dropTask(): void {
@@ -35,7 +44,9 @@ export const UnlinkedTaskRow = memo(function UnlinkedTaskRow({ task }: { task: T
 
   return (
     <View style={styles.row}>
-      <AppText color={isKept ? "mutedText" : "text"}>{task.title}</AppText>
+      <AppText ref={titleRef} color={isKept ? "mutedText" : "text"}>
+        {task.title}
+      </AppText>
       {droppedIssue && (
         <AppText variant="caption" color="mutedText">
           {t("review.unlinkedTasks.droppedIssue", { question: droppedIssue.question })}
@@ -54,7 +65,7 @@ export const UnlinkedTaskRow = memo(function UnlinkedTaskRow({ task }: { task: T
       </View>
     </View>
   );
-});
+}
 
 const useStyles = createStylesHook(({ colors }) => ({
   row: { gap: 2, paddingTop: 14, paddingBottom: SPACING.sm, borderBottomWidth: 1, borderColor: colors.separator },

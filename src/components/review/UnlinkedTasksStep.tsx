@@ -1,6 +1,6 @@
 import CheckCheck from "lucide-react-native/icons/check-check";
 import Inbox from "lucide-react-native/icons/inbox";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -10,6 +10,7 @@ import { selectUndecidedTaskCount } from "../../state/reviewSelectors";
 import { setTasksKept } from "../../state/reviewThunks";
 import { selectUnlinkedTasks } from "../../state/taskSelectors";
 import { SPACING } from "../../theme/metrics";
+import { useIsOverlayOpen } from "../overlay/useOverlay";
 import { AppText } from "../ui/AppText";
 import { Chip } from "../ui/Chip";
 import { EmptyState } from "../ui/EmptyState";
@@ -43,11 +44,22 @@ function KeepAllBar({ taskIds }: { taskIds: readonly string[] }): ReactElement {
 export function UnlinkedTasksStep(): ReactElement {
   const { t } = useTranslation();
   const tasks = useAppSelector(selectUnlinkedTasks);
+  const isOverlayOpen = useIsOverlayOpen();
+  // A link removes the button that opened the picker, so the focus goes to the adjacent row when the picker closes.
+  const [taskIdToFocus, setTaskIdToFocus] = useState<string>();
+
   return (
     <VirtualList
       data={tasks}
       keyExtractor={(task) => task.id}
-      renderItem={({ item }) => <UnlinkedTaskRow task={item} />}
+      renderItem={({ item, index }) => (
+        <UnlinkedTaskRow
+          task={item}
+          isFocusRequested={item.id === taskIdToFocus && !isOverlayOpen}
+          onFocused={() => setTaskIdToFocus(undefined)}
+          onLinked={() => setTaskIdToFocus((tasks[index + 1] ?? tasks[index - 1])?.id)}
+        />
+      )}
       header={
         <>
           <StepHeading title={t("review.unlinkedTasks.title")} subtitle={t("review.unlinkedTasks.subtitle")} />
