@@ -40,7 +40,7 @@ export const review: Translation<typeof english> = {
     otherIssues: "ほかの問い",
     issues: "問いあり",
     unlinked: "問いなし",
-    empty: "今週完了したタスクが、ここに積み上がっていきます。",
+    empty: "今週完了したタスクが、ここに並びます。",
   },
   unlinkedTasks: {
     title: "問いのないタスク",
@@ -56,7 +56,7 @@ export const review: Translation<typeof english> = {
   openIssues: {
     title: "問いを見直す",
     subtitle: "今の考えに更新しましょう。自動で保存されます。",
-    tooLong: "まだ保存されていません。{{maxLength}}文字以内にしてください。",
+    tooLong: "未保存です。{{maxLength}}文字以内にしてください。",
     empty: { title: "検証中の問いはありません", message: "いま、確かめたいことはありますか？" },
   },
   focus: {
@@ -72,7 +72,7 @@ export const review: Translation<typeof english> = {
   },
   finish: "完了する",
   unsaved: {
-    title_one: "長すぎて保存できない仮説があります",
+    title_one: "長すぎて保存できない仮説が{{count}}件あります",
     title_other: "長すぎて保存できない仮説が{{count}}件あります",
     message: "仮説は{{maxLength}}文字までです。このまま完了すると、保存されていない文章は破棄されます。",
     edit: "戻って短くする",
