@@ -61,6 +61,17 @@ test("Escape during a composition keeps the conclusion sheet open with its text"
   await expect(page.getByRole("dialog")).toHaveAccessibleName("What’s the answer?");
 });
 
+test("typing continues at the end of the prefilled conclusion", async ({ page, openApp }) => {
+  await openApp({ records, path: PANE_PATH });
+  await page.getByRole("button", { name: "Answered" }).click();
+  const field = page.getByRole("textbox", { name: "Conclusion" });
+  await expect(field).toBeFocused();
+
+  await page.keyboard.type(" Mostly.");
+
+  await expect(field).toHaveValue("The *price*. Mostly.");
+});
+
 test("a composition that passes the question's limit survives a store update", async ({ page, openApp }) => {
   const prefix = "あ".repeat(198);
   await openApp({ path: "/issue-editor", now: TEST_NOW });
@@ -141,5 +152,21 @@ for (const [screenName, path] of [
     const { violations } = await new AxeBuilder({ page }).withTags(["wcag2a", "wcag2aa", "wcag22aa"]).analyze();
 
     expect(violations).toEqual([]);
+  });
+}
+
+for (const fontScale of [2, 3.1]) {
+  test(`a 200-character question wraps at 320 pt with text at scale ${fontScale}`, async ({ page, openApp }) => {
+    const longIssue = buildIssue({ question: "問".repeat(200), parentId: subIssue.id });
+    const session = await page.context().newCDPSession(page);
+    await session.send("Page.setFontSizes", { fontSizes: { standard: Math.round(16 * fontScale) } });
+    await page.setViewportSize({ width: 320, height: 640 });
+
+    await openApp({ records: [...records, longIssue], path: "/issues", settings: { language: "ja" } });
+
+    const { x, width, height } = await page.getByText(longIssue.question).boundingBox();
+    expect(x + width).toBeLessThanOrEqual(320);
+    expect(height).toBeGreaterThan(640);
+    await page.getByRole("button", { name: `「${longIssue.question}」に追加` }).click({ trial: true });
   });
 }

@@ -1,3 +1,4 @@
+import { pickChangedFields } from "./changedFields";
 import { planIssueCreation, planIssueCreationFromTask, planIssueUpdate } from "./issues";
 import type { IssueInput } from "./records";
 import type { RuleContext, RuleResult } from "./rules";
@@ -13,11 +14,6 @@ export interface IssueDraft {
   values: IssueInput;
 }
 
-function pickChangedValues({ initialValues, values }: IssueDraft): Partial<IssueInput> {
-  const initialValuesByName: Record<string, unknown> = initialValues;
-  return Object.fromEntries(Object.entries(values).filter(([name, value]) => value !== initialValuesByName[name]));
-}
-
 /** Replaces the id of a parent that was deleted while the editor was open with null. */
 function clearMissingParent<Input extends Partial<IssueInput>>({ records }: RuleContext, input: Input): Input {
   return input.parentId && !records.issuesById.has(input.parentId) ? { ...input, parentId: null } : input;
@@ -25,10 +21,10 @@ function clearMissingParent<Input extends Partial<IssueInput>>({ records }: Rule
 
 /** Updates only the fields that the user changed. If the issue is new or was deleted meanwhile, creates one. */
 export function planIssueDraftSave(context: RuleContext, draft: IssueDraft): RuleResult {
-  const { issueId, fromTaskId } = draft;
+  const { issueId, fromTaskId, initialValues, values } = draft;
   if (issueId && context.records.issuesById.has(issueId)) {
-    return planIssueUpdate(context, issueId, clearMissingParent(context, pickChangedValues(draft)));
+    return planIssueUpdate(context, issueId, clearMissingParent(context, pickChangedFields(initialValues, values)));
   }
-  const input = clearMissingParent(context, draft.values);
+  const input = clearMissingParent(context, values);
   return fromTaskId ? planIssueCreationFromTask(context, fromTaskId, input) : planIssueCreation(context, input);
 }

@@ -23,6 +23,15 @@ it("opens the conclusion sheet from Mark answered", async () => {
   expect(screen.getByLabelText("Conclusion")).toHaveDisplayValue(issue.hypothesis);
 });
 
+it("removes the completion toast, which would cover the conclusion sheet", async () => {
+  await openPrompt();
+  expect(screen.getByRole("button", { name: "Undo" })).toBeOnTheScreen();
+
+  await pressControl("Mark answered");
+
+  expect(screen.queryByRole("button", { name: "Undo" })).toBeNull();
+});
+
 it("opens the issue editor from Edit question", async () => {
   await openPrompt();
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
-import { StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, TextInput } from "react-native";
 
 import { buildFocusWeek, buildIssue, buildTask, buildTombstone, TEST_NOW } from "../../../test/builders";
 import { finishAnimations, pressControl, setKeyboardHeight, setReducedMotion } from "../../../test/jest/interactions";
@@ -139,4 +139,16 @@ it("keeps a 1,000-character field within the space above a 300 pt keyboard at 36
   const { maxHeight } = StyleSheet.flatten(screen.getByLabelText("Conclusion").props.style);
   expect(maxHeight).toBeLessThan(heightAboveFooter);
   expect(screen.getByRole("button", { name: "Confirm" })).toBeEnabled();
+});
+
+it("scrolls the field and its counter into view when the keyboard shortens the sheet", async () => {
+  await openSheet();
+  const focusedInput = { measureLayout: (_content, onSuccess) => onSuccess(20, 150, 320, 120) };
+  const focusSpy = jest.spyOn(TextInput.State, "currentlyFocusedInput").mockReturnValue(focusedInput);
+  setKeyboardHeight(300);
+
+  fireEvent(screen.getByLabelText("Conclusion"), "layout", { nativeEvent: { layout: { height: 190 } } });
+  focusSpy.mockRestore();
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 112, animated: false });
 });

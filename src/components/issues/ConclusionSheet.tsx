@@ -20,6 +20,7 @@ import { getLengthMessage } from "../ui/FormTextField";
 import { TextField } from "../ui/TextField";
 import { ConclusionConflictBanner } from "./ConclusionConflictBanner";
 import { FindingList } from "./FindingList";
+import { useEarlierToastRemoval } from "./useEarlierToastRemoval";
 
 /** The status bar, the sheet's top margin, handle and footer, and the field's padding and counter. */
 const RESERVED_HEIGHT = 240;
@@ -38,6 +39,7 @@ export function ConclusionSheet({ issueId }: { issueId: string }): ReactElement 
   const dispatch = useAppDispatch();
   const closeOverlay = useCloseOverlay();
   const { showResult } = useChangeFeedback();
+  useEarlierToastRemoval();
   const visibleLineCount = useVisibleLineCount();
   const storedIssue = useAppSelector((state) => selectIssue(state, issueId));
   // The closing sheet shows the issue as it was before Confirm, so that its own answer is not reported as a conflict.
@@ -89,7 +91,7 @@ export function ConclusionSheet({ issueId }: { issueId: string }): ReactElement 
         error={isDirty ? lengthMessage : undefined}
       />
       {!!previousConclusion && previousConclusion !== draft && (
-        <Card stripColor="success" label={t("issues.previousConclusion")}>
+        <Card stripColor="mutedText" label={t("issues.previousConclusion")}>
           <AppText variant="subtitle" color="secondaryText" selectable>
             {previousConclusion}
           </AppText>

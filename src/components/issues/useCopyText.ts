@@ -3,12 +3,13 @@ import { useTranslation } from "react-i18next";
 
 import { useToast } from "../overlay/useToast";
 
-/** Returns a function that copies `text` to the clipboard and reports the result in a toast. */
-export function useCopyText(): (text: string) => Promise<void> {
+/** Returns a function that copies `text` and resolves to true on success. A toast reports either result. */
+export function useCopyText(): (text: string) => Promise<boolean> {
   const { t } = useTranslation();
   const { showToast } = useToast();
   return async (text) => {
     const isCopied = await setStringAsync(text).catch(() => false);
     showToast({ message: t(isCopied ? "issues.toast.copied" : "issues.toast.copyFailed") });
+    return isCopied;
   };
 }

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { ScrollView } from "react-native-gesture-handler";
 
 import { useLayout } from "../../hooks/useLayout";
 import { SCREEN_MARGIN, SPACING } from "../../theme/metrics";
@@ -11,8 +10,12 @@ import { DialogFrame } from "./DialogFrame";
 import type { DialogAction } from "./dialogTypes";
 import { OverlayLayer } from "./OverlayLayer";
 import { SheetHeader, type SheetHeading } from "./SheetHeader";
+import { SheetScrollView } from "./SheetScrollView";
 import { useKeyboardHeight } from "./softKeyboard";
 import { useCloseOverlay } from "./useOverlay";
+
+/** Above this scale, pinned buttons would leave no room for the content, so they scroll with it. */
+const MAX_PINNED_FOOTER_FONT_SCALE = 2;
 
 export interface SheetLayoutProps extends SheetHeading {
   /** Takes the full height and does not scroll, for content that has its own virtualized list. */
@@ -40,10 +43,12 @@ export function SheetLayout({
   children,
   ...heading
 }: SheetLayoutProps): ReactElement {
-  const { isWide } = useLayout();
+  const { isWide, isLargeText, fontScale } = useLayout();
   const isKeyboardVisible = useKeyboardHeight() > 0;
   const closeOverlay = useCloseOverlay();
   const hasFooter = Boolean(primaryAction ?? cancelLabel ?? footer);
+  const isFooterTooTall = isKeyboardVisible ? isLargeText : fontScale > MAX_PINNED_FOOTER_FONT_SCALE;
+  const isFooterPinned = isTall || !isFooterTooTall;
 
   function cancelSheet(): void {
     closeOverlay();
@@ -60,6 +65,22 @@ export function SheetLayout({
 
   const hasCloseButton = cancelLabel === undefined && (isWide || isTall);
   const header = <SheetHeader {...heading} onClose={hasCloseButton ? dismissSheet : undefined} />;
+  const buttons = hasFooter && (
+    <View
+      style={[styles.footer, isFooterPinned && styles.pinnedFooter, (isWide || isKeyboardVisible) && styles.footerRow]}
+    >
+      {primaryAction && (
+        <Button
+          label={primaryAction.label}
+          variant={primaryAction.tone}
+          disabled={primaryAction.disabled}
+          onPress={() => primaryAction.onPress()}
+        />
+      )}
+      {footer}
+      {cancelLabel !== undefined && <Button label={cancelLabel} variant="plain" onPress={cancelSheet} />}
+    </View>
+  );
   const body = (
     <>
       {isTall ? (
@@ -68,30 +89,13 @@ export function SheetLayout({
           {children}
         </View>
       ) : (
-        <ScrollView
-          style={styles.scrollView}
-          contentContainerStyle={styles.content}
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-        >
+        <SheetScrollView>
           {header}
           {children}
-        </ScrollView>
+          {!isFooterPinned && buttons}
+        </SheetScrollView>
       )}
-      {hasFooter && (
-        <View style={[styles.footer, (isWide || isKeyboardVisible) && styles.footerRow]}>
-          {primaryAction && (
-            <Button
-              label={primaryAction.label}
-              variant={primaryAction.tone}
-              disabled={primaryAction.disabled}
-              onPress={() => primaryAction.onPress()}
-            />
-          )}
-          {footer}
-          {cancelLabel !== undefined && <Button label={cancelLabel} variant="plain" onPress={cancelSheet} />}
-        </View>
-      )}
+      {isFooterPinned && buttons}
     </>
   );
 
@@ -114,9 +118,8 @@ export function SheetLayout({
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0 },
-  content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.md },
   tallContent: { flex: 1, gap: SPACING.md },
-  footer: { gap: 10, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  footer: { gap: 10 },
+  pinnedFooter: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
   footerRow: { flexDirection: "row-reverse", flexWrap: "wrap" },
 });

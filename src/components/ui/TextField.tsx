@@ -67,6 +67,8 @@ export function TextField({
   const { colors, scheme, getLineHeight } = useTheme();
   const messagesId = useId();
   const [isFocused, setIsFocused] = useState(false);
+  // A browser puts the caret of an autofocused field before its text, while phones put it after.
+  const [initialSelection] = useState({ start: inputProps.value.length, end: inputProps.value.length });
   const getInputHeight = (lineCount: number): number =>
     lineCount * getLineHeight(isProminent ? "subheading" : "body") + 2 * INPUT_PADDING;
 
@@ -92,6 +94,7 @@ export function TextField({
           selectionColor={Platform.OS === "android" ? `${colors.accent}66` : colors.accentText}
           selectionHandleColor={colors.accentText}
           cursorColor={colors.accentText}
+          selection={Platform.OS === "web" && inputProps.autoFocus ? initialSelection : undefined}
           {...(mode !== "multiline" && createSubmitProps(onSubmit))}
           {...inputProps}
           onFocus={(event) => {

@@ -73,7 +73,10 @@ export const issues = {
     addTask: "Add a task",
     addFirstTask: "Add a task that tests it",
     addSubIssue: "Add a sub-issue",
-    dropped: { title: "You dropped this question", message: "Its open tasks wait in Inbox. Restore it any time." },
+    dropped: {
+      title: "You dropped this question",
+      message: "Until you restore it, any open tasks it has wait in Inbox.",
+    },
     notFound: { title: "This issue isn’t here", message: "It may have been deleted.", action: "Go back" },
   },
   editor: {

@@ -75,7 +75,7 @@ export const issues: Translation<typeof english> = {
     addSubIssue: "サブイシューを追加",
     dropped: {
       title: "見送った問いです",
-      message: "未完了のタスクはインボックスにあります。いつでも復元できます。",
+      message: "復元するまで、未完了のタスクはインボックスに入ります。",
     },
     notFound: { title: "イシューが見つかりません", message: "削除されたのかもしれません。", action: "前の画面に戻る" },
   },
@@ -94,7 +94,7 @@ export const issues: Translation<typeof english> = {
   },
   picker: {
     title: "そもそも、問いは？",
-    filter: "問いを絞り込む",
+    filter: "問いを探す",
     createIssue: "ここからイシューを立てる",
     empty: { title: "検証中の問いはありません", message: "問いを立てると、ここから選べます。" },
     noMatch: { title: "一致する問いがありません", message: "別の言葉で試してみてください。" },

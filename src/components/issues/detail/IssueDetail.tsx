@@ -51,7 +51,7 @@ export function IssueDetail({ issueId, presentation }: IssueDetailProps): ReactE
   const body = issue ? (
     <>
       <IssueDetailList issue={issue} />
-      <FooterBar>
+      <FooterBar isPlain={issue.status === "answered"}>
         <StatusButton issue={issue} />
       </FooterBar>
     </>

@@ -95,7 +95,14 @@ export function IssueSummary({ issue }: { issue: Issue }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  parentLink: { flexDirection: "row", alignItems: "center", gap: 6, borderRadius: RADII.badge, outlineOffset: -2 },
+  parentLink: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.badge,
+    outlineOffset: -2,
+  },
   parentQuestion: { flex: 1 },
   question: { marginTop: SPACING.xs },
   chips: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm, marginTop: 6, marginBottom: 10 },

@@ -40,12 +40,12 @@ export function IssueRowFrame({
 }: IssueRowFrameProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { issue, isInFocus, isDisplayed = false, actions } = row;
+  const { issue, isDisplayed = false, actions } = row;
   const menuProps = useRowMenu(createIssueRowMenu(t, row));
-  const captionParts = useIssueCaption(issue, { isPinned, hiddenChildCount });
+  const captionParts = useIssueCaption(row, { isPinned, hiddenChildCount });
   const labelParts = [
     issue.question,
-    ...(isInFocus ? [t("issues.focus")] : []),
+    ...(isPinned ? [t("issues.focus")] : []),
     t("common.leverage.description", { value: issue.leverage, max: MAX_LEVERAGE }),
     ...captionParts.map((part) => part.text),
   ];

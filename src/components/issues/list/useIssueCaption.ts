@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 
-import type { Issue } from "../../../core/records";
 import { useAppSelector } from "../../../hooks/useAppStore";
 import { selectNextFocusIssueIds } from "../../../state/focusSelectors";
 import { selectParentIssue } from "../../../state/issueSelectors";
 import { selectIssueTaskCount } from "../../../state/taskSelectors";
 import type { ColorName } from "../../../theme/colors";
+import type { IssueRowModel } from "./useIssueRow";
 
 export interface CaptionPart {
   kind: "text" | "tag" | "line";
@@ -20,7 +20,10 @@ interface CaptionOptions {
 }
 
 /** Returns what a row shows below its question, which is also the rest of its accessible name. */
-export function useIssueCaption(issue: Issue, { isPinned, hiddenChildCount }: CaptionOptions): CaptionPart[] {
+export function useIssueCaption(
+  { issue, isInFocus }: IssueRowModel,
+  { isPinned, hiddenChildCount }: CaptionOptions,
+): CaptionPart[] {
   const { t } = useTranslation();
   const openTaskCount = useAppSelector((state) => selectIssueTaskCount(state, issue.id, "open"));
   const isNextFocus = useAppSelector((state) => selectNextFocusIssueIds(state).includes(issue.id));
@@ -41,6 +44,9 @@ export function useIssueCaption(issue: Issue, { isPinned, hiddenChildCount }: Ca
       text: t("issues.list.subIssueCount", { count: hiddenChildCount }),
       color: "secondaryText",
     });
+  }
+  if (isInFocus && !isPinned) {
+    parts.push({ kind: "tag", text: t("issues.focus"), color: "accentText" });
   }
   if (isNextFocus) {
     parts.push({ kind: "tag", text: t("issues.nextFocus"), color: "accentText" });

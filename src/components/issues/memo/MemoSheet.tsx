@@ -7,6 +7,7 @@ import { saveTextFile } from "../../../platform/files";
 import type { TextFile } from "../../../platform/textFile";
 import { RADII, SPACING } from "../../../theme/metrics";
 import { Sheet } from "../../overlay/Sheet";
+import { useCloseOverlay } from "../../overlay/useOverlay";
 import { AppText } from "../../ui/AppText";
 import { Button } from "../../ui/Button";
 import { useCopyText } from "../useCopyText";
@@ -16,14 +17,23 @@ const MAX_PREVIEW_LINE_COUNT = 300;
 export function MemoSheet({ file }: { file: TextFile }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const closeOverlay = useCloseOverlay();
   const copyText = useCopyText();
   const preview = file.text.split("\n", MAX_PREVIEW_LINE_COUNT).join("\n").trimEnd();
+
+  function copyMemo(): void {
+    void copyText(file.text).then((isCopied) => isCopied && closeOverlay());
+  }
+
+  function downloadMemo(): void {
+    void saveTextFile(file).then(closeOverlay);
+  }
 
   return (
     <Sheet
       title={t("memo.title")}
-      primaryAction={{ label: t("memo.copy"), onPress: () => void copyText(file.text) }}
-      footer={<Button label={t("memo.download")} variant="secondary" onPress={() => void saveTextFile(file)} />}
+      primaryAction={{ label: t("memo.copy"), onPress: copyMemo }}
+      footer={<Button label={t("memo.download")} variant="secondary" onPress={downloadMemo} />}
     >
       <AppText variant="subtitle" color="mutedText">
         {t("memo.description")}
