@@ -2,8 +2,8 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
 import { FirstLaunchGuide } from "../src/components/onboarding/FirstLaunchGuide";
-import { StackRedirect } from "../src/components/onboarding/OnboardingGuard";
 import { ReplayedGuide } from "../src/components/onboarding/ReplayedGuide";
+import { StackRedirect } from "../src/components/onboarding/StackRedirect";
 import { useAppSelector } from "../src/hooks/useAppStore";
 
 export default function OnboardingRoute(): ReactElement {

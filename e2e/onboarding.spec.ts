@@ -37,6 +37,23 @@ test("Back leaves the app instead of returning to onboarding", async ({ page }) 
   await expect(page).toHaveURL("about:blank");
 });
 
+test("a new account leads to GO, with no onboarding left in the history", async ({ page }) => {
+  await page.goto("/");
+  await page.getByRole("button", { name: "Sign in" }).click();
+  await page.getByRole("button", { name: "Create an account" }).click();
+  await page.getByLabel("Username").fill("first-launch");
+  await page.getByLabel("Password", { exact: true }).fill(crypto.randomUUID());
+  await page.getByRole("button", { name: "Create account" }).click();
+  await page.getByRole("switch", { name: "I’ve saved this code" }).click();
+
+  await page.getByRole("button", { name: "Done" }).click();
+  await page.getByRole("heading", { name: "GO", exact: true }).waitFor();
+  await page.waitForURL("/");
+  await page.goBack();
+
+  await expect(page).toHaveURL("about:blank");
+});
+
 test("the Next button shows the next card", async ({ page }) => {
   await page.goto("/");
 

@@ -1,32 +1,22 @@
-import { useFocusEffect } from "expo-router";
 import type { Route } from "expo-router/react-navigation";
 import type { ReactElement } from "react";
 
 import { ONBOARDING_ROUTE_NAME } from "../../hooks/routeMap";
 import { useAppSelector } from "../../hooks/useAppStore";
 import { selectAccount } from "../../state/sync/syncSelectors";
-import { useOnboardingNavigation } from "./useOnboardingNavigation";
+import { StackRedirect } from "./StackRedirect";
 
-function isAccountRoute(routeName: string): boolean {
-  return routeName.split("/").includes("account");
-}
+const SIGN_IN_ROUTE_NAME = "(modals)/account/sign-in";
 
-/** Renders nothing, and replaces the whole stack once its screen has focus. */
-export function StackRedirect({ destination }: { destination: "onboarding" | "go" }): null {
-  const { startOnboarding, finishOnboarding } = useOnboardingNavigation();
-  useFocusEffect(destination === "go" ? finishOnboarding : startOnboarding);
-  return null;
-}
-
-/** Wraps each screen of the root stack. Until onboarding is done, only it and the account screens are rendered. */
+/** Wraps each screen of the root stack. Until onboarding is done, only it and sign-in are rendered. */
 export function OnboardingGuard({ route, children }: { route: Route<string>; children: ReactElement }): ReactElement {
   const isOnboardingDone = useAppSelector((state) => state.settings.onboardingDone);
   const isSignedIn = useAppSelector((state) => selectAccount(state) !== null);
 
-  if (isOnboardingDone || isAccountRoute(route.name)) {
+  if (isOnboardingDone || route.name === SIGN_IN_ROUTE_NAME) {
     return children;
   }
-  // The redirect waits for focus, so an account screen can show a recovery code first.
+  // The redirect waits for focus, so the sign-in screen can show a recovery code first.
   if (isSignedIn) {
     return <StackRedirect destination="go" />;
   }

@@ -1,5 +1,6 @@
 import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, type CSSProperties, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { useTheme } from "../../hooks/useTheme";
@@ -15,7 +16,6 @@ const TRACK_STYLE: CSSProperties = {
   overscrollBehaviorX: "contain",
   scrollSnapType: "x mandatory",
   scrollbarWidth: "none",
-  borderRadius: "inherit",
   outlineOffset: -2,
 };
 const PAGE_STYLE: CSSProperties = {
@@ -32,6 +32,7 @@ function getPageIndex(track: HTMLElement): number {
 
 /** react-native-pager-view has no web implementation. This one uses CSS scroll snap and adds the arrow keys. */
 export function Pager({ pageIndex, onPageChange, children, ref }: PagerProps): ReactElement {
+  const { t } = useTranslation();
   const trackRef = useRef<HTMLDivElement>(null);
   const { colors } = useTheme();
   const isFocused = useIsFocused();
@@ -61,6 +62,8 @@ export function Pager({ pageIndex, onPageChange, children, ref }: PagerProps): R
   return (
     <div
       ref={trackRef}
+      role="group"
+      aria-label={t("onboarding.title")}
       tabIndex={0}
       // A covered screen has no width, from which no page index can be computed.
       onScroll={(event) => isFocused && onPageChange(getPageIndex(event.currentTarget))}

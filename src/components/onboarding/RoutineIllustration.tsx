@@ -12,7 +12,7 @@ export function RoutineIllustration(): ReactElement {
   return (
     <View style={styles.list}>
       <Card stripColor="accent" label={t("onboarding.sample.todayLabel")}>
-        <View style={styles.list}>
+        <View style={styles.tasks}>
           <IllustratedTask
             title={t("onboarding.sample.projectTask")}
             issue={{ question: t("onboarding.sample.projectQuestion"), leverage: 5 }}
@@ -31,4 +31,7 @@ export function RoutineIllustration(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: SPACING.lg } });
+const styles = StyleSheet.create({
+  list: { gap: SPACING.lg },
+  tasks: { gap: SPACING.lg, paddingVertical: SPACING.xs },
+});

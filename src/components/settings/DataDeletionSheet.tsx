@@ -1,13 +1,16 @@
 import Download from "lucide-react-native/icons/download";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { isConfirmationWord } from "../../core/deletionConfirmation";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
 import { deleteAllData } from "../../state/dataDeletionThunks";
 import { selectSyncStatus, type SyncStatus } from "../../state/sync/syncSelectors";
+import { SPACING } from "../../theme/metrics";
 import { useBackupExport } from "../backup/useBackupExport";
 import { SheetLayout } from "../overlay/SheetLayout";
+import { useKeyboardHeight } from "../overlay/softKeyboard";
 import { useCloseOverlay } from "../overlay/useOverlay";
 import { useToast } from "../overlay/useToast";
 import { AppText } from "../ui/AppText";
@@ -45,6 +48,8 @@ export function DataDeletionSheet(): ReactElement {
   const scopeMessage = useScopeMessage();
   const [typedText, setTypedText] = useState("");
   const [isDeleting, setIsDeleting] = useState(false);
+  // On a small phone, the full content would move the field behind the keyboard.
+  const isKeyboardHidden = useKeyboardHeight() === 0;
   const isConfirmed = isConfirmationWord(typedText);
 
   async function submitDeletion(): Promise<void> {
@@ -72,15 +77,17 @@ export function DataDeletionSheet(): ReactElement {
       cancelLabel={isDeleting ? undefined : t("common.cancel")}
       confirmDismissal={isDeleting ? () => Promise.resolve(false) : undefined}
     >
-      <AppText color="secondaryText">{t("settings.deleteAll.message")}</AppText>
-      <AppText color="secondaryText">{scopeMessage}</AppText>
-      <Button
-        icon={Download}
-        label={t("settings.deleteAll.exportFirst")}
-        variant="secondary"
-        disabled={isDeleting}
-        onPress={() => void exportBackup()}
-      />
+      {isKeyboardHidden && <AppText color="secondaryText">{t("settings.deleteAll.message")}</AppText>}
+      <AppText>{scopeMessage}</AppText>
+      {isKeyboardHidden && (
+        <Button
+          icon={Download}
+          label={t("settings.deleteAll.exportFirst")}
+          variant="secondary"
+          disabled={isDeleting}
+          onPress={() => void exportBackup()}
+        />
+      )}
       <TextField
         label={t("settings.deleteAll.fieldLabel")}
         value={typedText}
@@ -90,7 +97,10 @@ export function DataDeletionSheet(): ReactElement {
         autoCapitalize="characters"
         spellCheck={false}
         returnKeyType="done"
+        style={styles.field}
       />
     </SheetLayout>
   );
 }
+
+const styles = StyleSheet.create({ field: { marginTop: SPACING.sm } });

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { buildIssue, buildTask } from "../../../test/builders";
 import type { TestStoreOptions } from "../../../test/createTestStore";
-import { advanceTime, finishAnimations, pressAndroidBack, pressControl } from "../../../test/jest/interactions";
+import { advanceTime, pressAndroidBack, pressControl, setKeyboardHeight } from "../../../test/jest/interactions";
 import { renderApp } from "../../../test/renderApp";
 import { listServerTaskTitles } from "../../../test/syncDevices";
 import { createSignedInEnvironment, FAKE_CREDENTIALS } from "../../../test/syncEnvironment";
@@ -61,7 +61,7 @@ describe("Delete all data", () => {
 
   async function confirmDeletion(word = "DELETE") {
     fireEvent.changeText(getField(), word);
-    await pressControl("Delete everything");
+    await pressControl("Delete all");
   }
 
   it("is disabled until the word is complete", async () => {
@@ -69,7 +69,7 @@ describe("Delete all data", () => {
 
     fireEvent.changeText(getField(), "DELET");
 
-    expect(screen.getByRole("button", { name: "Delete everything" })).toBeDisabled();
+    expect(screen.getByRole("button", { name: "Delete all" })).toBeDisabled();
   });
 
   it("ignores Enter without the word", async () => {
@@ -107,10 +107,19 @@ describe("Delete all data", () => {
     expect(getField()).toBeOnTheScreen();
   });
 
+  it("keeps only the scope above the field while the keyboard is open", async () => {
+    await openSheet();
+
+    setKeyboardHeight(300);
+
+    expect(screen.getByText("Only this device is cleared.")).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Export a backup first" })).toBeNull();
+  });
+
   it("names this device only when there is no account", async () => {
     await openSheet();
 
-    expect(screen.getByText("This clears this device only.")).toBeOnTheScreen();
+    expect(screen.getByText("Only this device is cleared.")).toBeOnTheScreen();
   });
 
   it("states that the account keeps its data after a sign-out", async () => {
@@ -118,7 +127,9 @@ describe("Delete all data", () => {
 
     await act(() => store.dispatch(signOut()));
 
-    expect(screen.getByText(/this device only\. What has synced stays in the account “mika”/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/only this device is cleared\. What has synced stays in the account “mika”/),
+    ).toBeOnTheScreen();
   });
 
   it("names the account when signed in", async () => {
@@ -161,7 +172,7 @@ describe("Delete all data", () => {
 
     await pressAndroidBack();
 
-    expect(screen.getByRole("button", { name: "Delete everything" })).toBeBusy();
+    expect(screen.getByRole("button", { name: "Delete all" })).toBeBusy();
     expect(screen.queryByRole("button", { name: "Cancel" })).toBeNull();
   });
 });

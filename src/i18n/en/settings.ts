@@ -17,9 +17,9 @@ export const settings = {
     title: "Delete all data?",
     message: "Every issue, task and review is deleted for good, along with the Dropped log.",
     scope: {
-      noAccount: "This clears this device only.",
+      noAccount: "Only this device is cleared.",
       signedOut:
-        "You’re signed out, so this clears this device only. What has synced stays in the account “{{username}}”.",
+        "You’re signed out, so only this device is cleared. What has synced stays in the account “{{username}}”.",
       online: "This clears the account “{{username}}” and every device signed in to it.",
       offline:
         "The server is out of reach. The account “{{username}}” and your other devices are cleared at the next sync, except for what this device hasn’t received yet.",
@@ -28,7 +28,7 @@ export const settings = {
     },
     exportFirst: "Export a backup first",
     fieldLabel: "Type “DELETE” to confirm",
-    confirm: "Delete everything",
+    confirm: "Delete all",
     done: "All data deleted",
   },
   about: "About",
