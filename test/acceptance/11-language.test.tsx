@@ -22,11 +22,12 @@ describe("acceptance check 11: language", () => {
     expect(screen.getAllByRole("tab", { name: /^(GO|イシュー|インボックス|振り返り)$/ })).toHaveLength(4);
   });
 
-  it("changes every button label of a screen that was already rendered", async () => {
+  it("changes every button label in GO that is not the user's text", async () => {
     await switchToJapanese();
 
     const japaneseButtons = screen.getAllByRole("button", { name: /[\u3040-\u30ff\u4e00-\u9fff]/ });
-    expect(japaneseButtons.length).toBe(screen.getAllByRole("button").length);
+    const otherButtons = screen.getAllByRole("button").filter((button) => !japaneseButtons.includes(button));
+    expect(otherButtons.map((button) => button.props.accessibilityLabel)).toEqual([task.title]);
   });
 
   it("leaves the user's text unchanged", async () => {

@@ -2,7 +2,7 @@ import { useFocusEffect } from "expo-router";
 
 import { useOnboardingNavigation } from "./useOnboardingNavigation";
 
-/** Renders nothing, and replaces the whole stack once its screen has focus. */
+/** Renders nothing, and navigates to `destination` once its screen has focus. */
 export function StackRedirect({ destination }: { destination: "onboarding" | "go" }): null {
   const { startOnboarding, finishOnboarding } = useOnboardingNavigation();
   useFocusEffect(destination === "go" ? finishOnboarding : startOnboarding);

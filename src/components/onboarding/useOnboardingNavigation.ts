@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from "expo-router/react-navigation";
+import { CommonActions, StackActions, useNavigation } from "expo-router/react-navigation";
 import { useMemo } from "react";
 
 import { ONBOARDING_ROUTE_NAME, TABS_GROUP } from "../../hooks/routeMap";
@@ -6,26 +6,25 @@ import { useAppDispatch } from "../../hooks/useAppStore";
 import { settingsChanged } from "../../state/settingsSlice";
 
 interface OnboardingNavigation {
+  /** Makes onboarding the only route of the root stack. */
   startOnboarding: () => void;
-  /** Marks onboarding as done and opens GO. */
+  /** Marks onboarding as done and replaces it with GO, so that Back cannot return to it. */
   finishOnboarding: () => void;
 }
 
-/** Both functions leave one route in the root stack, so that Back cannot cross between onboarding and the app. */
 export function useOnboardingNavigation(): OnboardingNavigation {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
 
-  return useMemo(() => {
-    function resetStack(routeName: string): void {
-      navigation.dispatch(CommonActions.reset({ routes: [{ name: routeName }] }));
-    }
-    return {
-      startOnboarding: () => resetStack(ONBOARDING_ROUTE_NAME),
+  return useMemo(
+    () => ({
+      startOnboarding: () => navigation.dispatch(CommonActions.reset({ routes: [{ name: ONBOARDING_ROUTE_NAME }] })),
       finishOnboarding: () => {
         dispatch(settingsChanged({ onboardingDone: true }));
-        resetStack(TABS_GROUP);
+        // `popTo` replaces the current route if the tabs are not in the stack.
+        navigation.dispatch(StackActions.popTo(TABS_GROUP));
       },
-    };
-  }, [navigation, dispatch]);
+    }),
+    [navigation, dispatch],
+  );
 }
