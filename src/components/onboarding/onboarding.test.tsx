@@ -171,6 +171,16 @@ describe("signing in", () => {
     expect(store.getState().settings.onboardingDone).toBe(true);
   });
 
+  it("opens GO after a sign-in that a deep link opened", async () => {
+    const { options, server } = createSyncEnvironment();
+    server.addAccount(FAKE_CREDENTIALS);
+    await renderFreshInstall({ ...options, initialUrl: "/account/sign-in" });
+
+    await submitCredentials("Sign in", FAKE_CREDENTIALS.username);
+
+    expect(screen.getByRole("heading", { name: "GO" })).toBeVisible();
+  });
+
   it("shows a new account's recovery code before GO", async () => {
     await openSignIn();
 
