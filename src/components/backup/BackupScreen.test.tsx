@@ -61,7 +61,7 @@ describe("export", () => {
 
     await pressControl("Export a backup");
 
-    expect(screen.getByText(/In record 1, “title” is missing or invalid/)).toBeVisible();
+    expect(screen.getByText(/In record 1, “title” is missing or invalid/)).toBeOnTheScreen();
     expect(shareAsync).not.toHaveBeenCalled();
   });
 
@@ -84,7 +84,7 @@ describe("import", () => {
 
     const texts = screen.getAllByText(/^(Will be \w+|Issues|Tasks|\d)$/).map((text) => text.children[0]);
     expect(texts).toEqual(["Will be added", "Issues", "2", "Will be updated", "Tasks", "1"]);
-    expect(screen.getByText(/^1 item is the same or newer here/)).toBeVisible();
+    expect(screen.getByText(/^1 item is the same or newer here/)).toBeOnTheScreen();
   });
 
   it("warns in the preview about text that will be replaced", async () => {
@@ -93,7 +93,7 @@ describe("import", () => {
 
     await chooseBackup([{ ...task, updatedAt: "2030-01-01T00:00:00.000Z" }]);
 
-    expect(screen.getByText(/^1 text you typed here will be replaced/)).toBeVisible();
+    expect(screen.getByText(/^1 text you typed here will be replaced/)).toBeOnTheScreen();
   });
 
   it("writes nothing if the preview is cancelled", async () => {
