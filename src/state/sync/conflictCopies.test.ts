@@ -11,6 +11,7 @@ import {
   signInAndSync,
   syncDevices,
 } from "../../../test/syncDevices";
+import { FAKE_CREDENTIALS } from "../../../test/syncEnvironment";
 import { getBucketKey } from "../../storage/storageFormat";
 import { deleteAllData } from "../dataDeletionThunks";
 import { deleteIssue, updateIssue } from "../issueThunks";
@@ -190,6 +191,20 @@ describe("restoreConflictCopy", () => {
       question: issue.question,
       hypothesis: "Rewritten",
     });
+  });
+
+  it("keeps the text through a later conflict when the field already held it", async () => {
+    const { deviceA, server, copy } = await createConflictCopy();
+    const addVersion = (hypothesis, updatedAt) =>
+      server.addRecords(FAKE_CREDENTIALS.username, [buildIssue({ id: issue.id, hypothesis, updatedAt })]);
+    addVersion("Rewritten", "2027-02-01T00:00:00.000Z");
+    await syncDevices(deviceA);
+
+    deviceA.dispatch(restoreConflictCopy(copy.id));
+    addVersion("Concurrent", "2027-02-02T00:00:00.000Z");
+    await syncDevices(deviceA);
+
+    expect(listCopyTexts(deviceA)).toEqual(["Rewritten"]);
   });
 
   it("returns notFound for a discarded copy", async () => {

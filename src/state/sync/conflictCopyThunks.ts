@@ -1,11 +1,27 @@
-import { planConflictCopyRestore } from "../../core/conflictCopies";
+import { type ConflictCopy, planConflictCopyRestore } from "../../core/conflictCopies";
 import { createFailure } from "../../core/rules";
 import { type CommitResult, createRuleThunk } from "../commitChanges";
 import type { AppThunk } from "../rootState";
+import { entriesStored } from "../sharedActions";
 import { conflictCopyDiscarded } from "./conflictCopiesSlice";
 import { selectCurrentText } from "./conflictCopySelectors";
 
 const commitRestore = createRuleThunk(planConflictCopyRestore);
+
+/**
+ * Replaces the copy with an edit time, so that a later conflict copies the text again. The commit sets none if another
+ * device's version had already brought the text back.
+ */
+function discardRestoredCopy({ id, record, fieldName }: ConflictCopy): AppThunk {
+  return (dispatch, getState) => {
+    const entry = getState().entries[record.type].get(record.id);
+    if (entry) {
+      const textEditTimes = { ...entry.textEditTimes, [fieldName]: entry.record.updatedAt };
+      dispatch(entriesStored([{ ...entry, textEditTimes }]));
+    }
+    dispatch(conflictCopyDiscarded(id));
+  };
+}
 
 /** Writes the copy's text to its field as a new edit. A deleted record is recreated with all of its fields. */
 export function restoreConflictCopy(copyId: string): AppThunk<CommitResult> {
@@ -17,7 +33,7 @@ export function restoreConflictCopy(copyId: string): AppThunk<CommitResult> {
     const result = dispatch(commitRestore(restoredCopy));
     for (const copy of getState().conflictCopies) {
       if (copy.record.id === restoredCopy.record.id && copy.text === selectCurrentText(getState(), copy)) {
-        dispatch(conflictCopyDiscarded(copy.id));
+        dispatch(discardRestoredCopy(copy));
       }
     }
     return result;
