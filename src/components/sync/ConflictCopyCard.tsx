@@ -11,6 +11,7 @@ import { createStylesHook } from "../../hooks/useStyles";
 import { conflictCopyDiscarded } from "../../state/sync/conflictCopiesSlice";
 import { selectCurrentText } from "../../state/sync/conflictCopySelectors";
 import { restoreConflictCopy } from "../../state/sync/conflictCopyThunks";
+import { undoConflictCopyRestore } from "../../state/sync/conflictCopyUndoThunks";
 import { SPACING } from "../../theme/metrics";
 import { useChangeFeedback } from "../changes/useChangeFeedback";
 import { useCopyText } from "../issues/useCopyText";
@@ -19,7 +20,7 @@ import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
 import { Chip } from "../ui/Chip";
 
-function ConflictCopyActions({ copy }: { copy: ConflictCopy }): ReactElement {
+function ConflictCopyActions({ copy, currentText }: { copy: ConflictCopy; currentText: string | null }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
@@ -32,7 +33,11 @@ function ConflictCopyActions({ copy }: { copy: ConflictCopy }): ReactElement {
   }
 
   function restoreCopy(): void {
-    showResult(dispatch(restoreConflictCopy(copy.id)), { message: t("sync.replacedText.restored") });
+    // Undo is offered whenever the restore overwrites text.
+    const actions = currentText
+      ? [{ label: t("common.undo"), onPress: () => showResult(dispatch(undoConflictCopyRestore(copy, currentText))) }]
+      : [];
+    showResult(dispatch(restoreConflictCopy(copy.id)), { message: t("sync.replacedText.restored"), actions });
   }
 
   async function discardCopy(): Promise<void> {
@@ -92,7 +97,7 @@ export function ConflictCopyCard({ copy }: { copy: ConflictCopy }): ReactElement
           </AppText>
         </View>
       </View>
-      <ConflictCopyActions copy={copy} />
+      <ConflictCopyActions copy={copy} currentText={currentText} />
     </Card>
   );
 }
