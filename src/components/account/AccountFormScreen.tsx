@@ -3,6 +3,7 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { useTheme } from "../../hooks/useTheme";
 import type { AccountResult } from "../../state/sync/accountThunks";
 import { ModalScreen } from "../overlay/ModalScreen";
 import { dismissKeyboard } from "../overlay/softKeyboard";
@@ -41,12 +42,14 @@ export function AccountFormScreen({
   children,
 }: AccountFormScreenProps): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
   const { closeScreen, closeScreenTo } = useModalScreen({ isDirty: isDirty && !isSubmitting && !isSubmitSuccessful });
   const formElementRef = useRef<FormHandle>(null);
   // `isSubmitting` changes only with the next render, which a second Enter can precede.
   const isSubmittingRef = useRef(false);
-  const firstEmptyField = fields.find(({ name }) => form.getValues(name) === "");
+  // With large text, focusing a field would scroll `intro` out of view.
+  const autoFocusField = isLargeText ? undefined : fields.find(({ name }) => form.getValues(name) === "");
   const requestSubmit = (): void => formElementRef.current?.requestSubmit();
 
   // A sent request cannot be canceled, and its response can hold a recovery code that is never sent again.
@@ -99,7 +102,7 @@ export function AccountFormScreen({
               key={field.name}
               {...field}
               control={form.control}
-              autoFocus={field === firstEmptyField || field.name === "serverAddress"}
+              autoFocus={field === autoFocusField || field.name === "serverAddress"}
               enterKeyHint={nextField ? "next" : "done"}
               onSubmit={nextField ? () => form.setFocus(nextField.name) : requestSubmit}
             />

@@ -57,8 +57,9 @@ export function RecoveryCodeScreen({ recoveryCode, isReplacement, onDone }: Reco
       </View>
       {isReplacement && <Banner tone="success" message={t("account.recoveryCode.replacesOldCode")} />}
       <Card style={styles.card}>
-        <AppText selectable style={styles.code}>
-          {recoveryCode}
+        {/* A line cannot break between a hyphen and a digit. The code is also valid with spaces. */}
+        <AppText selectable align="center" style={styles.code}>
+          {recoveryCode.replaceAll("-", " ")}
         </AppText>
         <Button
           icon={Copy}

@@ -48,7 +48,7 @@ export const account = {
   },
   create: {
     title: "Create account",
-    intro: "One account keeps your phone and desktop in step.",
+    intro: "One account for your phone and desktop.",
     link: "Create an account",
   },
   resetPassword: {

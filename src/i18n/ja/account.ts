@@ -47,11 +47,11 @@ export const account: Translation<typeof english> = {
     title: "サインイン",
     intro: "問いの続きを、この端末でも。",
     link: "アカウントをお持ちの方",
-    done: "サインインしました。同期を始めます。",
+    done: "サインインしました",
   },
   create: {
     title: "アカウントを作成",
-    intro: "アカウントがあれば、スマートフォンとパソコンで同じデータを使えます。",
+    intro: "スマートフォンでも、パソコンでも。",
     link: "新規登録",
   },
   resetPassword: {
