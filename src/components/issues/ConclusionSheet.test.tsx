@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { ScrollView, StyleSheet, TextInput } from "react-native";
 
@@ -151,4 +151,13 @@ it("scrolls the field and its counter into view when the keyboard shortens the s
   focusSpy.mockRestore();
 
   expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 112, animated: false });
+});
+
+it("scrolls its buttons with the content at 310% text size", async () => {
+  setWindowSize({ width: 320, fontScale: 3.1 });
+
+  await openSheet();
+
+  const scrollView = within(screen.getByLabelText("What’s the answer?")).UNSAFE_getByType(ScrollView);
+  expect(within(scrollView).getByRole("button", { name: "Confirm" })).toBeOnTheScreen();
 });

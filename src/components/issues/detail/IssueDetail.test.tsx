@@ -35,6 +35,12 @@ describe("an open issue", () => {
     expect(screen.getAllByText(/^\w+ task$/).map((text) => text.props.children)).toEqual(["open task", "done task"]);
   });
 
+  it("mounts only the task rows near the viewport", async () => {
+    await renderDetail([issue, ...Array.from({ length: 1000 }, () => buildTask({ issueId: issue.id }))]);
+
+    expect(screen.getAllByRole("checkbox").length).toBeLessThan(40);
+  });
+
   it("shows the finding of a done task", async () => {
     await renderDetail([issue, buildTask({ issueId: issue.id, status: "done", note: "9 of 14 gave up." })]);
 
