@@ -20,6 +20,7 @@ import { selectIssue } from "../recordSelectors";
 import { createTask, updateTask } from "../taskThunks";
 import { conflictCopiesSeen, conflictCopyDiscarded } from "./conflictCopiesSlice";
 import { selectConflictCopies, selectUnseenConflictCopyCount } from "./conflictCopySelectors";
+import { signOut } from "./sessionThunks";
 import { restoreConflictCopy } from "./conflictCopyThunks";
 import { syncNow } from "./syncThunks";
 
@@ -87,6 +88,21 @@ describe("a conflict", () => {
     const { deviceA, createDevice, advanceClock } = await createDevicePair([issue]);
     const restoredDevice = await restartDevice({ ...(await createDevice()), keyValueStore: deviceA.keyValueStore });
     await syncDevices(restoredDevice);
+    await signInAndSync(restoredDevice);
+    deviceA.dispatch(updateIssue(issue.id, { hypothesis: "Rewritten" }));
+    advanceClock(MINUTE_MS);
+    restoredDevice.dispatch(updateIssue(issue.id, { leverage: 5 }));
+
+    await syncDevices(restoredDevice, deviceA);
+
+    expect(listCopyTexts(deviceA)).toEqual(["Rewritten"]);
+  });
+
+  it("is detected between two phones that share a system backup taken after a sign-out", async () => {
+    const { deviceA, createDevice, advanceClock } = await createDevicePair([issue]);
+    await deviceA.dispatch(signOut());
+    const restoredDevice = await restartDevice({ ...(await createDevice()), keyValueStore: deviceA.keyValueStore });
+    await signInAndSync(deviceA);
     await signInAndSync(restoredDevice);
     deviceA.dispatch(updateIssue(issue.id, { hypothesis: "Rewritten" }));
     advanceClock(MINUTE_MS);

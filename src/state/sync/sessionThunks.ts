@@ -53,24 +53,12 @@ export function confirmAccountSwitch(choice: "add" | "replace"): AppThunk<Promis
   };
 }
 
-/**
- * A system backup copies `deviceId` to another phone, and conflicts between devices with one id are undetectable. The
- * token is not copied, so that phone signs in for the first time or from an expired session. The id is kept after a
- * sign-out, because every new id adds an entry to version vectors, whose size the server limits.
- */
-function renewDeviceId(): AppThunk {
-  return (dispatch, getState, { generateId }) => {
-    const { account, sessionStatus } = getState().sync;
-    if (account === null || sessionStatus === "expired") {
-      dispatch(deviceIdGenerated(generateId()));
-    }
-  };
-}
-
 /** Replaces the current session. If this device has another account's records, the switch becomes pending. */
 export function openSession(session: Session): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    dispatch(renewDeviceId());
+  return async (dispatch, getState, { generateId }) => {
+    // A system backup copies `deviceId` to another phone, and conflicts between devices with one id are undetectable.
+    // It does not copy the token, so that phone gets its own id here before it syncs.
+    dispatch(deviceIdGenerated(generateId()));
     await dispatch(signOut());
     await dispatch(writeSessionToken(session));
     const { entries, sync } = getState();
