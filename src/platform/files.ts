@@ -1,13 +1,17 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
 import type { PickedFile, TextFile } from "./textFile";
 
+const SHARED_DIRECTORY_NAME = "Shared";
+/** expo-document-picker copies each chosen file into this directory of the cache. */
+const PICKER_DIRECTORY_NAME = "DocumentPicker";
+
 /** Opens the share sheet with the file. The file stays in the cache: on Android the receiver reads it later. */
 export async function saveTextFile({ fileName, mimeType, text }: TextFile): Promise<void> {
-  const file = new File(Paths.cache, fileName);
-  file.create({ overwrite: true });
+  const file = new File(Paths.cache, SHARED_DIRECTORY_NAME, fileName);
+  file.create({ intermediates: true, overwrite: true });
   file.write(text);
   await shareAsync(file.uri, { mimeType });
 }
@@ -20,6 +24,15 @@ export async function pickFile(): Promise<PickedFile | null> {
   }
   // `asset.size` can be missing on Android, so the size is that of the picker's copy in the cache.
   const file = new File(asset.uri);
-  // The copy is deleted because "Delete all data" does not clear the cache.
   return { byteCount: file.size, readBytes: () => file.bytes().finally(() => file.delete()) };
+}
+
+/** Deletes the cached copies of shared and chosen files, which hold the user's text. */
+export function deleteTemporaryFiles(): void {
+  for (const directoryName of [SHARED_DIRECTORY_NAME, PICKER_DIRECTORY_NAME]) {
+    const directory = new Directory(Paths.cache, directoryName);
+    if (directory.exists) {
+      directory.delete();
+    }
+  }
 }

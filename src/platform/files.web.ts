@@ -21,3 +21,6 @@ export async function pickFile(): Promise<PickedFile | null> {
   const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
   return file ? { byteCount: file.size, readBytes: async () => new Uint8Array(await file.arrayBuffer()) } : null;
 }
+
+/** The browser makes no copy of a downloaded or chosen file. */
+export function deleteTemporaryFiles(): void {}

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 
 import { isConfirmationWord } from "../../core/deletionConfirmation";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
+import { deleteTemporaryFiles } from "../../platform/files";
 import { deleteAllData } from "../../state/dataDeletionThunks";
 import { selectSyncStatus, type SyncStatus } from "../../state/sync/syncSelectors";
 import { SPACING } from "../../theme/metrics";
@@ -58,6 +59,7 @@ export function DataDeletionSheet(): ReactElement {
     }
     setIsDeleting(true);
     await dispatch(deleteAllData()).finally(closeOverlay);
+    deleteTemporaryFiles();
     showToast({ message: t("settings.deleteAll.done") });
   }
 
