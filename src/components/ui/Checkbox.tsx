@@ -7,8 +7,9 @@ import { useReducedMotion } from "react-native-reanimated";
 import { createStylesHook } from "../../hooks/useStyles";
 import { useTheme } from "../../hooks/useTheme";
 import { ICON_SIZE, ICON_TARGET_INSET, RADII } from "../../theme/metrics";
+import { CheckboxSurface } from "./CheckboxSurface";
 import { Icon } from "./Icon";
-import { PressableSurface, type PressableSurfaceProps } from "./PressableSurface";
+import type { PressableSurfaceProps } from "./PressableSurface";
 
 const PRESSED_SCALE = 0.85;
 
@@ -23,21 +24,23 @@ export function Checkbox({ label, isChecked, onChange, style, ...surfaceProps }:
   const styles = useStyles();
   const { iconScale } = useTheme();
   const isMotionReduced = useReducedMotion();
+  const pressProps = { onToggle: () => onChange(!isChecked), pressedScale: isMotionReduced ? 1 : PRESSED_SCALE };
   // The library copies `isChecked` to its state a frame late, which would show in a recycled row. The fill and the
   // check mark therefore come from the prop.
   return (
     <BouncyCheckbox
       {...surfaceProps}
-      TouchableComponent={PressableSurface}
+      {...pressProps}
+      TouchableComponent={CheckboxSurface}
       role="checkbox"
       aria-label={label}
       aria-checked={isChecked}
       isChecked={isChecked}
       useBuiltInState={false}
-      onPress={() => onChange(!isChecked)}
+      onPress={pressProps.onToggle}
       disableText
       size={ICON_SIZE * iconScale}
-      bounceEffectIn={isMotionReduced ? 1 : PRESSED_SCALE}
+      bounceEffectIn={pressProps.pressedScale}
       bounceVelocityIn={0}
       bounceVelocityOut={0}
       iconComponent={<View>{isChecked && <Icon icon={Check} size={16} color="onAccent" strokeWidth={3} />}</View>}
