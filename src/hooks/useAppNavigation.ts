@@ -4,9 +4,12 @@ import { useMemo } from "react";
 import { Dimensions } from "react-native";
 
 import { BREAKPOINTS } from "../theme/metrics";
+import { leaveScreenForTab } from "./leaveScreenForTab";
 import {
   findTabName,
   getFocusedRoute,
+  isModalRoute,
+  ONBOARDING_ROUTE_NAME,
   TAB_ROUTES,
   type IssueEditorParams,
   type ScreenPath,
@@ -28,6 +31,11 @@ interface AppNavigation {
   goBack: () => void;
 }
 
+/** True for a screen that the browser's Back button must not reopen after the user has left it. */
+function isTransientRoute(routeName = ""): boolean {
+  return isModalRoute(routeName) || routeName === ONBOARDING_ROUTE_NAME || routeName === "weekly-review";
+}
+
 function goBack(): void {
   if (router.canGoBack()) {
     router.back();
@@ -44,8 +52,10 @@ function createAppNavigation(navigationRef: ReturnType<typeof useNavigationConta
     openTab: (tabName) => {
       if (isTabFocused()) {
         router.navigate(TAB_ROUTES[tabName].path);
-      } else {
+      } else if (isTransientRoute(getFocusedRoute(navigationRef)?.name)) {
         router.dismissTo(TAB_ROUTES[tabName].path);
+      } else {
+        leaveScreenForTab(tabName, navigationRef);
       }
     },
     openScreen: (path) => router.navigate(path),
