@@ -4,9 +4,12 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>Toido</title>
+    <meta name="description" content="Start with a question" />
+    <meta name="theme-color" content="#F7F4EE" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="apple-touch-icon" href="/icons/apple-touch-icon.png" />
     <style>
-      /* The theme's background before any script runs. */
+      /* The theme's background before the app runs. launch-theme.js sets data-theme. */
       html {
         color-scheme: light dark;
         background-color: #f7f4ee;
@@ -15,6 +18,14 @@
         html {
           background-color: #121214;
         }
+      }
+      html[data-theme="light"] {
+        color-scheme: light;
+        background-color: #f7f4ee;
+      }
+      html[data-theme="dark"] {
+        color-scheme: dark;
+        background-color: #121214;
       }
       html,
       body,
@@ -28,6 +39,7 @@
         display: flex;
       }
     </style>
+    <script src="/launch-theme.js"></script>
   </head>
   <body>
     <noscript>Toido needs JavaScript. <span lang="ja">ToidoにはJavaScriptが必要です。</span></noscript>

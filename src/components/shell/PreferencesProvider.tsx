@@ -23,15 +23,18 @@ export function PreferencesProvider({ children }: { children: ReactNode }): Reac
   const language = languageSetting === "system" ? deviceLanguage : languageSetting;
   const i18n = useMemo(() => createI18n(language), [language]);
 
+  const isLoading = useAppSelector((state) => state.persistence.loadStatus === "loading");
   const themeSetting = useAppSelector((state) => state.settings.theme);
   const deviceScheme = useColorScheme() === "dark" ? "dark" : "light";
   const scheme = themeSetting === "system" ? deviceScheme : themeSetting;
 
   useLayoutEffect(() => setDocumentLanguage(language), [language]);
-  useLayoutEffect(
-    () => applySystemAppearance(themeSetting, COLORS_BY_SCHEME[scheme].background),
-    [themeSetting, scheme],
-  );
+  useLayoutEffect(() => {
+    // Until the settings load, `themeSetting` is only the default, and would replace the theme of the last launch.
+    if (!isLoading) {
+      applySystemAppearance(themeSetting, COLORS_BY_SCHEME[scheme].background);
+    }
+  }, [isLoading, themeSetting, scheme]);
 
   return (
     <I18nextProvider i18n={i18n}>
