@@ -1,10 +1,8 @@
-import { createStore, getMany, setMany } from "idb-keyval";
+import { getMany } from "idb-keyval";
 import type { KeyValueStore } from "../core/keyValueStore";
-import { DATABASE_NAME, OBJECT_STORE_NAME } from "./indexedDbNames";
+import { objectStore, writeAsOwner } from "./storageOwner.web";
 
 export function createKeyValueStore(): KeyValueStore {
-  const objectStore = createStore(DATABASE_NAME, OBJECT_STORE_NAME);
-
   // Asks the browser not to evict the data. `navigator.storage` exists in secure contexts only.
   if (window.isSecureContext) {
     void navigator.storage.persist();
@@ -16,11 +14,6 @@ export function createKeyValueStore(): KeyValueStore {
       return values.map((value) => value ?? null);
     },
 
-    async writeValues(pairs) {
-      await setMany(
-        pairs.map(([key, value]) => [key, value]),
-        objectStore,
-      );
-    },
+    writeValues: (pairs) => writeAsOwner((store) => pairs.forEach(([key, value]) => store.put(value, key))),
   };
 }

@@ -1,16 +1,20 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-import { dataLoaded } from "./sharedActions";
+import type { RecordEntry } from "../core/records";
+import { dataLoaded, entriesStored } from "./sharedActions";
 
 export type LoadFailure = "unreadable" | "newerFormat";
 
 interface PersistenceState {
-  loadStatus: "loading" | "loaded" | LoadFailure;
+  /** "otherWindow" while another desktop window owns the data. Changes are saved only while it is "loaded". */
+  loadStatus: "loading" | "loaded" | "otherWindow" | LoadFailure;
   /** True from a failed write until everything has been written. */
   hasSaveFailed: boolean;
+  /** The local changes that are not durable yet, oldest first. */
+  unsavedEntries: RecordEntry[];
 }
 
-const initialState: PersistenceState = { loadStatus: "loading", hasSaveFailed: false };
+const initialState: PersistenceState = { loadStatus: "loading", hasSaveFailed: false, unsavedEntries: [] };
 
 export const persistenceSlice = createSlice({
   name: "persistence",
@@ -18,6 +22,15 @@ export const persistenceSlice = createSlice({
   reducers: {
     loadFailed(persistence, action: PayloadAction<LoadFailure>) {
       persistence.loadStatus = action.payload;
+    },
+    ownershipLost(persistence) {
+      persistence.loadStatus = "otherWindow";
+    },
+    handoverRefused(persistence) {
+      persistence.loadStatus = "loaded";
+    },
+    unsavedEntriesReplaced(persistence, action: PayloadAction<RecordEntry[]>) {
+      persistence.unsavedEntries = action.payload;
     },
     saveFailed(persistence) {
       persistence.hasSaveFailed = true;
@@ -27,10 +40,14 @@ export const persistenceSlice = createSlice({
     },
   },
   extraReducers: (builder) => {
-    builder.addCase(dataLoaded, (persistence) => {
-      persistence.loadStatus = "loaded";
+    builder.addCase(dataLoaded, () => ({ ...initialState, loadStatus: "loaded" }));
+    builder.addCase(entriesStored, (persistence, { payload, meta }) => {
+      if (meta.source === "local") {
+        payload.forEach((entry) => persistence.unsavedEntries.push(entry));
+      }
     });
   },
 });
 
-export const { loadFailed, saveFailed, saveRecovered } = persistenceSlice.actions;
+export const { loadFailed, ownershipLost, handoverRefused, unsavedEntriesReplaced, saveFailed, saveRecovered } =
+  persistenceSlice.actions;

@@ -1,26 +1,33 @@
 import { useFonts } from "expo-font";
 import { hide as hideSplashScreen } from "expo-splash-screen";
-import { useEffect, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
-import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
-import { startBackgroundJobs } from "../../state/backgroundJobs";
-import { loadData } from "../../state/persistenceThunks";
+import { useAppSelector } from "../../hooks/useAppStore";
+import { applyUpdate } from "../../platform/appUpdate";
 import { FONT_ASSETS } from "../../theme/fonts";
 import { FailureScreen } from "./FailureScreen";
+import { OtherWindowScreen } from "./OtherWindowScreen";
+import { useDataOwnership } from "./useDataOwnership";
+import { useIsUpdateReady } from "./useIsUpdateReady";
+import { useKeySuppression } from "./useKeySuppression";
 
 /** Keeps the splash screen until the fonts and the stored data have loaded, then renders `children` or the failure. */
 export function AppLoader({ children }: { children: ReactNode }): ReactNode {
-  const dispatch = useAppDispatch();
+  const acquireData = useDataOwnership();
+  const isUpdateReady = useIsUpdateReady();
   const loadStatus = useAppSelector((state) => state.persistence.loadStatus);
+  const isSuspended = loadStatus === "otherWindow";
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   // After a font error, text is drawn in the system font.
   const isReady = loadStatus !== "loading" && (areFontsLoaded || fontError !== null);
 
-  useEffect(() => {
-    void dispatch(loadData());
-  }, [dispatch]);
-
-  useEffect(() => (loadStatus === "loaded" ? dispatch(startBackgroundJobs()) : undefined), [dispatch, loadStatus]);
+  // `children` stay mounted while another window owns the data, so that an open editor keeps its draft.
+  const [hasLoaded, setHasLoaded] = useState(false);
+  if (loadStatus === "loaded" && !hasLoaded) {
+    setHasLoaded(true);
+  }
+  useKeySuppression(isSuspended);
 
   useEffect(() => {
     if (isReady) {
@@ -31,9 +38,15 @@ export function AppLoader({ children }: { children: ReactNode }): ReactNode {
   if (!isReady) {
     return null;
   }
-  return loadStatus === "loaded" ? (
-    children
-  ) : (
-    <FailureScreen failure={loadStatus} onRetry={() => void dispatch(loadData())} />
+  if (loadStatus !== "loaded" && !isSuspended) {
+    return <FailureScreen failure={loadStatus} onRetry={() => void (isUpdateReady ? applyUpdate() : acquireData())} />;
+  }
+  return (
+    <>
+      {hasLoaded && <View style={isSuspended ? styles.hiddenApp : styles.app}>{children}</View>}
+      {isSuspended && <OtherWindowScreen acquireData={acquireData} />}
+    </>
   );
 }
+
+const styles = StyleSheet.create({ app: { flex: 1 }, hiddenApp: { display: "none" } });

@@ -2,6 +2,7 @@ import { router, useIsFocused, useNavigation, type Href } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useContext, useMemo, useRef } from "react";
 
+import { useUnloadConfirmation } from "../account/useUnloadConfirmation";
 import { OverlayStateContext } from "./overlayContexts";
 import { getOpenOverlays, getTopHostId } from "./overlayState";
 import { useBrowserBack } from "./useBrowserBack";
@@ -42,6 +43,7 @@ export function useModalScreen({ isDirty = false }: { isDirty?: boolean } = {}):
 
   // expo-router applies browser history by resetting its root navigator, which `usePreventRemove` does not observe.
   useBrowserBack(isDirty && isFocused && !hasOpenOverlay, (isCanceled) => isCanceled && leaveModalRoute());
+  useUnloadConfirmation(isDirty);
 
   return useMemo(() => {
     function navigateOnce(navigate: () => void): void {

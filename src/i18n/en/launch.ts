@@ -18,4 +18,17 @@ export const launch = {
     message: "Keep Toido open and free up some storage.",
     retry: "Retry",
   },
+  otherWindow: {
+    title: "Toido is open in another window",
+    message: "It works in one window at a time, so your changes never overwrite each other.",
+    unsavedMessage: "Some changes you made here aren’t saved yet. Use Toido here to keep them.",
+    acquire: "Use here",
+    acquiring: "Switching…",
+    refused: "The other window has changes that aren’t saved yet. Free up some storage, then try again.",
+  },
+  update: {
+    title: "A new version is ready",
+    message: "Reload whenever it suits you.",
+    reload: "Reload",
+  },
 } as const;

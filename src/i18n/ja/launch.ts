@@ -21,4 +21,17 @@ export const launch: Translation<typeof english> = {
     message: "Toidoを開いたまま、空き容量を増やしてください。",
     retry: "再試行",
   },
+  otherWindow: {
+    title: "別のウィンドウで使用中です",
+    message: "変更が上書きされないよう、Toidoは一度に1つのウィンドウで動作します。",
+    unsavedMessage: "このウィンドウに未保存の変更があります。「ここで使う」を選ぶと保存されます。",
+    acquire: "ここで使う",
+    acquiring: "切り替え中…",
+    refused: "別のウィンドウに未保存の変更があります。空き容量を増やして、もう一度お試しください。",
+  },
+  update: {
+    title: "新しいバージョンがあります",
+    message: "きりのよいところで再読み込みしてください。",
+    reload: "再読み込み",
+  },
 };
