@@ -14,6 +14,8 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium() },
     viewport: { width: 1280, height: 800 },
     locale: "en-US",
+    // Requests that pass through a service worker bypass `page.route`. A file that needs the worker allows it.
+    serviceWorkers: "block",
     trace: "retain-on-failure",
   },
 });
