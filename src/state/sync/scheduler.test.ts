@@ -8,6 +8,8 @@ import { startBackgroundJobs } from "../backgroundJobs";
 import { createTask } from "../taskThunks";
 import { selectPendingCount } from "./queueSelectors";
 import { EDIT_SYNC_DELAY_MS, PERIODIC_SYNC_INTERVAL_MS } from "./scheduler";
+import { signOut } from "./sessionThunks";
+import { signIn } from "./signInThunks";
 import { selectSyncStatus } from "./syncSelectors";
 import { setSyncEnabled, syncNow } from "./syncThunks";
 
@@ -170,6 +172,18 @@ describe("after a failure", () => {
 
     expect(requestCount).toBe(1);
     expect(listServerTaskTitles(app.server)).toEqual(["Call supplier"]);
+  });
+
+  it("the Retry-After of a 429 does not delay the next session", async () => {
+    const app = await launchApp();
+    app.connection.failNextRequest("rateLimited");
+    await app.dispatch(syncNow());
+    await app.dispatch(signOut());
+
+    await app.dispatch(signIn(FAKE_CREDENTIALS));
+    await vi.advanceTimersByTimeAsync(0);
+
+    expect(selectSyncStatus(app.getState())).toBe("synced");
   });
 });
 

@@ -7,6 +7,7 @@ import { selectPushableRecords } from "./queueSelectors";
 import { cancelSyncRun } from "./runControl";
 import { connectivityChanged, syncCancelled, syncFailed, type SyncFailure, syncSucceeded } from "./syncActivitySlice";
 import { selectCanSync } from "./syncSelectors";
+import { sessionEnded } from "./syncSlice";
 import { syncChanges } from "./syncThunks";
 
 export const EDIT_SYNC_DELAY_MS = 1000;
@@ -76,6 +77,9 @@ export function startSyncScheduler(): AppThunk<() => void> {
         scheduleNextRun(action.payload);
       } else if (syncCancelled.match(action)) {
         scheduleRun("resume", 0);
+      } else if (sessionEnded.match(action)) {
+        // A `Retry-After` does not apply to the next session, which can be on another server.
+        clearScheduledRun();
       }
     }
 
