@@ -1,4 +1,4 @@
-import type { Issue, RecordEntry, RecordReference, RecordSet, SyncRecord, Task } from "./records";
+import type { RecordEntry, RecordReference, RecordSet, SyncRecord } from "./records";
 import { TOMBSTONE_RETENTION_MS } from "./syncProtocol";
 
 /** An issue, its two tasks and its sub-issue. */
@@ -38,9 +38,9 @@ export function reconcileEntries(
 
 /**
  * Returns the records of an example that exists only on this device, was never edited and has none of the user's
- * records under it. Returns none if the account is empty.
+ * records under it, and the focus weeks that name only that example. Returns none if the account is empty.
  */
-export function listRedundantExampleRecords(records: RecordSet, serverIds: ReadonlySet<string>): (Issue | Task)[] {
+export function listRedundantExampleRecords(records: RecordSet, serverIds: ReadonlySet<string>): RecordReference[] {
   const issuesAndTasks = [...records.issuesById.values(), ...records.tasks];
   const exampleRecords = issuesAndTasks.filter((record) => record.isExample && !serverIds.has(record.id));
   const exampleIds = new Set<string | null>(exampleRecords.map((record) => record.id));
@@ -52,5 +52,8 @@ export function listRedundantExampleRecords(records: RecordSet, serverIds: Reado
     (record) =>
       !exampleIds.has(record.id) && exampleIds.has(record.type === "issue" ? record.parentId : record.issueId),
   );
-  return serverIds.size > 0 && isUnedited && !hasUserRecords ? exampleRecords : [];
+  const focusWeeks = records.focusWeeks.filter(
+    ({ issueIds }) => issueIds.length > 0 && issueIds.every((id) => exampleIds.has(id)),
+  );
+  return serverIds.size > 0 && isUnedited && !hasUserRecords ? [...exampleRecords, ...focusWeeks] : [];
 }

@@ -1,8 +1,9 @@
 import { describe, expect, it } from "vitest";
 
-import { buildIssue, buildTask } from "../../../test/builders";
+import { buildFocusWeek, buildIssue, buildTask } from "../../../test/builders";
 import { createSyncFixture, listTaskTitles, signInAndSync, syncDevices } from "../../../test/syncDevices";
-import { createIssue } from "../issueThunks";
+import { selectFocusIssueIds } from "../focusSelectors";
+import { createIssue, toggleFocus } from "../issueThunks";
 import { selectIssues } from "../recordSelectors";
 import { createTask, deleteTask, updateTask } from "../taskThunks";
 import { signOut } from "./sessionThunks";
@@ -50,6 +51,30 @@ describe("an example on each of two devices", () => {
     await signInAndSync(deviceB);
 
     expect(selectIssues(deviceB.getState()).filter((issue) => issue.isExample)).toHaveLength(4);
+  });
+});
+
+describe("an unedited example that is in focus at the first sign-in", () => {
+  const accountIssue = buildIssue();
+  const accountRecords = [accountIssue, buildFocusWeek({ issueIds: [accountIssue.id] })];
+
+  it("does not replace the account's focus", async () => {
+    const device = await createExampleDevice(createSyncFixture(accountRecords).createDevice);
+    device.dispatch(toggleFocus(device.issueId));
+
+    await signInAndSync(device);
+
+    expect(selectFocusIssueIds(device.getState())).toEqual([accountIssue.id]);
+  });
+
+  it("leaves the user's own issue in focus", async () => {
+    const device = await createExampleDevice(createSyncFixture(accountRecords).createDevice);
+    const { createdId } = device.dispatch(createIssue({ question: "My question?" }));
+    [device.issueId, createdId].forEach((issueId) => device.dispatch(toggleFocus(issueId)));
+
+    await signInAndSync(device);
+
+    expect(selectFocusIssueIds(device.getState())).toEqual([createdId]);
   });
 });
 

@@ -8,13 +8,15 @@ import type { SyncRun } from "./syncRun";
 import { fullPullCompleted } from "./syncSlice";
 import { removeTombstones } from "./tombstoneCleanup";
 
-function removeRedundantExample({ recordIds }: PullResult): AppThunk {
-  return (dispatch, getState) => {
-    const exampleRecords = listRedundantExampleRecords(selectRecordSet(getState()), recordIds);
-    if (exampleRecords.length > 0) {
-      dispatch(entriesRemoved(exampleRecords));
-    }
-  };
+async function removeRedundantExample(run: SyncRun, { recordIds }: PullResult): Promise<void> {
+  const exampleRecords = listRedundantExampleRecords(selectRecordSet(run.getState()), recordIds);
+  if (exampleRecords.length > 0) {
+    run.dispatch(entriesRemoved(exampleRecords));
+  }
+  // A removed focus week had won over the account's version of that week, so that version is pulled again.
+  if (exampleRecords.some(({ id }) => recordIds.has(id))) {
+    await pullPages(run, null);
+  }
 }
 
 function reconcileWithServer({ recordIds, serverTime }: PullResult): AppThunk {
@@ -32,7 +34,7 @@ function reconcileWithServer({ recordIds, serverTime }: PullResult): AppThunk {
 export async function pullAllRecords(run: SyncRun): Promise<void> {
   const result = await pullPages(run, null);
   if (run.getState().sync.lastFullPullAt === null) {
-    run.dispatch(removeRedundantExample(result));
+    await removeRedundantExample(run, result);
   }
   run.dispatch(reconcileWithServer(result));
   await run.saveChanges();
