@@ -87,7 +87,13 @@ export function planIssueAnswer(context: RuleContext, issueId: string, conclusio
   return {
     ok: true,
     changes: [createEdit(answeredIssue), ...focusChanges],
-    undoAction: { kind: "answerIssue", recordId: issueId, conclusion: issue.conclusion, focusWeekIds },
+    undoAction: {
+      kind: "answerIssue",
+      recordId: issueId,
+      conclusion: issue.conclusion,
+      newConclusion: parsed.data,
+      focusWeekIds,
+    },
   };
 }
 

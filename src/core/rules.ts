@@ -22,10 +22,10 @@ export type Change =
 /** The field values that are needed to reverse an action on the record `recordId`. */
 export type UndoAction = { recordId: string } & (
   | { kind: "completeTask"; today: boolean }
-  | { kind: "linkTask"; issueId: string | null }
+  | { kind: "linkTask"; issueId: string | null; newIssueId: string }
   | { kind: "dropTask" }
   | { kind: "dropIssue"; focusWeekIds: string[] }
-  | { kind: "answerIssue"; conclusion: string | null; focusWeekIds: string[] }
+  | { kind: "answerIssue"; conclusion: string | null; newConclusion: string; focusWeekIds: string[] }
 );
 
 export type ParentError = "parentIsDescendant" | "depthLimit";

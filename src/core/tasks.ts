@@ -60,7 +60,7 @@ export function planTaskLink({ records }: RuleContext, taskId: string, issueId: 
   return {
     ok: true,
     changes: [createEdit({ ...task, issueId })],
-    undoAction: { kind: "linkTask", recordId: taskId, issueId: task.issueId },
+    undoAction: { kind: "linkTask", recordId: taskId, issueId: task.issueId, newIssueId: issueId },
   };
 }
 

@@ -5,7 +5,7 @@ import { applyResult, applyRule, buildRuleContext } from "../../test/ruleContext
 import { planTaskDeletion } from "./deletion";
 import { planIssueDrop, planTaskDrop } from "./drops";
 import { getCurrentFocusIssueIds, planCurrentFocus } from "./focus";
-import { planIssueAnswer } from "./issues";
+import { planIssueAnswer, planIssueReopening } from "./issues";
 import { planTaskCompletion, planTaskLink, planTaskUpdate } from "./tasks";
 import { planUndo } from "./undo";
 
@@ -69,6 +69,23 @@ describe("planUndo", () => {
     const editedContext = applyRule(applyResult(context, result), planTaskUpdate, task.id, { note: "A finding" });
 
     expect(applyRule(editedContext, planUndo, result.undoAction).records.tasks[0].note).toBe("A finding");
+  });
+
+  it("does not erase the conclusion of a later answer", () => {
+    const result = planIssueAnswer(context, issue.id, "Yes");
+    const reopenedContext = applyRule(applyResult(context, result), planIssueReopening, issue.id);
+    const answeredContext = applyRule(reopenedContext, planIssueAnswer, issue.id, "No, after all");
+
+    expect(planUndo(answeredContext, result.undoAction).error).toBe("invalidStatus");
+  });
+
+  it("does not unlink a task that was moved to another issue after the link", () => {
+    const result = planTaskLink(context, task.id, otherIssues[0].id);
+    const movedContext = applyRule(applyResult(context, result), planTaskUpdate, task.id, {
+      issueId: otherIssues[1].id,
+    });
+
+    expect(planUndo(movedContext, result.undoAction).error).toBe("invalidStatus");
   });
 
   it("does not revive a deleted record", () => {

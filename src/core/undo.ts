@@ -1,7 +1,16 @@
 import { planIssueRestore, planTaskRestore } from "./drops";
 import { restoreFocus } from "./focus";
+import { findTask } from "./links";
 import { createEdit, createFailure, type RuleContext, type RuleResult, type UndoAction } from "./rules";
 import { planTaskReopening, planTaskUpdate } from "./tasks";
+
+function planTaskLinkUndo(context: RuleContext, action: UndoAction & { kind: "linkTask" }): RuleResult {
+  const task = findTask(context.records, action.recordId);
+  if (task?.issueId !== action.newIssueId) {
+    return createFailure(task ? "invalidStatus" : "notFound");
+  }
+  return planTaskUpdate(context, task.id, { issueId: action.issueId });
+}
 
 function planIssueDropUndo(context: RuleContext, action: UndoAction & { kind: "dropIssue" }): RuleResult {
   const result = planIssueRestore(context, action.recordId);
@@ -13,20 +22,20 @@ function planIssueDropUndo(context: RuleContext, action: UndoAction & { kind: "d
 
 function planIssueAnswerUndo(context: RuleContext, action: UndoAction & { kind: "answerIssue" }): RuleResult {
   const issue = context.records.issuesById.get(action.recordId);
-  if (issue?.status !== "answered") {
+  if (issue?.status !== "answered" || issue.conclusion !== action.newConclusion) {
     return createFailure(issue ? "invalidStatus" : "notFound");
   }
   const issueChange = createEdit({ ...issue, status: "open", conclusion: action.conclusion, answeredAt: null });
   return { ok: true, changes: [issueChange, ...restoreFocus(context, issue.id, action.focusWeekIds)] };
 }
 
-/** Reverses `action` as an ordinary new edit. It fails if the record was deleted or has another status by now. */
+/** Reverses `action` as an ordinary new edit. It fails if a later edit or deletion has replaced its result. */
 export function planUndo(context: RuleContext, action: UndoAction): RuleResult {
   switch (action.kind) {
     case "completeTask":
       return planTaskReopening(context, action.recordId, action.today);
     case "linkTask":
-      return planTaskUpdate(context, action.recordId, { issueId: action.issueId });
+      return planTaskLinkUndo(context, action);
     case "dropTask":
       return planTaskRestore(context, action.recordId);
     case "dropIssue":
