@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 
-import { buildTask, buildTombstone, TEST_NOW } from "../../test/builders";
+import { buildFocusWeek, buildTask, buildTombstone, TEST_NOW } from "../../test/builders";
 import fixture from "../../test/fixtures/backupFormat1.json";
 import { findBackupError, MAX_BACKUP_BYTE_COUNT, parseBackup, serializeBackup } from "./backupFormat";
 
@@ -55,6 +55,10 @@ describe("parseBackup", () => {
   it.each([
     ["title", buildTask({ title: "a".repeat(201) })],
     ["updatedAt", buildTask({ updatedAt: "yesterday" })],
+    ["updatedAt", buildTask({ updatedAt: "9999-12-31T23:59:59.999Z" })],
+    ["doneAt", buildTask({ status: "done", doneAt: "9999-12-31T23:59:59.999Z" })],
+    ["weekStart", buildFocusWeek({ weekStart: "9999-12-31" })],
+    ["sortOrder", buildTask({ sortOrder: 1e300 })],
     ["deleted", buildTombstone()],
     ["type", { ...task, type: "project" }],
     ["type", null],
@@ -62,6 +66,10 @@ describe("parseBackup", () => {
     const { error } = parseBackupText(buildBackupText({ records: [task, record] }));
 
     expect(error).toEqual({ kind: "invalidRecord", recordNumber: 2, fieldName });
+  });
+
+  it("accepts a title that starts like a date in the year 9999", () => {
+    expect(parseBackupText(buildBackupText({ records: [buildTask({ title: "9999-12-31" })] })).ok).toBe(true);
   });
 
   it("names the record that repeats an id", () => {

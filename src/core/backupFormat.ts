@@ -9,6 +9,9 @@ const FORMAT_VERSION = 1;
 export const MAX_BACKUP_MEGABYTES = 60;
 export const MAX_BACKUP_BYTE_COUNT = MAX_BACKUP_MEGABYTES * 1024 * 1024;
 
+const MAX_SORT_ORDER = 1e15;
+const DATE_FIELD_NAME = /At$|^weekStart$/;
+
 /** The fields that every format version has. */
 const headerSchema = z.object({ format: z.literal(FORMAT_NAME), formatVersion: z.int().check(z.gte(1)) });
 const bodySchema = z.object({ exportedAt: timestampSchema, records: z.array(z.unknown()) });
@@ -36,6 +39,16 @@ function getInvalidFieldName({ issues }: z.core.$ZodError): string {
   return String(issues[0]?.path[0] ?? "type");
 }
 
+/**
+ * The schema accepts values that have no successor, and only an edited file can hold them. No edit could be newer than
+ * the end of the year 9999, and no row could sort after a `sortOrder` too large to increment.
+ */
+function isOutOfRange([fieldName, value]: [string, unknown]): boolean {
+  return fieldName === "sortOrder"
+    ? Math.abs(Number(value)) > MAX_SORT_ORDER
+    : typeof value === "string" && value.startsWith("9999") && DATE_FIELD_NAME.test(fieldName);
+}
+
 function parseRecords({ exportedAt, records }: z.infer<typeof bodySchema>): BackupParseResult {
   const recordsById = new Map<string, LiveRecord>();
   for (const [index, value] of records.entries()) {
@@ -43,6 +56,10 @@ function parseRecords({ exportedAt, records }: z.infer<typeof bodySchema>): Back
     const { data: record, error } = liveRecordSchema.safeParse(value);
     if (error) {
       return { ok: false, error: { kind: "invalidRecord", recordNumber, fieldName: getInvalidFieldName(error) } };
+    }
+    const [fieldName] = Object.entries(record).find(isOutOfRange) ?? [];
+    if (fieldName) {
+      return { ok: false, error: { kind: "invalidRecord", recordNumber, fieldName } };
     }
     if (recordsById.has(record.id)) {
       return { ok: false, error: { kind: "duplicateId", recordNumber } };
