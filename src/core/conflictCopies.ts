@@ -4,7 +4,7 @@ import type { Issue, SyncRecord, Task } from "./records";
 import { createEdit, type RuleContext, type RuleResult } from "./rules";
 import type { TextFieldName } from "./text";
 
-/** Text typed on this device that lost a sync conflict. Device-local: never synced or exported. */
+/** Typed text that lost a sync conflict. Device-local: never synced or exported. */
 export interface ConflictCopy {
   id: string;
   fieldName: TextFieldName;

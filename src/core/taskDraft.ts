@@ -4,7 +4,7 @@ import type { TaskInput } from "./records";
 import type { RuleContext, RuleResult } from "./rules";
 import { planTaskCreation, planTaskUpdate } from "./tasks";
 
-interface TaskDraft {
+export interface TaskDraft {
   /** Null for a new task. */
   taskId: string | null;
   /** The values with which the editor opened. */

@@ -1,8 +1,10 @@
 import { toggleFocusIssueId } from "../core/focus";
 import { createReviewDraft, planReviewCompletion } from "../core/review";
 import { createFailure } from "../core/rules";
+import { normalizeText } from "../core/text";
 import { type CommitResult, createRuleThunk, getRuleContext } from "./commitChanges";
 import { updateIssue } from "./issueThunks";
+import { selectIssue } from "./recordSelectors";
 import {
   hypothesisRejected,
   hypothesisSaved,
@@ -12,6 +14,7 @@ import {
 } from "./reviewDraftSlice";
 import { selectDraftFocusIssueIds, selectKeptTaskIds } from "./reviewSelectors";
 import type { AppThunk } from "./rootState";
+import { copyUnseenText } from "./sync/conflictCopyThunks";
 
 const commitReview = createRuleThunk(planReviewCompletion);
 
@@ -39,15 +42,27 @@ export function setTasksKept(taskIds: readonly string[], isKept: boolean): AppTh
   };
 }
 
-/** Saves `text` to the issue, or to the review draft if it exceeds the length limit. */
-export function editHypothesis(issueId: string, text: string): AppThunk {
-  return (dispatch) => {
+/**
+ * Saves `text` to the issue, or to the review draft if it exceeds the length limit. `previousText` is what the field
+ * last saved, or null if the field showed the stored hypothesis before this edit.
+ */
+export function editHypothesis(
+  issueId: string,
+  text: string,
+  previousText: string | null = null,
+): AppThunk<CommitResult> {
+  return (dispatch, getState) => {
+    const replacedIssue = selectIssue(getState(), issueId);
     const result = dispatch(updateIssue(issueId, { hypothesis: text }));
+    if (previousText !== null) {
+      dispatch(copyUnseenText(replacedIssue, { hypothesis: normalizeText(previousText) }));
+    }
     if (result.ok) {
       dispatch(hypothesisSaved(issueId));
     } else if (result.error === "invalidInput") {
       dispatch(hypothesisRejected({ issueId, text }));
     }
+    return result;
   };
 }
 

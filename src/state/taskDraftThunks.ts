@@ -1,4 +1,16 @@
-import { planTaskDraftSave } from "../core/taskDraft";
-import { createRuleThunk } from "./commitChanges";
+import { planTaskDraftSave, type TaskDraft } from "../core/taskDraft";
+import { type CommitResult, createRuleThunk } from "./commitChanges";
+import { selectTask } from "./recordSelectors";
+import type { AppThunk } from "./rootState";
+import { copyUnseenText } from "./sync/conflictCopyThunks";
 
-export const saveTaskDraft = createRuleThunk(planTaskDraftSave);
+const commitTaskDraft = createRuleThunk(planTaskDraftSave);
+
+export function saveTaskDraft(draft: TaskDraft): AppThunk<CommitResult> {
+  return (dispatch, getState) => {
+    const replacedTask = draft.taskId ? selectTask(getState(), draft.taskId) : undefined;
+    const result = dispatch(commitTaskDraft(draft));
+    dispatch(copyUnseenText(replacedTask, draft.initialValues));
+    return result;
+  };
+}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Issue } from "../../core/records";
@@ -17,6 +17,7 @@ export function HypothesisField({ issue }: { issue: Issue }): ReactElement {
   const unsavedText = useAppSelector((state) => state.reviewDraft?.unsavedHypotheses[issue.id]);
   // The saved hypothesis is trimmed and a sync can replace it. Until blur, the field shows exactly what was typed.
   const [typedText, setTypedText] = useState<string | null>(null);
+  const savedTextRef = useRef<string | null>(null);
 
   return (
     <TextField
@@ -31,9 +32,14 @@ export function HypothesisField({ issue }: { issue: Issue }): ReactElement {
       value={typedText ?? unsavedText ?? issue.hypothesis}
       onChangeText={(text) => {
         setTypedText(text);
-        dispatch(editHypothesis(issue.id, text));
+        if (dispatch(editHypothesis(issue.id, text, savedTextRef.current)).ok) {
+          savedTextRef.current = text;
+        }
       }}
-      onBlur={() => setTypedText(null)}
+      onBlur={() => {
+        setTypedText(null);
+        savedTextRef.current = null;
+      }}
     />
   );
 }

@@ -1,9 +1,12 @@
-import { type ConflictCopy, planConflictCopyRestore } from "../../core/conflictCopies";
+import { type ConflictCopy, createConflictCopies, planConflictCopyRestore } from "../../core/conflictCopies";
+import { getTextFields } from "../../core/entries";
+import type { Issue, Task } from "../../core/records";
 import { createFailure } from "../../core/rules";
+import type { TextFieldName } from "../../core/text";
 import { type CommitResult, createRuleThunk } from "../commitChanges";
 import type { AppThunk } from "../rootState";
 import { entriesStored } from "../sharedActions";
-import { conflictCopyDiscarded } from "./conflictCopiesSlice";
+import { conflictCopiesAdded, conflictCopyDiscarded } from "./conflictCopiesSlice";
 import { selectCurrentText } from "./conflictCopySelectors";
 
 const commitRestore = createRuleThunk(planConflictCopyRestore);
@@ -37,5 +40,26 @@ export function restoreConflictCopy(copyId: string): AppThunk<CommitResult> {
       }
     }
     return result;
+  };
+}
+
+/**
+ * Copies the text of `replacedRecord` that an editor has just overwritten without having shown it, because it was pulled
+ * while the editor was open. The device that typed it makes no copy, since the new version descends from its edit.
+ */
+export function copyUnseenText(
+  replacedRecord: Issue | Task | undefined,
+  shownTexts: Partial<Record<TextFieldName, string>>,
+): AppThunk {
+  return (dispatch, getState, { getNow }) => {
+    const savedEntry = replacedRecord && getState().entries[replacedRecord.type].get(replacedRecord.id);
+    const savedTexts = getTextFields(savedEntry?.record);
+    const fieldNames = [...getTextFields(replacedRecord)]
+      .filter(([fieldName, text]) => text !== shownTexts[fieldName] && text !== savedTexts.get(fieldName))
+      .map(([fieldName]) => fieldName);
+    const copies = createConflictCopies(replacedRecord, fieldNames, getNow().toISOString());
+    if (copies.length > 0) {
+      dispatch(conflictCopiesAdded(copies));
+    }
   };
 }
