@@ -75,6 +75,19 @@ describe("deleteAllData while signed in", () => {
     expect(requestPaths).toEqual([]);
     expect(listTaskTitles(deviceB)).toEqual([]);
   });
+
+  it("and offline keeps a record that this device had not pulled", async () => {
+    const { deviceA, deviceB } = await createDevicePair([task]);
+    deviceB.dispatch(createTask({ title: "Not pulled yet" }));
+    await syncDevices(deviceB);
+    deviceA.dispatch(connectivityChanged(false));
+
+    await deviceA.dispatch(deleteAllData());
+    deviceA.dispatch(connectivityChanged(true));
+    await syncDevices(deviceA, deviceB);
+
+    expect([deviceA, deviceB].map(listTaskTitles)).toEqual([["Not pulled yet"], ["Not pulled yet"]]);
+  });
 });
 
 describe("deleteAllData while signed out", () => {
