@@ -121,7 +121,7 @@ describe("planReviewCompletion", () => {
 it("findLastReview returns the review with the latest completedAt", () => {
   const latestReview = buildWeeklyReview({ completedAt: TEST_NOW });
 
-  expect(findLastReview([buildWeeklyReview(), latestReview, buildWeeklyReview()])).toBe(latestReview);
+  expect(findLastReview([buildWeeklyReview(), latestReview, buildWeeklyReview()], "2027-01-18")).toBe(latestReview);
 });
 
 it("sortByReferenceOrder keeps the reference order and appends new ids", () => {

@@ -6,7 +6,7 @@ import { findLinkedIssue } from "./links";
 import type { RecordSet, WeeklyReview } from "./records";
 import { timestampSchema } from "./recordSchemas";
 import { createDeletion, createEdit, type RuleContext, type RuleResult } from "./rules";
-import { getNextWeekStart, getWeekStart } from "./weeks";
+import { getNextWeekStart, getStartTimeOfDate, getWeekStart } from "./weeks";
 
 export const REVIEW_STEPS = ["unlinkedTasks", "openIssues", "focus", "dropLog"] as const;
 
@@ -45,8 +45,13 @@ export function getStepNumber(step: ReviewStep): number {
   return REVIEW_STEPS.indexOf(step) + 1;
 }
 
-export function findLastReview(reviews: readonly WeeklyReview[]): WeeklyReview | undefined {
-  return [...reviews].sort((left, right) => compareStrings(left.completedAt, right.completedAt)).at(-1);
+/** Ignores a review that a wrong clock dated after this week, which would hide every real one until that date. */
+export function findLastReview(reviews: readonly WeeklyReview[], nextWeekStart: string): WeeklyReview | undefined {
+  const endTime = getStartTimeOfDate(nextWeekStart);
+  return reviews
+    .filter((review) => review.completedAt < endTime)
+    .sort((left, right) => compareStrings(left.completedAt, right.completedAt))
+    .at(-1);
 }
 
 /** Sorts `ids` in the order of `referenceIds`. An id that is not in `referenceIds` sorts last. */

@@ -1,7 +1,10 @@
 import { findCurrentFocusWeek, findNextFocusWeek, getFocusIssueIds } from "../core/focus";
 import { createAppSelector, selectFocusWeeks, selectIssuesById } from "./recordSelectors";
 
-const selectCurrentFocusWeek = createAppSelector([selectFocusWeeks, (state) => state.today], findCurrentFocusWeek);
+export const selectCurrentFocusWeek = createAppSelector(
+  [selectFocusWeeks, (state) => state.today],
+  findCurrentFocusWeek,
+);
 export const selectNextFocusWeek = createAppSelector([selectFocusWeeks, (state) => state.today], findNextFocusWeek);
 
 export const selectFocusIssueIds = createAppSelector([selectCurrentFocusWeek, selectIssuesById], getFocusIssueIds);

@@ -1,8 +1,9 @@
+import { listAnsweredFocusIssueIds } from "../core/answeredFocus";
 import { filterOpenIssueIds } from "../core/focus";
 import { findLastReview } from "../core/review";
 import { buildWeekChart, listTasksDoneInWeek } from "../core/weekChart";
 import { getNextWeekStart, getStartTimeOfDate, getWeekStart, type WeekStartDay } from "../core/weeks";
-import { selectFocusIssueIds, selectNextFocusWeek } from "./focusSelectors";
+import { selectCurrentFocusWeek, selectFocusIssueIds, selectNextFocusWeek } from "./focusSelectors";
 import { selectOpenIssues } from "./issueSelectors";
 import { createAppSelector, selectIssuesById, selectTasks, selectWeeklyReviews } from "./recordSelectors";
 import type { RootState } from "./rootState";
@@ -19,7 +20,7 @@ export function selectNextFocusWeekStart(state: RootState): string {
   return selectNextFocusWeek(state)?.weekStart ?? selectNextWeekStart(state);
 }
 
-export const selectLastReview = createAppSelector([selectWeeklyReviews], findLastReview);
+export const selectLastReview = createAppSelector([selectWeeklyReviews, selectNextWeekStart], findLastReview);
 
 export const selectReviewStatus = createAppSelector(
   [(state) => state.reviewDraft !== null, selectLastReview, selectWeekStart],
@@ -33,9 +34,14 @@ export const selectReviewStatus = createAppSelector(
 
 const selectTasksDoneThisWeek = createAppSelector([selectTasks, selectWeekStart], listTasksDoneInWeek);
 
+const selectAnsweredFocusIssueIds = createAppSelector(
+  [selectCurrentFocusWeek, (state) => state.answeredFocus, selectIssuesById],
+  listAnsweredFocusIssueIds,
+);
+
 export const selectWeekChart = createAppSelector(
-  [selectTasksDoneThisWeek, selectIssuesById, selectFocusIssueIds],
-  buildWeekChart,
+  [selectTasksDoneThisWeek, selectIssuesById, selectFocusIssueIds, selectAnsweredFocusIssueIds],
+  (tasks, issuesById, openIds, answeredIds) => buildWeekChart(tasks, issuesById, [...openIds, ...answeredIds]),
 );
 
 export const selectKeptTaskIds = createAppSelector(

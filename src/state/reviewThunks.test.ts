@@ -1,11 +1,16 @@
 import { describe, expect, it } from "vitest";
 
-import { buildIssue } from "../../test/builders";
+import { buildIssue, buildWeeklyReview } from "../../test/builders";
 import { createTestStore } from "../../test/createTestStore";
 import { answerIssue, deleteIssue, dropIssue } from "./issueThunks";
 import { readRawData, saveChanges } from "./persistenceThunks";
 import { selectIssue, selectWeeklyReviews } from "./recordSelectors";
-import { selectDraftFocusIssueIds, selectRevisitIssueIds, selectUnsavedIssueIds } from "./reviewSelectors";
+import {
+  selectDraftFocusIssueIds,
+  selectReviewStatus,
+  selectRevisitIssueIds,
+  selectUnsavedIssueIds,
+} from "./reviewSelectors";
 import { editHypothesis, finishReview, startNewReview, toggleDraftFocus } from "./reviewThunks";
 import { entriesRemoved } from "./sharedActions";
 import { undoLastChange } from "./undoThunks";
@@ -85,4 +90,12 @@ it("saves one review when finishReview runs twice", async () => {
   store.dispatch(finishReview());
 
   expect(selectWeeklyReviews(store.getState())).toHaveLength(1);
+});
+
+it("does not count a review that was finished with the clock set a year ahead", async () => {
+  const futureReview = buildWeeklyReview({ weekStart: "2028-01-10", completedAt: "2028-01-14T09:00:00.000Z" });
+
+  const store = await createTestStore({ records: [futureReview] });
+
+  expect(selectReviewStatus(store.getState())).toBe("notStarted");
 });

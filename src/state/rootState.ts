@@ -7,6 +7,7 @@ import {
 } from "@reduxjs/toolkit";
 
 import type { DeviceStorage } from "../storage/deviceStorage";
+import { answeredFocusSlice } from "./answeredFocusSlice";
 import type { AppDependencies } from "./dependencies";
 import { deviceIdSlice } from "./deviceIdSlice";
 import { reduceEntries } from "./entriesReducer";
@@ -24,6 +25,7 @@ import { viewSlice } from "./viewSlice";
 /** A slice that has the name of a storage document is saved whenever it changes. */
 export const reduceRootState = combineSlices(
   { entries: reduceEntries, defaultServerUrl: (url: string | null = null) => url },
+  answeredFocusSlice,
   conflictCopiesSlice,
   deviceIdSlice,
   persistenceSlice,

@@ -2,6 +2,7 @@ import { configureStore, createListenerMiddleware, type Store } from "@reduxjs/t
 
 import { formatCalendarDate } from "../core/weeks";
 import { createDeviceStorage } from "../storage/deviceStorage";
+import { addAnsweredFocusListener } from "./answeredFocusListener";
 import type { AppDependencies } from "./dependencies";
 import { type AppDispatch, reduceRootState, type RootState, type ThunkServices } from "./rootState";
 import { addSaveListeners } from "./saveListeners";
@@ -18,6 +19,7 @@ export function createAppStore(dependencies: AppDependencies): AppStore {
   };
   const listeners = createListenerMiddleware<RootState, AppDispatch, ThunkServices>({ extra: services });
   addSaveListeners(listeners.startListening);
+  addAnsweredFocusListener(listeners.startListening);
 
   return configureStore({
     reducer: reduceRootState,

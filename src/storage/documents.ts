@@ -1,5 +1,6 @@
 import * as z from "zod/mini";
 
+import { answeredFocusSchema } from "../core/answeredFocus";
 import { uuidSchema } from "../core/recordSchemas";
 import { reviewDraftSchema } from "../core/review";
 import { settingsSchema, viewStateSchema } from "../core/settings";
@@ -11,6 +12,7 @@ export const documentsSchema = z.object({
   settings: settingsSchema,
   view: viewStateSchema,
   reviewDraft: z.nullable(reviewDraftSchema),
+  answeredFocus: z.nullable(answeredFocusSchema),
   sync: syncStateSchema,
 });
 
