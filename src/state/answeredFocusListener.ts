@@ -10,12 +10,13 @@ export function addAnsweredFocusListener(startListening: StartAppListening): voi
   startListening({
     predicate: (action, state, previousState) =>
       entriesStored.match(action) && state.entries.focusWeek !== previousState.entries.focusWeek,
-    effect: (_action, { dispatch, getOriginalState, getState }) => {
-      const previousWeek = selectCurrentFocusWeek(getOriginalState());
+    effect: (_action, listenerApi) => {
+      const previousWeek = selectCurrentFocusWeek(listenerApi.getOriginalState());
       if (previousWeek) {
-        const state = getState();
+        const state = listenerApi.getState();
         const issueIds = listAnsweredFocusIssueIds(previousWeek, state.answeredFocus, selectIssuesById(state));
-        dispatch(answeredFocusChanged(issueIds.length > 0 ? { weekStart: previousWeek.weekStart, issueIds } : null));
+        const answeredFocus = issueIds.length > 0 ? { weekStart: previousWeek.weekStart, issueIds } : null;
+        listenerApi.dispatch(answeredFocusChanged(answeredFocus));
       }
     },
   });
