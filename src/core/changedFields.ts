@@ -8,3 +8,7 @@ export function pickChangedFields<Values extends object>(initialValues: Values, 
   }
   return changedFields;
 }
+
+export function hasChangedFields<Values extends object>(initialValues: Values, values: Values): boolean {
+  return Object.keys(pickChangedFields(initialValues, values)).length > 0;
+}

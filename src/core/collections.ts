@@ -20,8 +20,3 @@ export function groupByKey<Item, Key>(items: Iterable<Item>, getKey: (item: Item
   }
   return groups;
 }
-
-/** True if a property of `fields` differs from the same property of `record`. */
-export function hasChangedFields(record: Record<string, unknown>, fields: Record<string, unknown>): boolean {
-  return Object.entries(fields).some(([name, value]) => record[name] !== value);
-}

@@ -1,4 +1,4 @@
-import { hasChangedFields } from "./collections";
+import { hasChangedFields } from "./changedFields";
 import { removeFromFocus } from "./focus";
 import { createParentValidator, resolveHierarchy } from "./hierarchy";
 import { findTask } from "./links";

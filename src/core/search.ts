@@ -1,4 +1,5 @@
 import { compareStrings } from "./collections";
+import { getRecordTitle } from "./drops";
 import { getTextFields } from "./entries";
 import type { Issue, Task } from "./records";
 import { containsAllTerms, foldText } from "./textMatching";
@@ -16,15 +17,11 @@ interface FoldedRecord {
 /** Records are immutable: an edit creates a new object, which is folded once. */
 const foldedRecords = new WeakMap<SearchableRecord, FoldedRecord>();
 
-export function getRecordHeading(record: SearchableRecord): string {
-  return record.type === "issue" ? record.question : record.title;
-}
-
 export function foldRecord(record: SearchableRecord): FoldedRecord {
   let foldedRecord = foldedRecords.get(record);
   if (!foldedRecord) {
     const texts = [...getTextFields(record).values()];
-    foldedRecord = { heading: foldText(getRecordHeading(record)), allFields: foldText(texts.join("\n")) };
+    foldedRecord = { heading: foldText(getRecordTitle(record)), allFields: foldText(texts.join("\n")) };
     foldedRecords.set(record, foldedRecord);
   }
   return foldedRecord;

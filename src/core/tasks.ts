@@ -1,5 +1,5 @@
+import { hasChangedFields } from "./changedFields";
 import { addChangePrompt } from "./changePrompt";
-import { hasChangedFields } from "./collections";
 import { findTask } from "./links";
 import { getNextSortOrder } from "./ordering";
 import type { RecordContent, Task, TaskInput } from "./records";

@@ -8,7 +8,8 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { getRecordHeading, type SearchableRecord } from "../../core/search";
+import { getRecordTitle } from "../../core/drops";
+import type { SearchableRecord } from "../../core/search";
 import { splitAtMatches } from "../../core/textHighlights";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAppSelector } from "../../hooks/useAppStore";
@@ -61,7 +62,7 @@ export const SearchResultRow = memo(function SearchResultRow({ record, terms }: 
         <View style={[styles.headingLine, isLargeText && styles.stackedHeadingLine]}>
           <AppText style={!isLargeText && styles.heading}>
             <HighlightedText
-              segments={splitAtMatches(getRecordHeading(record), terms)}
+              segments={splitAtMatches(getRecordTitle(record), terms)}
               weight={type === "issue" ? "medium" : "regular"}
               color={status === "open" ? "text" : "secondaryText"}
             />

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { ConflictCopy } from "../../core/conflictCopies";
+import { getRecordTitle } from "../../core/drops";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
 import { useDateFormats } from "../../hooks/useDateFormats";
 import { createStylesHook } from "../../hooks/useStyles";
@@ -72,7 +73,7 @@ export function ConflictCopyCard({ copy }: { copy: ConflictCopy }): ReactElement
   const styles = useStyles();
   const { formatDateTime } = useDateFormats();
   const currentText = useAppSelector((state) => selectCurrentText(state, copy));
-  const recordTitle = copy.record.type === "issue" ? copy.record.question : copy.record.title;
+  const recordTitle = getRecordTitle(copy.record);
   const placeholder = t(currentText === null ? "sync.replacedText.currentDeleted" : "sync.replacedText.currentEmpty");
 
   return (
