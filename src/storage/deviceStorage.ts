@@ -28,20 +28,25 @@ export interface DeviceStorage {
   flushWrites(): Promise<void>;
 }
 
-/** The entries of one storage key, by record key. */
-type Bucket = Map<string, StoredEntry>;
-
 function getRecordKey({ type, id }: RecordReference): string {
   return `${type}/${id}`;
 }
 
-function createBucket(entries: readonly StoredEntry[]): Bucket {
-  return new Map(entries.map((entry) => [getRecordKey(entry.record), entry]));
+function applyUpdates(entries: readonly StoredEntry[], updates: readonly EntryUpdate[]): StoredEntry[] {
+  const updatedIds = new Set(updates.map((update) => update.id));
+  const updatedEntriesByKey = new Map(updates.map((update) => [getRecordKey(update), update.entry]));
+  return entries
+    .filter(({ record }) => !(updatedIds.has(record.id) && updatedEntriesByKey.has(getRecordKey(record))))
+    .concat([...updatedEntriesByKey.values()].filter((entry) => entry !== undefined));
+}
+
+function omitConflictCopies({ record, isPending, textEditTimes }: StoredEntry): RecordEntry {
+  return { record, isPending, textEditTimes };
 }
 
 export function createDeviceStorage(keyValueStore: KeyValueStore): DeviceStorage {
   const writeQueue = createWriteQueue(keyValueStore);
-  let bucketsByKey = new Map<string, Bucket>();
+  let bucketsByKey = new Map<string, StoredEntry[]>();
   let isLoaded = false;
 
   async function readRawValues(): Promise<Record<string, string>> {
@@ -65,12 +70,12 @@ export function createDeviceStorage(keyValueStore: KeyValueStore): DeviceStorage
       // A value left by a failed write would overwrite what another desktop window has stored since.
       writeQueue.discardValues();
       const { documents, entriesByBucketKey } = parseStorage(await readRawValues());
-      const storedEntries = [...entriesByBucketKey.values()].flat();
-      bucketsByKey = new Map([...entriesByBucketKey].map(([key, entries]) => [key, createBucket(entries)]));
+      const storedEntries = new Array<StoredEntry>().concat(...entriesByBucketKey.values());
+      bucketsByKey = entriesByBucketKey;
       isLoaded = true;
       return {
         documents,
-        entries: storedEntries.map(({ record, isPending, textEditTimes }) => ({ record, isPending, textEditTimes })),
+        entries: storedEntries.map((entry) => (entry.conflictCopies ? omitConflictCopies(entry) : entry)),
         conflictCopies: storedEntries.flatMap((entry) => entry.conflictCopies ?? []),
       };
     },
@@ -79,15 +84,9 @@ export function createDeviceStorage(keyValueStore: KeyValueStore): DeviceStorage
     },
     enqueueEntries(updates) {
       for (const [key, bucketUpdates] of groupByKey(updates, (update) => getBucketKey(update.id))) {
-        const bucket = bucketsByKey.get(key) ?? createBucket([]);
-        for (const update of bucketUpdates) {
-          if (update.entry) {
-            bucket.set(getRecordKey(update), update.entry);
-          } else {
-            bucket.delete(getRecordKey(update));
-          }
-        }
-        enqueueValue(key, [...bucket.values()]);
+        const entries = applyUpdates(bucketsByKey.get(key) ?? [], bucketUpdates);
+        bucketsByKey.set(key, entries);
+        enqueueValue(key, entries);
       }
     },
     flushWrites: writeQueue.flushValues,
