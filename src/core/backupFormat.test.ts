@@ -1,4 +1,4 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 
 import { buildFocusWeek, buildTask, buildTombstone, TEST_NOW } from "../../test/builders";
 import fixture from "../../test/fixtures/backupFormat1.json";
@@ -17,16 +17,16 @@ function buildBackupText(overrides) {
 }
 
 describe("parseBackup", () => {
-  it("reads every field of every record of a format 1 backup", () => {
-    expect(parseBackupText(FIXTURE_TEXT)).toEqual(FIXTURE_RESULT);
+  it("reads every field of every record of a format 1 backup", async () => {
+    expect(await parseBackupText(FIXTURE_TEXT)).toEqual(FIXTURE_RESULT);
   });
 
   it.each([
     ["a byte order mark", `\ufeff${FIXTURE_TEXT}`],
     ["tab indentation", JSON.stringify(fixture, null, "\t")],
     ["CRLF line endings", `${JSON.stringify(fixture, null, 4)}\n`.replaceAll("\n", "\r\n")],
-  ])("gives the same result with %s", (_description, text) => {
-    expect(parseBackupText(text)).toEqual(FIXTURE_RESULT);
+  ])("gives the same result with %s", async (_description, text) => {
+    expect(await parseBackupText(text)).toEqual(FIXTURE_RESULT);
   });
 
   it.each([
@@ -35,18 +35,18 @@ describe("parseBackup", () => {
     ["null", "null", "notBackup"],
     ["the JSON of another app", '{"formatVersion":1,"records":[]}', "notBackup"],
     ["a later format, whatever its content", buildBackupText({ formatVersion: 2, records: null }), "newerFormat"],
-  ])("refuses %s", (_description, text, kind) => {
-    expect(parseBackupText(text)).toEqual({ ok: false, error: { kind } });
+  ])("refuses %s", async (_description, text, kind) => {
+    expect(await parseBackupText(text)).toEqual({ ok: false, error: { kind } });
   });
 
-  it.each(["latin1", "utf16le"])("refuses a file that was saved again as %s", (encoding) => {
+  it.each(["latin1", "utf16le"])("refuses a file that was saved again as %s", async (encoding) => {
     const bytes = Buffer.from(buildBackupText({ records: [buildTask({ title: "Café" })] }), encoding);
 
-    expect(parseBackup(bytes).error).toEqual({ kind: "notUtf8" });
+    expect((await parseBackup(bytes)).error).toEqual({ kind: "notUtf8" });
   });
 
-  it("names an invalid top-level field", () => {
-    expect(parseBackupText(buildBackupText({ records: {} })).error).toEqual({
+  it("names an invalid top-level field", async () => {
+    expect((await parseBackupText(buildBackupText({ records: {} }))).error).toEqual({
       kind: "invalidField",
       fieldName: "records",
     });
@@ -62,20 +62,47 @@ describe("parseBackup", () => {
     ["deleted", buildTombstone()],
     ["type", { ...task, type: "project" }],
     ["type", null],
-  ])("names the record and its invalid %s", (fieldName, record) => {
-    const { error } = parseBackupText(buildBackupText({ records: [task, record] }));
+  ])("names the record and its invalid %s", async (fieldName, record) => {
+    const { error } = await parseBackupText(buildBackupText({ records: [task, record] }));
 
     expect(error).toEqual({ kind: "invalidRecord", recordNumber: 2, fieldName });
   });
 
-  it("accepts a title that starts like a date in the year 9999", () => {
-    expect(parseBackupText(buildBackupText({ records: [buildTask({ title: "9999-12-31" })] })).ok).toBe(true);
+  it("accepts a title that starts like a date in the year 9999", async () => {
+    const result = await parseBackupText(buildBackupText({ records: [buildTask({ title: "9999-12-31" })] }));
+
+    expect(result.ok).toBe(true);
   });
 
-  it("names the record that repeats an id", () => {
-    const { error } = parseBackupText(buildBackupText({ records: [task, task] }));
+  it("names the record that repeats an id", async () => {
+    const { error } = await parseBackupText(buildBackupText({ records: [task, task] }));
 
     expect(error).toEqual({ kind: "duplicateId", recordNumber: 2 });
+  });
+
+  describe("with more records than one validation batch", () => {
+    const records = Array.from({ length: 2500 }, () => buildTask());
+
+    it("reads every record", async () => {
+      const { backup } = await parseBackupText(buildBackupText({ records }));
+
+      expect(backup.records).toEqual(records);
+    });
+
+    it("names a record that repeats an id of an earlier batch", async () => {
+      const { error } = await parseBackupText(buildBackupText({ records: [...records, records[0]] }));
+
+      expect(error).toEqual({ kind: "duplicateId", recordNumber: 2501 });
+    });
+
+    it("lets the event loop run before it resolves", async () => {
+      const callback = vi.fn();
+      setTimeout(callback);
+
+      await parseBackupText(buildBackupText({ records }));
+
+      expect(callback).toHaveBeenCalled();
+    });
   });
 });
 

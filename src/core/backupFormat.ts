@@ -11,6 +11,7 @@ export const MAX_BACKUP_BYTE_COUNT = MAX_BACKUP_MEGABYTES * 1024 * 1024;
 
 const MAX_SORT_ORDER = 1e15;
 const DATE_FIELD_NAME = /At$|^weekStart$/;
+const VALIDATION_BATCH_SIZE = 1000;
 
 /** The fields that every format version has. */
 const headerSchema = z.object({ format: z.literal(FORMAT_NAME), formatVersion: z.int().check(z.gte(1)) });
@@ -28,7 +29,8 @@ export type BackupError =
   | { kind: "invalidRecord"; recordNumber: number; fieldName: string }
   | { kind: "duplicateId"; recordNumber: number };
 
-type BackupParseResult = { ok: true; backup: Backup } | { ok: false; error: BackupError };
+type ParseResult<Content> = { ok: true; backup: Content } | { ok: false; error: BackupError };
+type UnvalidatedBackup = z.infer<typeof bodySchema>;
 
 export function serializeBackup({ exportedAt, records }: Backup): string {
   return JSON.stringify({ format: FORMAT_NAME, formatVersion: FORMAT_VERSION, exportedAt, records });
@@ -49,27 +51,27 @@ function isOutOfRange([fieldName, value]: [string, unknown]): boolean {
     : typeof value === "string" && value.startsWith("9999") && DATE_FIELD_NAME.test(fieldName);
 }
 
-function parseRecords({ exportedAt, records }: z.infer<typeof bodySchema>): BackupParseResult {
-  const recordsById = new Map<string, LiveRecord>();
-  for (const [index, value] of records.entries()) {
-    const recordNumber = index + 1;
+/** Validates `values` and adds them to `recordsById`, which holds the records before them. Stops at the first error. */
+function addRecords(recordsById: Map<string, LiveRecord>, values: readonly unknown[]): BackupError | null {
+  for (const value of values) {
+    const recordNumber = recordsById.size + 1;
     const { data: record, error } = liveRecordSchema.safeParse(value);
     if (error) {
-      return { ok: false, error: { kind: "invalidRecord", recordNumber, fieldName: getInvalidFieldName(error) } };
+      return { kind: "invalidRecord", recordNumber, fieldName: getInvalidFieldName(error) };
     }
     const [fieldName] = Object.entries(record).find(isOutOfRange) ?? [];
     if (fieldName) {
-      return { ok: false, error: { kind: "invalidRecord", recordNumber, fieldName } };
+      return { kind: "invalidRecord", recordNumber, fieldName };
     }
     if (recordsById.has(record.id)) {
-      return { ok: false, error: { kind: "duplicateId", recordNumber } };
+      return { kind: "duplicateId", recordNumber };
     }
     recordsById.set(record.id, record);
   }
-  return { ok: true, backup: { exportedAt, records: [...recordsById.values()] } };
+  return null;
 }
 
-function parseText(text: string): BackupParseResult {
+function parseText(text: string): ParseResult<UnvalidatedBackup> {
   let value: unknown;
   try {
     value = JSON.parse(text);
@@ -85,12 +87,11 @@ function parseText(text: string): BackupParseResult {
   }
   const body = bodySchema.safeParse(value);
   return body.success
-    ? parseRecords(body.data)
+    ? { ok: true, backup: body.data }
     : { ok: false, error: { kind: "invalidField", fieldName: getInvalidFieldName(body.error) } };
 }
 
-/** Validates the whole file and stops at the first error. */
-export function parseBackup(bytes: Uint8Array): BackupParseResult {
+function parseBytes(bytes: Uint8Array): ParseResult<UnvalidatedBackup> {
   let text: string;
   try {
     // The decoder removes a byte order mark. Without `fatal`, it would replace text in another encoding with U+FFFD.
@@ -101,12 +102,32 @@ export function parseBackup(bytes: Uint8Array): BackupParseResult {
   return parseText(text);
 }
 
+/** Validates the whole file. That takes seconds for a large one, so the event loop runs between batches of records. */
+export async function parseBackup(bytes: Uint8Array): Promise<ParseResult<Backup>> {
+  const result = parseBytes(bytes);
+  if (!result.ok) {
+    return result;
+  }
+  const { exportedAt, records: values } = result.backup;
+  const recordsById = new Map<string, LiveRecord>();
+  for (let startIndex = 0; startIndex < values.length; startIndex += VALIDATION_BATCH_SIZE) {
+    if (startIndex > 0) {
+      await new Promise<void>((resolve) => setTimeout(resolve));
+    }
+    const error = addRecords(recordsById, values.slice(startIndex, startIndex + VALIDATION_BATCH_SIZE));
+    if (error) {
+      return { ok: false, error };
+    }
+  }
+  return { ok: true, backup: { exportedAt, records: [...recordsById.values()] } };
+}
+
 /** Returns the error with which an import would refuse a file that holds `text`. */
 export function findBackupError(text: string): BackupError | null {
   const bytes = new TextEncoder().encode(text);
   if (bytes.length > MAX_BACKUP_BYTE_COUNT) {
     return { kind: "tooLarge" };
   }
-  const result = parseBackup(bytes);
-  return result.ok ? null : result.error;
+  const result = parseBytes(bytes);
+  return result.ok ? addRecords(new Map(), result.backup.records) : result.error;
 }

@@ -69,7 +69,7 @@ async function exportAndDeleteAll(device) {
 }
 
 async function importText(device, text) {
-  const { backup } = parseBackup(Buffer.from(text));
+  const { backup } = await parseBackup(Buffer.from(text));
   await device.dispatch(previewBackupImport(backup));
   await device.dispatch(importBackup(backup));
 }
