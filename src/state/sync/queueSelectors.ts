@@ -11,7 +11,7 @@ export interface RejectedChange {
 }
 
 export function listEntries(entries: EntriesState): RecordEntry[] {
-  return RECORD_TYPES.flatMap((type): RecordEntry[] => [...entries[type].values()]);
+  return new Array<RecordEntry>().concat(...RECORD_TYPES.map((type) => [...entries[type].values()]));
 }
 
 /** Every record, tombstones included. */
@@ -38,17 +38,14 @@ export function selectPendingCount(state: RootState): number {
 }
 
 export const selectRejectedChanges = createAppSelector(
-  [selectPendingRecords, (state) => state.syncActivity.rejectionsById],
-  (records, rejectionsById) => {
-    const changes: RejectedChange[] = [];
-    for (const record of records) {
-      const rejection = rejectionsById[record.id];
-      if (rejection?.updatedAt === record.updatedAt) {
-        changes.push({ record, message: rejection.message });
-      }
-    }
-    return changes;
-  },
+  [(state) => state.entries, (state) => state.syncActivity.rejectionsById],
+  (entries, rejectionsById) =>
+    Object.values(rejectionsById).flatMap(({ id, updatedAt, message }) =>
+      RECORD_TYPES.flatMap((type): RejectedChange[] => {
+        const entry = entries[type].get(id);
+        return entry?.isPending && entry.record.updatedAt === updatedAt ? [{ record: entry.record, message }] : [];
+      }),
+    ),
 );
 
 export const selectPushableRecords = createAppSelector(
