@@ -11,10 +11,11 @@ export function addChangePrompt(result: RuleSuccess, records: RecordSet, closedT
   if (issue?.status !== "open" || issue.changePromptShown) {
     return result;
   }
-  const statuses = records.tasks
-    .filter((task) => task.issueId === issue.id)
-    .map((task) => (task.id === closedTask.id ? closedTask.status : task.status));
-  if (statuses.includes("open") || !statuses.includes("done")) {
+  const hasTaskWithStatus = (status: Task["status"]): boolean =>
+    records.tasks.some(
+      (task) => task.issueId === issue.id && (task.id === closedTask.id ? closedTask : task).status === status,
+    );
+  if (hasTaskWithStatus("open") || !hasTaskWithStatus("done")) {
     return result;
   }
   return {

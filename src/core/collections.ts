@@ -20,3 +20,7 @@ export function groupByKey<Item, Key>(items: Iterable<Item>, getKey: (item: Item
   }
   return groups;
 }
+
+export function hasEqualEntries<Key, Value>(left: ReadonlyMap<Key, Value>, right: ReadonlyMap<Key, Value>): boolean {
+  return left.size === right.size && [...left].every(([key, value]) => right.get(key) === value);
+}

@@ -3,7 +3,7 @@ import type { Change } from "./rules";
 import type { TextFieldName } from "./text";
 import { createNextVersion } from "./versions";
 
-/** Returns the text that the user typed into `record`, by field. A null conclusion is an empty string. */
+/** Returns the text that the user typed into `record`, by field, heading first. A null conclusion is an empty string. */
 export function getTextFields(record: SyncRecord | undefined): Map<TextFieldName, string> {
   if (record?.deleted === false && record.type === "issue") {
     return new Map([

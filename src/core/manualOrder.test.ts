@@ -4,10 +4,10 @@ import { buildIssue, buildTask } from "../../test/builders";
 import { applyRule, buildRuleContext } from "../../test/ruleContext";
 import { listOpenIssues } from "./issueTree";
 import { planIssueMove, planTaskMove } from "./manualOrder";
-import { sortTasksByImpact } from "./ordering";
+import { getImpactRanks, sortTasksByImpact } from "./ordering";
 
 function listTitles({ records }) {
-  return sortTasksByImpact(records.tasks, records.issuesById, []).map(({ task }) => task.title);
+  return sortTasksByImpact(records.tasks, getImpactRanks(records.issuesById, [])).map(({ task }) => task.title);
 }
 
 describe("planTaskMove", () => {

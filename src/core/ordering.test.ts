@@ -2,7 +2,7 @@ import { describe, expect, it } from "vitest";
 
 import { buildIssue, buildTask } from "../../test/builders";
 import { buildIssuesById } from "../../test/ruleContext";
-import { sortTasksByImpact } from "./ordering";
+import { getImpactRanks, sortTasksByImpact } from "./ordering";
 
 const lowIssue = buildIssue({ leverage: 1 });
 const highIssue = buildIssue({ leverage: 5 });
@@ -11,9 +11,8 @@ const lowTask = buildTask({ issueId: lowIssue.id });
 const highTask = buildTask({ issueId: highIssue.id });
 
 function sortTasks(tasks, focusIssueIds = []) {
-  return sortTasksByImpact(tasks, buildIssuesById([lowIssue, highIssue, subIssue]), focusIssueIds).map(
-    ({ task }) => task,
-  );
+  const ranks = getImpactRanks(buildIssuesById([lowIssue, highIssue, subIssue]), focusIssueIds);
+  return sortTasksByImpact(tasks, ranks).map(({ task }) => task);
 }
 
 describe("sortTasksByImpact", () => {

@@ -1,9 +1,17 @@
 import { compareStrings } from "./collections";
+import { memoizeByDiff, mergeSortedLists } from "./incremental";
 import { findLinkedIssue } from "./links";
 import type { Issue, IssuesById, Task } from "./records";
 import { MAX_LEVERAGE } from "./recordSchemas";
 
-export interface RankedTask {
+export const UNLINKED_RANK = 0;
+const MAX_IMPACT_RANK = 2 * MAX_LEVERAGE;
+
+/** The impact rank of a task, by its `issueId`. A task whose `issueId` is not a key is unlinked. */
+export type ImpactRanks = ReadonlyMap<string | null, number>;
+
+/** `id` and `today` are copied so that building the rows of GO reads no record, which would be a cache miss per row. */
+export interface RankedTask extends Pick<Task, "id" | "today"> {
   task: Task;
   /** Higher sorts first. Tasks of equal rank are in manual order. */
   rank: number;
@@ -34,22 +42,46 @@ export function getNextSortOrder(records: Iterable<Issue | Task>): number {
 }
 
 /** Every focus issue outranks every other issue. An unlinked task has leverage 0. */
-export function getImpactRank(task: Task, issuesById: IssuesById, focusIssueIds: readonly string[]): number {
+export function getImpactRank(
+  task: Pick<Task, "issueId">,
+  issuesById: IssuesById,
+  focusIssueIds: readonly string[],
+): number {
   const issue = findLinkedIssue(task, issuesById);
   if (issue === null) {
-    return 0;
+    return UNLINKED_RANK;
   }
   return focusIssueIds.includes(issue.id) ? MAX_LEVERAGE + issue.leverage : issue.leverage;
+}
+
+export function getImpactRanks(issuesById: IssuesById, focusIssueIds: readonly string[]): ImpactRanks {
+  return new Map(
+    Array.from(issuesById.keys(), (issueId) => [issueId, getImpactRank({ issueId }, issuesById, focusIssueIds)]),
+  );
 }
 
 export function compareByImpact(left: RankedTask, right: RankedTask): number {
   return right.rank - left.rank || compareByManualOrder(left.task, right.task);
 }
 
-export function sortTasksByImpact(
-  tasks: readonly Task[],
-  issuesById: IssuesById,
-  focusIssueIds: readonly string[],
-): RankedTask[] {
-  return tasks.map((task) => ({ task, rank: getImpactRank(task, issuesById, focusIssueIds) })).sort(compareByImpact);
+/** A stable bucket sort, in linear time. If `tasks` is in manual order, the result is in impact order. */
+function sortTasksByRank(tasks: readonly Task[], ranks: ImpactRanks): RankedTask[] {
+  const buckets = Array.from({ length: MAX_IMPACT_RANK + 1 }, (): RankedTask[] => []);
+  tasks.forEach((task) => {
+    const rank = ranks.get(task.issueId) ?? UNLINKED_RANK;
+    buckets[rank]?.push({ task, rank, id: task.id, today: task.today });
+  });
+  return new Array<RankedTask>().concat(...buckets.reverse());
+}
+
+export function sortTasksByImpact(tasks: readonly Task[], ranks: ImpactRanks): RankedTask[] {
+  return sortTasksByRank([...tasks].sort(compareByManualOrder), ranks);
+}
+
+/** Returns a memoized `sortTasksByImpact` for tasks that are already in manual order. */
+export function createMemoizedImpactSort(ranks: ImpactRanks): (tasks: readonly Task[]) => readonly RankedTask[] {
+  return memoizeByDiff<Task, readonly RankedTask[]>([], (rankedTasks, { removedItems, addedItems }) => {
+    const keptTasks = rankedTasks.filter(({ task }) => !removedItems.includes(task));
+    return mergeSortedLists(keptTasks, sortTasksByRank(addedItems, ranks), compareByImpact);
+  });
 }

@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 
 import { buildIssue, buildTask } from "../../test/builders";
-import { foldRecord, searchRecords, sortForSearch } from "./search";
+import { compareForSearch, foldRecord, searchRecords } from "./search";
 
 describe("searchRecords", () => {
   it.each([
@@ -56,5 +56,5 @@ it("sorts open, then done, then dropped records, each newest first", () => {
   const older = buildTask({ createdAt: "2026-01-01T00:00:00.000Z" });
   const newer = buildTask({ createdAt: "2026-02-01T00:00:00.000Z" });
 
-  expect(sortForSearch([dropped, done, older, newer])).toEqual([newer, older, done, dropped]);
+  expect([dropped, done, older, newer].sort(compareForSearch)).toEqual([newer, older, done, dropped]);
 });

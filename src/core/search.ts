@@ -1,6 +1,6 @@
 import { compareStrings } from "./collections";
-import { getRecordTitle } from "./drops";
 import { getTextFields } from "./entries";
+import { compareByManualOrder } from "./ordering";
 import type { Issue, Task } from "./records";
 import { containsAllTerms, foldText } from "./textMatching";
 
@@ -20,20 +20,20 @@ const foldedRecords = new WeakMap<SearchableRecord, FoldedRecord>();
 export function foldRecord(record: SearchableRecord): FoldedRecord {
   let foldedRecord = foldedRecords.get(record);
   if (!foldedRecord) {
-    const texts = [...getTextFields(record).values()];
-    foldedRecord = { heading: foldText(getRecordTitle(record)), allFields: foldText(texts.join("\n")) };
+    const [heading = "", ...otherTexts] = getTextFields(record).values();
+    const foldedHeading = foldText(heading);
+    foldedRecord = { heading: foldedHeading, allFields: `${foldedHeading}\n${foldText(otherTexts.join("\n"))}` };
     foldedRecords.set(record, foldedRecord);
   }
   return foldedRecord;
 }
 
 /** Open records first and dropped records last, each newest first. */
-export function sortForSearch(records: readonly SearchableRecord[]): SearchableRecord[] {
-  return [...records].sort(
-    (left, right) =>
-      STATUS_RANKS[left.status] - STATUS_RANKS[right.status] ||
-      compareStrings(right.createdAt, left.createdAt) ||
-      left.sortOrder - right.sortOrder,
+export function compareForSearch(left: SearchableRecord, right: SearchableRecord): number {
+  return (
+    STATUS_RANKS[left.status] - STATUS_RANKS[right.status] ||
+    compareStrings(right.createdAt, left.createdAt) ||
+    compareByManualOrder(left, right)
   );
 }
 

@@ -1,20 +1,21 @@
-import { buildGoItems, mergeByImpact } from "../core/goList";
-import { sortTasksByImpact } from "../core/ordering";
+import { buildGoItems } from "../core/goList";
+import { mergeSortedLists } from "../core/incremental";
+import { compareByImpact, sortTasksByImpact } from "../core/ordering";
 import type { Task } from "../core/records";
 import { getStartTimeOfDate } from "../core/weeks";
-import { selectFocusIssueIds } from "./focusSelectors";
-import { createAppSelector, selectIssuesById, selectTasks } from "./recordSelectors";
-import { selectTasksByImpact } from "./taskSelectors";
+import { createAppSelector, selectTasks } from "./recordSelectors";
+import { selectImpactRanks, selectTasksByImpact } from "./taskSelectors";
 
 const selectRetainedTasksByImpact = createAppSelector(
-  [(_state, retainedTasks: readonly Task[]) => retainedTasks, selectIssuesById, selectFocusIssueIds],
+  [(_state, retainedTasks: readonly Task[]) => retainedTasks, selectImpactRanks],
   sortTasksByImpact,
 );
 
 /** The second argument is the done tasks whose rows are still shown. */
 export const selectGoItems = createAppSelector(
   [selectTasksByImpact, selectRetainedTasksByImpact, (state) => state.view.isOtherTasksCollapsed],
-  (openTasks, retainedTasks, isCollapsed) => buildGoItems(mergeByImpact(openTasks, retainedTasks), isCollapsed),
+  (openTasks, retainedTasks, isCollapsed) =>
+    buildGoItems(mergeSortedLists(openTasks, retainedTasks, compareByImpact), isCollapsed),
 );
 
 export const selectHasDoneTasks = createAppSelector([selectTasks], (tasks) =>

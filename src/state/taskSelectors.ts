@@ -1,6 +1,7 @@
-import { groupByKey } from "../core/collections";
+import { hasEqualEntries } from "../core/collections";
+import { createMemoizedGrouping, createMemoizedSort } from "../core/incremental";
 import { findLinkedIssue, listUnlinkedTasks } from "../core/links";
-import { sortTasksByImpact } from "../core/ordering";
+import { compareByManualOrder, createMemoizedImpactSort, getImpactRanks, UNLINKED_RANK } from "../core/ordering";
 import type { Issue, Task } from "../core/records";
 import { selectFocusIssueIds } from "./focusSelectors";
 import { createAppSelector, selectIssuesById, selectTask, selectTasks } from "./recordSelectors";
@@ -8,17 +9,37 @@ import type { RootState } from "./rootState";
 
 const NO_TASKS: readonly Task[] = [];
 
-const selectOpenTasks = createAppSelector([selectTasks], (tasks) => tasks.filter((task) => task.status === "open"));
+const selectOpenTasksInManualOrder = createAppSelector(
+  [selectTasks],
+  createMemoizedSort<Task>(compareByManualOrder, (task) => task.status === "open"),
+);
+
+/** An edit that changes no rank, such as each keystroke in a hypothesis, keeps the result and thus every row of GO. */
+export const selectImpactRanks = createAppSelector([selectIssuesById, selectFocusIssueIds], getImpactRanks, {
+  memoizeOptions: { resultEqualityCheck: hasEqualEntries },
+});
+
+const selectImpactSort = createAppSelector([selectImpactRanks], createMemoizedImpactSort);
 
 /** Every open task, in impact order. */
 export const selectTasksByImpact = createAppSelector(
-  [selectOpenTasks, selectIssuesById, selectFocusIssueIds],
-  sortTasksByImpact,
+  [selectOpenTasksInManualOrder, selectImpactSort],
+  (tasks, sortTasks) => sortTasks(tasks),
 );
 
-export const selectUnlinkedTasks = createAppSelector([selectTasks, selectIssuesById], listUnlinkedTasks);
+export const selectUnlinkedTasks = createAppSelector(
+  [selectTasksByImpact, selectIssuesById],
+  (rankedTasks, issuesById) =>
+    listUnlinkedTasks(
+      rankedTasks.filter(({ rank }) => rank === UNLINKED_RANK).map(({ task }) => task),
+      issuesById,
+    ),
+);
 
-const selectTasksByIssueId = createAppSelector([selectTasks], (tasks) => groupByKey(tasks, (task) => task.issueId));
+const selectTasksByIssueId = createAppSelector(
+  [selectTasks],
+  createMemoizedGrouping((task: Task) => task.issueId),
+);
 
 /** The issue's tasks of every status, unordered. */
 export function selectIssueTasks(state: RootState, issueId: string): readonly Task[] {
