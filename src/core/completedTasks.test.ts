@@ -1,7 +1,12 @@
 import { afterEach, expect, it, vi } from "vitest";
 
 import { buildTask } from "../../test/builders";
-import { listCompletedDays } from "./completedTasks";
+import { createMemoizedCompletionSort, listCompletedDays } from "./completedTasks";
+
+function listDays(tasks) {
+  const sortDoneTasks = createMemoizedCompletionSort();
+  return listCompletedDays(sortDoneTasks(tasks));
+}
 
 afterEach(() => {
   vi.unstubAllEnvs();
@@ -13,7 +18,7 @@ it("groups done tasks by local day, newest first", () => {
   const atMidnight = buildTask({ status: "done", doneAt: "2027-01-10T15:00:00.000Z" });
   const atNoon = buildTask({ status: "done", doneAt: "2027-01-11T03:00:00.000Z" });
 
-  expect(listCompletedDays([atMidnight, beforeMidnight, atNoon])).toEqual([
+  expect(listDays([atMidnight, beforeMidnight, atNoon])).toEqual([
     { date: "2027-01-11", taskIds: [atNoon.id, atMidnight.id] },
     { date: "2027-01-10", taskIds: [beforeMidnight.id] },
   ]);
@@ -22,12 +27,12 @@ it("groups done tasks by local day, newest first", () => {
 it("omits open tasks and done tasks that were dropped", () => {
   const dropped = buildTask({ status: "dropped", statusBeforeDrop: "done", doneAt: "2027-01-10T09:00:00.000Z" });
 
-  expect(listCompletedDays([buildTask(), dropped])).toEqual([]);
+  expect(listDays([buildTask(), dropped])).toEqual([]);
 });
 
 it("lists a done task without doneAt on the day of its last update", () => {
   vi.stubEnv("TZ", "UTC");
   const task = buildTask({ status: "done", updatedAt: "2027-01-05T09:00:00.000Z" });
 
-  expect(listCompletedDays([task])).toEqual([{ date: "2027-01-05", taskIds: [task.id] }]);
+  expect(listDays([task])).toEqual([{ date: "2027-01-05", taskIds: [task.id] }]);
 });

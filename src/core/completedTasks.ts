@@ -1,7 +1,10 @@
+import { startOfDay } from "date-fns/startOfDay";
+
 import { compareStrings } from "./collections";
+import { createMemoizedSort } from "./incremental";
 import { compareByManualOrder } from "./ordering";
 import type { Task } from "./records";
-import { formatCalendarDate, getStartTimeOfDate } from "./weeks";
+import { formatCalendarDate } from "./weeks";
 
 interface CompletedDay {
   /** Local calendar date, `yyyy-MM-dd`. */
@@ -14,14 +17,17 @@ function getCompletionTime(task: Task): string {
   return task.doneAt ?? task.updatedAt;
 }
 
-/** Groups the done tasks by local day, newest first. It converts one time per day, not one per task. */
-export function listCompletedDays(tasks: readonly Task[]): CompletedDay[] {
-  const doneTasks = tasks
-    .filter((task) => task.status === "done")
-    .sort(
-      (left, right) =>
-        compareStrings(getCompletionTime(right), getCompletionTime(left)) || compareByManualOrder(left, right),
-    );
+/** Returns a memoized function that lists the done tasks, newest first. */
+export function createMemoizedCompletionSort(): (tasks: readonly Task[]) => readonly Task[] {
+  return createMemoizedSort<Task>(
+    (left, right) =>
+      compareStrings(getCompletionTime(right), getCompletionTime(left)) || compareByManualOrder(left, right),
+    (task) => task.status === "done",
+  );
+}
+
+/** Groups `doneTasks`, which are newest first, by local day. It converts one time per day, not one per task. */
+export function listCompletedDays(doneTasks: readonly Task[]): CompletedDay[] {
   const days: CompletedDay[] = [];
   let dayStartTime = "";
   for (const task of doneTasks) {
@@ -29,9 +35,9 @@ export function listCompletedDays(tasks: readonly Task[]): CompletedDay[] {
     if (lastDay && getCompletionTime(task) >= dayStartTime) {
       lastDay.taskIds.push(task.id);
     } else {
-      const date = formatCalendarDate(getCompletionTime(task));
-      dayStartTime = getStartTimeOfDate(date);
-      days.push({ date, taskIds: [task.id] });
+      const dayStart = startOfDay(getCompletionTime(task));
+      dayStartTime = dayStart.toISOString();
+      days.push({ date: formatCalendarDate(dayStart), taskIds: [task.id] });
     }
   }
   return days;

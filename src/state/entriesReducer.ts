@@ -1,7 +1,6 @@
 import type { UnknownAction } from "@reduxjs/toolkit";
 
-import { groupByKey } from "../core/collections";
-import type { LiveRecord, RecordEntry, RecordReference } from "../core/records";
+import type { LiveRecord, RecordEntry, RecordReference, RecordType } from "../core/records";
 import { dataLoaded, entriesRemoved, entriesStored } from "./sharedActions";
 
 /** Entries by record type and id, tombstones included. */
@@ -15,24 +14,23 @@ const EMPTY_STATE: EntriesState = {
   dropLogEntry: new Map(),
 };
 
+type EntryMap = Map<string, RecordEntry>;
+
+/** `mutate` receives a function that returns a copy of a type's Map. The other Maps keep their identity. */
+function updateEntries(state: EntriesState, mutate: (getCopy: (type: RecordType) => EntryMap) => void): EntriesState {
+  const copiesByType: Record<string, EntryMap> = {};
+  mutate((type) => (copiesByType[type] ??= new Map<string, RecordEntry>(state[type])));
+  return { ...state, ...copiesByType };
+}
+
 function storeEntries(state: EntriesState, entries: readonly RecordEntry[]): EntriesState {
-  let nextState = state;
-  for (const [type, entriesOfType] of groupByKey(entries, (entry) => entry.record.type)) {
-    const entriesById = new Map<string, RecordEntry>(state[type]);
-    entriesOfType.forEach((entry) => entriesById.set(entry.record.id, entry));
-    nextState = { ...nextState, [type]: entriesById };
-  }
-  return nextState;
+  return updateEntries(state, (getCopy) =>
+    entries.forEach((entry) => getCopy(entry.record.type).set(entry.record.id, entry)),
+  );
 }
 
 function removeEntries(state: EntriesState, references: readonly RecordReference[]): EntriesState {
-  let nextState = state;
-  for (const [type, referencesOfType] of groupByKey(references, (reference) => reference.type)) {
-    const entriesById = new Map<string, RecordEntry>(state[type]);
-    referencesOfType.forEach((reference) => entriesById.delete(reference.id));
-    nextState = { ...nextState, [type]: entriesById };
-  }
-  return nextState;
+  return updateEntries(state, (getCopy) => references.forEach(({ type, id }) => getCopy(type).delete(id)));
 }
 
 /** A plain reducer over Maps: `createSlice` would have Immer traverse and freeze every record at launch. */

@@ -4,6 +4,7 @@ import { compareByImpact, sortTasksByImpact } from "../core/ordering";
 import type { Task } from "../core/records";
 import { getStartTimeOfDate } from "../core/weeks";
 import { createAppSelector, selectTasks } from "./recordSelectors";
+import { selectTasksDoneThisWeek } from "./reviewSelectors";
 import { selectImpactRanks, selectTasksByImpact } from "./taskSelectors";
 
 const selectRetainedTasksByImpact = createAppSelector(
@@ -22,7 +23,10 @@ export const selectHasDoneTasks = createAppSelector([selectTasks], (tasks) =>
   tasks.some((task) => task.status === "done"),
 );
 
-export const selectDoneTodayCount = createAppSelector([selectTasks, (state) => state.today], (tasks, today) => {
-  const startTime = getStartTimeOfDate(today);
-  return tasks.filter(({ status, doneAt }) => status === "done" && doneAt !== null && doneAt >= startTime).length;
-});
+export const selectDoneTodayCount = createAppSelector(
+  [selectTasksDoneThisWeek, (state) => state.today],
+  (tasks, today) => {
+    const startTime = getStartTimeOfDate(today);
+    return tasks.filter(({ doneAt }) => doneAt !== null && doneAt >= startTime).length;
+  },
+);

@@ -32,7 +32,7 @@ export const selectReviewStatus = createAppSelector(
   },
 );
 
-const selectTasksDoneThisWeek = createAppSelector([selectTasks, selectWeekStart], listTasksDoneInWeek);
+export const selectTasksDoneThisWeek = createAppSelector([selectTasks, selectWeekStart], listTasksDoneInWeek);
 
 const selectAnsweredFocusIssueIds = createAppSelector(
   [selectCurrentFocusWeek, (state) => state.answeredFocus, selectIssuesById],

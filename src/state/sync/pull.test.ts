@@ -88,7 +88,7 @@ describe("a first sync of 10,000 records", () => {
   const records = Array.from({ length: 10_000 }, () => buildTask());
   const { createDevice } = createSyncFixture(records);
 
-  it("merges each page before it requests the next", async () => {
+  it("merges the first page before it requests the next", async () => {
     const device = await createDevice();
     await device.dispatch(signIn(FAKE_CREDENTIALS));
     device.connection.holdNextResponse().release();
