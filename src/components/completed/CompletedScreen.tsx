@@ -6,10 +6,10 @@ import { addCalendarDays } from "../../core/weeks";
 import { useAppSelector } from "../../hooks/useAppStore";
 import { useDateFormats } from "../../hooks/useDateFormats";
 import { selectCompletedListItems, type CompletedListItem } from "../../state/completedSelectors";
+import { SelectableList } from "../keyboard/SelectableList";
 import { SubScreen } from "../shell/SubScreen";
 import { EmptyState } from "../ui/EmptyState";
 import { SectionHeading } from "../ui/SectionHeading";
-import { VirtualList } from "../ui/VirtualList";
 import { CompletedTaskRow } from "./CompletedTaskRow";
 
 function DayHeading({ date, taskCount }: { date: string; taskCount: number }): ReactElement {
@@ -31,6 +31,9 @@ function DayHeading({ date, taskCount }: { date: string; taskCount: number }): R
   return <SectionHeading label={getLabel()} count={taskCount} isAccented={date === today} />;
 }
 
+const getItemKey = (item: CompletedListItem): string => item.key;
+const isTaskItem = (item: CompletedListItem): boolean => item.type !== "day";
+
 function renderItem({ item }: { item: CompletedListItem }): ReactElement {
   return item.type === "day" ? (
     <DayHeading date={item.key} taskCount={item.taskCount} />
@@ -45,10 +48,11 @@ export function CompletedScreen(): ReactElement {
   return (
     <SubScreen title={t("navigation.completed")} subtitle={items.length > 0 ? t("completed.subtitle") : undefined}>
       {(header) => (
-        <VirtualList
+        <SelectableList
           data={items}
           renderItem={renderItem}
-          keyExtractor={(item) => item.key}
+          keyExtractor={getItemKey}
+          isSelectable={isTaskItem}
           getItemType={(item) => item.type}
           header={header}
           empty={

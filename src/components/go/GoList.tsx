@@ -10,11 +10,11 @@ import { useAppSelector } from "../../hooks/useAppStore";
 import { selectDoneTodayCount, selectGoItems, selectHasDoneTasks } from "../../state/goSelectors";
 import { selectIsFirstSyncInProgress } from "../../state/sync/syncSelectors";
 import { SPACING } from "../../theme/metrics";
+import { SelectableList } from "../keyboard/SelectableList";
 import { ListFooterLink } from "../tasks/ListFooterLink";
 import { useDelayedRemoval } from "../tasks/useDelayedRemoval";
 import { Banner } from "../ui/Banner";
 import { SectionHeading } from "../ui/SectionHeading";
-import { VirtualList } from "../ui/VirtualList";
 import { EmptyTodayRow } from "./EmptyTodayRow";
 import { GoEmptyState } from "./GoEmptyState";
 import { GoFocusCard } from "./GoFocusCard";
@@ -23,6 +23,7 @@ import { OtherTasksHeading } from "./OtherTasksHeading";
 
 const getItemKey = (item: GoItem): string => (item.type === "task" ? item.taskId : item.type);
 const getItemType = (item: GoItem): string => item.type;
+const isTaskItem = (item: GoItem): boolean => item.type === "task";
 
 export function GoList({ header }: { header: ReactElement }): ReactElement {
   const { t } = useTranslation();
@@ -51,10 +52,11 @@ export function GoList({ header }: { header: ReactElement }): ReactElement {
   );
 
   return (
-    <VirtualList
+    <SelectableList
       data={items}
       keyExtractor={getItemKey}
       getItemType={getItemType}
+      isSelectable={isTaskItem}
       renderItem={renderItem}
       header={
         <>

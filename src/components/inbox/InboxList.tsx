@@ -8,11 +8,12 @@ import type { Task } from "../../core/records";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAppSelector } from "../../hooks/useAppStore";
 import { selectInboxTasks } from "../../state/inboxSelectors";
+import { SelectableList } from "../keyboard/SelectableList";
 import { useRegisterCaptureFocus } from "../shell/useQuickAdd";
 import { ListFooterLink } from "../tasks/ListFooterLink";
 import { useDelayedRemoval } from "../tasks/useDelayedRemoval";
 import { EmptyState } from "../ui/EmptyState";
-import { VirtualList, type VirtualListHandle } from "../ui/VirtualList";
+import type { VirtualListHandle } from "../ui/VirtualList";
 import { CaptureField } from "./CaptureField";
 import { InboxTaskRow } from "./InboxTaskRow";
 
@@ -38,7 +39,7 @@ export function InboxList({ header }: { header: ReactElement }): ReactElement {
   );
 
   return (
-    <VirtualList
+    <SelectableList
       ref={listRef}
       data={tasks}
       keyExtractor={getTaskId}

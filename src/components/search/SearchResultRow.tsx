@@ -16,6 +16,8 @@ import { useAppSelector } from "../../hooks/useAppStore";
 import { useTheme } from "../../hooks/useTheme";
 import { selectLinkedIssue } from "../../state/taskSelectors";
 import { RADII, SPACING } from "../../theme/metrics";
+import { useRowShortcuts } from "../keyboard/useRowShortcuts";
+import { useSelectionStyle } from "../keyboard/useSelectionStyle";
 import { dismissKeyboard } from "../overlay/softKeyboard";
 import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
@@ -23,6 +25,7 @@ import { PressableSurface } from "../ui/PressableSurface";
 import { Tag } from "../ui/Tag";
 import { FieldExcerpt } from "./FieldExcerpt";
 import { HighlightedText } from "./HighlightedText";
+import { useResultActions } from "./useResultActions";
 
 const STATUS_COLORS = { answered: "success", done: "secondaryText", dropped: "danger" } as const;
 const STATUS_ICONS = { answered: CircleCheck, done: Check, dropped: Archive } as const;
@@ -44,6 +47,8 @@ export const SearchResultRow = memo(function SearchResultRow({ record, terms }: 
   const { isLargeText } = useTheme();
   const { openIssue, openTaskEditor } = useAppNavigation();
   const linkedQuestion = useAppSelector((state) => selectLinkedIssue(state, record.id)?.question);
+  const mainControlProps = useRowShortcuts(useResultActions(record));
+  const selectionStyle = useSelectionStyle();
   const { id, type, status } = record;
 
   function openRecord(): void {
@@ -56,7 +61,7 @@ export const SearchResultRow = memo(function SearchResultRow({ record, terms }: 
   }
 
   return (
-    <PressableSurface onPress={openRecord} style={styles.row}>
+    <PressableSurface {...mainControlProps} onPress={openRecord} style={[styles.row, selectionStyle]}>
       {!isLargeText && <Icon icon={getRecordIcon(record)} size={20} color="mutedText" alignWith="body" />}
       <View style={styles.body}>
         <View style={[styles.headingLine, isLargeText && styles.stackedHeadingLine]}>

@@ -5,14 +5,17 @@ import { useCallback, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type TextInput } from "react-native";
 
+import { SelectableList } from "../keyboard/SelectableList";
 import { SubScreen } from "../shell/SubScreen";
 import { EmptyState } from "../ui/EmptyState";
 import { IconButton } from "../ui/IconButton";
 import { SectionHeading } from "../ui/SectionHeading";
 import { TextField } from "../ui/TextField";
-import { VirtualList } from "../ui/VirtualList";
 import { SearchResultRow } from "./SearchResultRow";
 import { useSearchResults, type SearchListItem } from "./useSearchResults";
+
+const getItemKey = (item: SearchListItem): string => item.id;
+const isResultItem = (item: SearchListItem): boolean => item.type !== "heading";
 
 export function SearchScreen(): ReactElement {
   const { t } = useTranslation();
@@ -66,10 +69,11 @@ export function SearchScreen(): ReactElement {
   return (
     <SubScreen title={t("navigation.search")}>
       {(header) => (
-        <VirtualList
+        <SelectableList
           data={items}
           renderItem={renderItem}
-          keyExtractor={(item) => item.id}
+          keyExtractor={getItemKey}
+          isSelectable={isResultItem}
           getItemType={(item) => item.type}
           header={
             <>

@@ -7,6 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { getAppVersion } from "../../platform/appVersion";
 import { SPACING } from "../../theme/metrics";
+import { KeyboardSettingsGroup } from "../keyboard/KeyboardSettingsGroup";
 import { SubScreen } from "../shell/SubScreen";
 import { SyncSettingsGroup } from "../sync/SyncSettingsGroup";
 import { GroupedList } from "../ui/GroupedList";
@@ -22,6 +23,7 @@ export function SettingsScreen(): ReactElement {
     <SubScreen title={t("navigation.settings")}>
       <View style={styles.groups}>
         <GeneralSettingsGroup />
+        <KeyboardSettingsGroup />
         <SyncSettingsGroup />
         <DataSettingsGroup />
         <GroupedList label={t("settings.about")}>

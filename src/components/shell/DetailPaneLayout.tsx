@@ -4,6 +4,8 @@ import { View } from "react-native";
 
 import { useLayout } from "../../hooks/useLayout";
 import { createStylesHook } from "../../hooks/useStyles";
+import { usePaneFocus } from "../keyboard/usePaneFocus";
+import { NO_FOCUS_RING } from "../keyboard/useSelectionStyle";
 
 interface DetailPaneLayoutProps {
   /** The pane's content, or null while it is closed. */
@@ -19,15 +21,17 @@ export function DetailPaneLayout({ pane, children }: DetailPaneLayoutProps): Rea
   const { t } = useTranslation();
   const styles = useStyles();
   const { hasDetailPane } = useLayout();
+  const paneFocusProps = usePaneFocus(pane?.key ?? null);
 
   return (
     <View style={styles.row}>
       <View style={[styles.fill, pane !== null && !hasDetailPane && styles.hidden]}>{children}</View>
       {pane && (
         <View
+          {...paneFocusProps}
           role="region"
           aria-label={t("navigation.detailPane")}
-          style={hasDetailPane ? styles.sidePane : styles.fill}
+          style={[hasDetailPane ? styles.sidePane : styles.fill, NO_FOCUS_RING]}
         >
           {pane}
         </View>

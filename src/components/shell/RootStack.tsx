@@ -4,6 +4,7 @@ import { useMemo, type ReactElement } from "react";
 import { isModalRoute, ONBOARDING_ROUTE_NAME } from "../../hooks/routeMap";
 import { useAppSelector } from "../../hooks/useAppStore";
 import { useTheme } from "../../hooks/useTheme";
+import { GlobalShortcuts } from "../keyboard/GlobalShortcuts";
 import { OnboardingGuard } from "../onboarding/OnboardingGuard";
 import { MODAL_SCREEN_OPTIONS } from "../overlay/modalScreenOptions";
 import { SidebarLayout } from "./SidebarLayout";
@@ -32,6 +33,7 @@ export function RootStack(): ReactElement {
 
   return (
     <ThemeProvider value={navigationTheme}>
+      <GlobalShortcuts />
       <Stack
         layout={({ state, children }) => (
           <SidebarLayout routes={isOnboardingDone ? state.routes : ONBOARDING_ROUTES}>{children}</SidebarLayout>

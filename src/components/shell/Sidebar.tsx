@@ -10,6 +10,7 @@ import { TAB_NAMES } from "../../hooks/routeMap";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { createStylesHook } from "../../hooks/useStyles";
 import { SPACING } from "../../theme/metrics";
+import { useShortcutHints } from "../keyboard/useShortcutHints";
 import { SyncBadge } from "../sync/SyncBadge";
 import { AppText } from "../ui/AppText";
 import type { ScreenName } from "./screenNames";
@@ -32,6 +33,7 @@ export function Sidebar({ selectedName, isCovered }: SidebarProps): ReactElement
   const insets = useSafeAreaInsets();
   const { openTab, openScreen } = useAppNavigation();
   const startQuickAdd = useQuickAdd();
+  const hints = useShortcutHints();
   const getVariant = (name: ScreenName): "selected" | "plain" => (name === selectedName ? "selected" : "plain");
   const safeAreaPadding = { paddingTop: insets.top, paddingBottom: insets.bottom, paddingLeft: insets.left };
 
@@ -54,12 +56,19 @@ export function Sidebar({ selectedName, isCovered }: SidebarProps): ReactElement
             {t("common.tagline")}
           </AppText>
         </View>
-        <SidebarItem icon={Plus} label={t("navigation.new")} variant="primary" onPress={startQuickAdd} />
+        <SidebarItem
+          icon={Plus}
+          label={t("navigation.new")}
+          hint={hints.quickAdd}
+          variant="primary"
+          onPress={startQuickAdd}
+        />
         {TAB_NAMES.map((tabName) => (
           <SidebarItem
             key={tabName}
             icon={TAB_ICONS[tabName]}
             label={t(`navigation.${tabName}`)}
+            hint={hints[tabName]}
             variant={getVariant(tabName)}
             onPress={() => openTab(tabName)}
           />
@@ -68,6 +77,7 @@ export function Sidebar({ selectedName, isCovered }: SidebarProps): ReactElement
         <SidebarItem
           icon={Search}
           label={t("navigation.search")}
+          hint={hints.search}
           variant={getVariant("search")}
           onPress={() => openScreen("/search")}
         />

@@ -10,19 +10,21 @@ import { Icon } from "../ui/Icon";
 import { PressableSurface } from "../ui/PressableSurface";
 
 const COLORS_BY_VARIANT = {
-  plain: { icon: "mutedText", label: "secondaryText" },
-  selected: { icon: "accentText", label: "text" },
-  primary: { icon: "onAccent", label: "onAccent" },
+  plain: { icon: "mutedText", label: "secondaryText", hint: "mutedText" },
+  selected: { icon: "accentText", label: "text", hint: "mutedText" },
+  primary: { icon: "onAccent", label: "onAccent", hint: "onAccent" },
 } as const;
 
 interface SidebarItemProps {
   icon: LucideIcon;
   label: string;
+  /** The keys that do the same. */
+  hint?: string;
   variant: keyof typeof COLORS_BY_VARIANT;
   onPress: () => void;
 }
 
-export function SidebarItem({ icon, label, variant, onPress }: SidebarItemProps): ReactElement {
+export function SidebarItem({ icon, label, hint, variant, onPress }: SidebarItemProps): ReactElement {
   const styles = useStyles();
   const { isLargeText } = useTheme();
   const colors = COLORS_BY_VARIANT[variant];
@@ -44,11 +46,16 @@ export function SidebarItem({ icon, label, variant, onPress }: SidebarItemProps)
       <AppText variant="subtitle" weight={isPrimary ? "semibold" : "medium"} color={colors.label} style={styles.label}>
         {label}
       </AppText>
+      {hint !== undefined && !isLargeText && (
+        <AppText aria-hidden variant="footnote" color={colors.hint}>
+          {hint}
+        </AppText>
+      )}
     </PressableSurface>
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, scheme }) => ({
   item: {
     flexDirection: "row",
     alignItems: "center",
@@ -58,7 +65,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: SPACING.sm,
     overflow: "hidden",
   },
-  selected: { backgroundColor: colors.controlBackground },
+  selected: { backgroundColor: scheme === "dark" ? colors.controlBackground : colors.surface },
   primary: { marginBottom: SPACING.md, backgroundColor: colors.accent, outlineOffset: 2 },
   marker: { position: "absolute", top: 0, bottom: 0, left: 0, width: 3, backgroundColor: colors.accent },
   label: { flex: 1 },

@@ -32,4 +32,8 @@ export function SidebarLayout({ routes, children }: SidebarLayoutProps): ReactEl
   );
 }
 
-const styles = StyleSheet.create({ row: { flex: 1, flexDirection: "row" }, content: { flex: 1 } });
+const styles = StyleSheet.create({
+  // As on phones, only `selectable` text and fields can be selected, so a drag or double click marks no labels.
+  row: { flex: 1, flexDirection: "row", userSelect: "none" },
+  content: { flex: 1 },
+});

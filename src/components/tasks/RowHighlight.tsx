@@ -1,18 +1,27 @@
 import { useState, type ReactElement, type ReactNode } from "react";
-import { View } from "react-native";
+import { View, type GestureResponderEvent } from "react-native";
 
 import { createStylesHook } from "../../hooks/useStyles";
 import { RADII, SPACING } from "../../theme/metrics";
+import { useSelectionStyle } from "../keyboard/useSelectionStyle";
 
-/** Tints a row of several controls while the pointer is over it. The hover state does not render `children` again. */
-export function RowHighlight({ children }: { children: ReactNode }): ReactElement {
+interface RowHighlightProps {
+  /** Called by react-native-web only. */
+  onContextMenu: (event: GestureResponderEvent) => void;
+  children: ReactNode;
+}
+
+/** Tints a row of several controls while it is hovered or selected. Neither state renders `children` again. */
+export function RowHighlight({ children, ...menuProps }: RowHighlightProps): ReactElement {
   const styles = useStyles();
+  const selectionStyle = useSelectionStyle();
   const [isHovered, setIsHovered] = useState(false);
   return (
     <View
+      {...menuProps}
       onPointerEnter={() => setIsHovered(true)}
       onPointerLeave={() => setIsHovered(false)}
-      style={[styles.row, isHovered && styles.hoveredRow]}
+      style={[styles.row, isHovered && styles.hoveredRow, selectionStyle]}
     >
       {children}
     </View>
@@ -27,5 +36,5 @@ const useStyles = createStylesHook(({ colors, isLargeText }) => ({
     paddingBottom: isLargeText ? SPACING.sm : 0,
     borderRadius: RADII.card,
   },
-  hoveredRow: { backgroundColor: colors.surface },
+  hoveredRow: { backgroundColor: `${colors.surface}99` },
 }));

@@ -8,6 +8,8 @@ import { createStylesHook } from "../../hooks/useStyles";
 import { useTheme } from "../../hooks/useTheme";
 import type { ColorName } from "../../theme/colors";
 import { ICON_TARGET_INSET, SPACING } from "../../theme/metrics";
+import { useRowShortcuts } from "../keyboard/useRowShortcuts";
+import { NO_FOCUS_RING } from "../keyboard/useSelectionStyle";
 import { useRowMenu } from "../overlay/useMenu";
 import { AppText } from "../ui/AppText";
 import { Checkbox } from "../ui/Checkbox";
@@ -43,22 +45,22 @@ export function TaskRowFrame({ row, isMuted = false, caption, badge, children }:
   const { task, issue, actions } = row;
   const { title } = task;
   const isOpen = task.status === "open";
+  const { toggleDone, toggleToday, dropTask, moveUp, moveDown } = actions;
+  const mainControlProps = useRowShortcuts({
+    toggleDone,
+    ...(isOpen && { toggleToday, drop: dropTask, moveUp, moveDown }),
+  });
 
   const todayLabel = t(task.today ? "tasks.row.notToday" : "tasks.today");
   const dropLabel = t(issue ? "common.drop" : "tasks.letGo");
-  const leadingAction: SwipeAction = { label: todayLabel, icon: Sun, color: "accent", onPress: actions.toggleToday };
-  const trailingAction: SwipeAction = { label: dropLabel, icon: Archive, color: "danger", onPress: actions.dropTask };
+  const leadingAction: SwipeAction = { label: todayLabel, icon: Sun, color: "accent", onPress: toggleToday };
+  const trailingAction: SwipeAction = { label: dropLabel, icon: Archive, color: "danger", onPress: dropTask };
 
   const checkboxLabel = issue
     ? t("tasks.row.markDoneForQuestion", { title, question: issue.question })
     : t("tasks.row.markDone", { title });
   const checkbox = (
-    <Checkbox
-      label={checkboxLabel}
-      isChecked={task.status === "done"}
-      onChange={actions.toggleDone}
-      style={styles.checkbox}
-    />
+    <Checkbox label={checkboxLabel} isChecked={task.status === "done"} onChange={toggleDone} style={styles.checkbox} />
   );
   const addButton = (
     <View style={styles.addButton}>
@@ -68,7 +70,7 @@ export function TaskRowFrame({ row, isMuted = false, caption, badge, children }:
 
   return (
     <SwipeRow recordId={task.id} {...(isOpen && { leadingAction, trailingAction })}>
-      <RowHighlight>
+      <RowHighlight onContextMenu={menuProps.onContextMenu}>
         {isLargeText ? (
           <View style={styles.controlLine}>
             {checkbox}
@@ -82,6 +84,7 @@ export function TaskRowFrame({ row, isMuted = false, caption, badge, children }:
           <View style={styles.titleLine}>
             <PressableSurface
               {...menuProps}
+              {...mainControlProps}
               aria-label={caption ? t("tasks.row.titleWithCaption", { title, caption: caption.text }) : title}
               feedback="dim"
               onPress={actions.openEditor}
@@ -110,7 +113,7 @@ const useStyles = createStylesHook(({ isLargeText, getLineHeight }) => ({
   addButton: { marginRight: -ICON_TARGET_INSET },
   body: isLargeText ? {} : { flex: 1 },
   titleLine: { flexDirection: "row", columnGap: SPACING.sm },
-  title: { flex: 1, paddingTop: isLargeText ? 0 : TASK_ROW_PADDING, paddingBottom: TASK_ROW_PADDING },
+  title: { ...NO_FOCUS_RING, flex: 1, paddingTop: isLargeText ? 0 : TASK_ROW_PADDING, paddingBottom: TASK_ROW_PADDING },
   titleAboveControls: { minHeight: MIN_LINE_TARGET_HEIGHT, paddingBottom: 0 },
   badge: { height: getLineHeight("body"), justifyContent: "center", marginTop: TASK_ROW_PADDING },
 }));

@@ -10,6 +10,7 @@ import Sun from "lucide-react-native/icons/sun";
 import Trash from "lucide-react-native/icons/trash";
 
 import type { Issue, Task } from "../../core/records";
+import type { ShortcutHints } from "../keyboard/shortcutHints";
 import type { MenuItem, MenuOptions } from "../overlay/menuTypes";
 
 export interface TaskRowActions {
@@ -31,29 +32,43 @@ export interface TaskMenuContext {
   actions: TaskRowActions;
 }
 
-function createOpenTaskItems(t: TFunction, { task, issue, actions }: TaskMenuContext): MenuItem[] {
+function createOpenTaskItems(
+  t: TFunction,
+  { task, issue, actions }: TaskMenuContext,
+  hints: ShortcutHints,
+): MenuItem[] {
   const todayLabel = t(task.today ? "tasks.menu.removeFromToday" : "tasks.menu.addToToday");
   const linkLabel = t(issue ? "tasks.menu.changeQuestion" : "tasks.whatsTheQuestion");
   return [
-    { label: t("tasks.menu.complete"), icon: Check, onSelect: actions.toggleDone },
-    { label: todayLabel, icon: Sun, onSelect: actions.toggleToday },
+    { label: t("tasks.menu.complete"), icon: Check, shortcutHint: hints.toggleDone, onSelect: actions.toggleDone },
+    { label: todayLabel, icon: Sun, shortcutHint: hints.toggleToday, onSelect: actions.toggleToday },
     { label: linkLabel, icon: Link, onSelect: actions.openLinkPicker },
-    ...(actions.moveUp ? [{ label: t("tasks.menu.moveUp"), icon: ArrowUp, onSelect: actions.moveUp }] : []),
-    ...(actions.moveDown ? [{ label: t("tasks.menu.moveDown"), icon: ArrowDown, onSelect: actions.moveDown }] : []),
-    { label: t(issue ? "common.drop" : "tasks.letGo"), icon: Archive, onSelect: actions.dropTask },
+    ...(actions.moveUp
+      ? [{ label: t("tasks.menu.moveUp"), icon: ArrowUp, shortcutHint: hints.moveUp, onSelect: actions.moveUp }]
+      : []),
+    ...(actions.moveDown
+      ? [{ label: t("tasks.menu.moveDown"), icon: ArrowDown, shortcutHint: hints.moveDown, onSelect: actions.moveDown }]
+      : []),
+    {
+      label: t(issue ? "common.drop" : "tasks.letGo"),
+      icon: Archive,
+      shortcutHint: hints.drop,
+      onSelect: actions.dropTask,
+    },
   ];
 }
 
-function createDoneTaskItems(t: TFunction, { task, actions }: TaskMenuContext): MenuItem[] {
+function createDoneTaskItems(t: TFunction, { task, actions }: TaskMenuContext, hints: ShortcutHints): MenuItem[] {
   const findingLabel = t(task.note ? "tasks.menu.editFinding" : "tasks.menu.addFinding");
   return [
     { label: findingLabel, icon: Lightbulb, onSelect: actions.editFinding },
-    { label: t("tasks.menu.reopen"), icon: RotateCcw, onSelect: actions.toggleDone },
+    { label: t("tasks.menu.reopen"), icon: RotateCcw, shortcutHint: hints.toggleDone, onSelect: actions.toggleDone },
   ];
 }
 
-export function createTaskMenu(t: TFunction, context: TaskMenuContext): MenuOptions {
-  const items = context.task.status === "open" ? createOpenTaskItems(t, context) : createDoneTaskItems(t, context);
+export function createTaskMenu(t: TFunction, context: TaskMenuContext, hints: ShortcutHints): MenuOptions {
+  const items =
+    context.task.status === "open" ? createOpenTaskItems(t, context, hints) : createDoneTaskItems(t, context, hints);
   return {
     title: context.task.title,
     items: [...items, { label: t("common.delete"), icon: Trash, tone: "danger", onSelect: context.actions.deleteTask }],

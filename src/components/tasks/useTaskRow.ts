@@ -6,6 +6,7 @@ import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAppSelector } from "../../hooks/useAppStore";
 import { selectTask } from "../../state/recordSelectors";
 import { selectLinkedIssue } from "../../state/taskSelectors";
+import { useShortcutHints } from "../keyboard/useShortcutHints";
 import type { MenuOptions } from "../overlay/menuTypes";
 import { createTaskMenu, type TaskMenuContext, type TaskRowActions } from "./taskMenu";
 import { useTaskActions } from "./useTaskActions";
@@ -37,6 +38,7 @@ export function useTaskRow(
   const issue = useAppSelector((state) => selectLinkedIssue(state, taskId));
   const taskActions = useTaskActions();
   const { openTaskEditor } = useAppNavigation();
+  const hints = useShortcutHints();
   if (!task) {
     return null;
   }
@@ -58,5 +60,6 @@ export function useTaskRow(
     moveUp: listKind && canMoveUp ? () => taskActions.moveTask(taskId, "up", listKind) : null,
     moveDown: listKind && canMoveDown ? () => taskActions.moveTask(taskId, "down", listKind) : null,
   };
-  return { task, issue, actions, isToday: isToday ?? task.today, menu: createTaskMenu(t, { task, issue, actions }) };
+  const menu = createTaskMenu(t, { task, issue, actions }, hints);
+  return { task, issue, actions, isToday: isToday ?? task.today, menu };
 }

@@ -1,8 +1,10 @@
-import type { ReactElement, Ref } from "react";
+import { useContext, type ReactElement, type Ref } from "react";
 import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from "react-native";
 
 import { createStylesHook } from "../../hooks/useStyles";
+import { isFocusVisible } from "../../platform/keyboard";
 import { MIN_TARGET_SIZE } from "../../theme/metrics";
+import { TabStopContext } from "../keyboard/selectionContexts";
 import { SPACE_KEY_PROPS } from "./spaceKeyProps";
 
 export interface PressableSurfaceProps extends Omit<PressableProps, "style"> {
@@ -14,8 +16,9 @@ export interface PressableSurfaceProps extends Omit<PressableProps, "style"> {
 
 interface InteractionState {
   pressed: boolean;
-  /** Provided by react-native-web only. */
+  /** `hovered` and `focused` are provided by react-native-web only. */
   hovered?: boolean;
+  focused?: boolean;
 }
 
 /** The base of every control: minimum target size, and the pressed, hover, focus and disabled states. */
@@ -26,13 +29,16 @@ export function PressableSurface({
   ...pressableProps
 }: PressableSurfaceProps): ReactElement {
   const styles = useStyles();
+  const isTabStop = useContext(TabStopContext);
   return (
     <Pressable
       role={role}
       {...(role !== "button" && SPACE_KEY_PROPS)}
+      {...(!isTabStop && { tabIndex: -1 })}
       {...pressableProps}
-      style={({ pressed, hovered }: InteractionState) => [
+      style={({ pressed, hovered, focused }: InteractionState) => [
         styles.surface,
+        focused && isFocusVisible() && styles.focusRing,
         pressableProps.disabled && styles.disabled,
         style,
         hovered && styles[`${feedback}Hovered`],
@@ -43,8 +49,9 @@ export function PressableSurface({
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  // The outline has no width of its own: it styles the ring that the browser draws for `:focus-visible`.
+  // `outlineColor` also tints the browser's own ring, which a key press shows on a control that was clicked.
   surface: { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE, outlineColor: colors.accentText },
+  focusRing: { outlineStyle: "solid", outlineWidth: 2 },
   highlightHovered: { backgroundColor: `${colors.controlBackground}99` },
   highlightPressed: { backgroundColor: colors.controlBackground },
   dimHovered: { opacity: 0.92 },

@@ -1,1 +1,37 @@
-export const desktop = {} as const;
+export const desktop = {
+  keyboard: "Keyboard",
+  shortcutList: "Keyboard shortcuts",
+  singleKeys: {
+    label: "Single-key shortcuts",
+    caption: "A letter or number works on its own, like N for New",
+  },
+  browserTabNote: "{{keys}} works once you install Toido from the browser’s menu.",
+  groups: { global: "Anywhere", list: "In a list", dialog: "In a form" },
+  shortcuts: {
+    go: "GO",
+    issues: "Issues",
+    inbox: "Inbox",
+    review: "Review",
+    quickAdd: "New item",
+    search: "Search",
+    undo: "Undo",
+    showShortcuts: "Show this list",
+    select: "Select a row",
+    collapse: "Fold, unfold, or switch between list and detail",
+    open: "Open",
+    toggleDone: "Mark done or reopen",
+    toggleToday: "Add to or remove from Today",
+    drop: "Drop",
+    move: "Move up or down",
+    submit: "Save",
+    dismiss: "Close, or leave the field",
+  },
+  undone: {
+    completeTask: "Undid completing “{{title}}”",
+    linkTask: "Undid linking “{{title}}”",
+    dropTask: "Undid dropping “{{title}}”",
+    dropIssue: "Undid dropping “{{title}}”",
+    answerIssue: "Undid answering “{{title}}”",
+  },
+  nothingToUndo: "Nothing to undo",
+} as const;

@@ -11,13 +11,16 @@ import { useAppSelector } from "../../../hooks/useAppStore";
 import { selectIssuesByParentId } from "../../../state/issueListSelectors";
 import { selectHierarchy } from "../../../state/issueSelectors";
 import { selectIssueTasks } from "../../../state/taskSelectors";
+import { SelectableList } from "../../keyboard/SelectableList";
 import { TaskRow } from "../../tasks/TaskRow";
 import { useDelayedRemoval } from "../../tasks/useDelayedRemoval";
 import { SectionHeading } from "../../ui/SectionHeading";
-import { VirtualList } from "../../ui/VirtualList";
 import { AddRow } from "./AddRow";
 import { IssueSummary } from "./IssueSummary";
 import { SubIssueRow } from "./SubIssueRow";
+
+const getItemKey = (item: IssueDetailItem): string => item.key;
+const isRecordItem = (item: IssueDetailItem): boolean => item.kind === "subIssue" || item.kind === "task";
 
 function useIssueDetailItems({ id, status }: Issue, retainedTasks: readonly Task[]): IssueDetailItem[] {
   const issuesByParentId = useAppSelector(selectIssuesByParentId);
@@ -79,10 +82,11 @@ export function IssueDetailList({ issue }: { issue: Issue }): ReactElement {
   }
 
   return (
-    <VirtualList
+    <SelectableList
       data={items}
       renderItem={renderItem}
-      keyExtractor={(item) => item.key}
+      keyExtractor={getItemKey}
+      isSelectable={isRecordItem}
       getItemType={(item) => item.kind}
       header={<IssueSummary issue={issue} />}
     />

@@ -1,25 +1,22 @@
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { useDateFormats } from "../../../hooks/useDateFormats";
 import { SPACING } from "../../../theme/metrics";
-import { useRowMenu } from "../../overlay/useMenu";
 import { AppText } from "../../ui/AppText";
 import { Card } from "../../ui/Card";
-import { createIssueRowMenu } from "./issueRowMenu";
+import { useIssueControlProps } from "./useIssueControlProps";
 import { useIssueRow, type IssueRowModel, type IssueRowProps } from "./useIssueRow";
 
 const CONCLUSION_LINE_COUNT = 6;
 
 function AnsweredIssueContent({ row }: { row: IssueRowModel }): ReactElement {
-  const { t } = useTranslation();
   const { formatDate } = useDateFormats();
-  const menuProps = useRowMenu(createIssueRowMenu(t, row));
+  const controlProps = useIssueControlProps(row);
   const { question, conclusion, answeredAt } = row.issue;
   return (
     <Card
-      {...menuProps}
+      {...controlProps}
       stripColor="success"
       label={answeredAt ? formatDate(answeredAt) : undefined}
       isSelected={row.isDisplayed}

@@ -6,14 +6,14 @@ import { View } from "react-native";
 import { MAX_LEVERAGE } from "../../../core/recordSchemas";
 import { createStylesHook } from "../../../hooks/useStyles";
 import { ICON_TARGET_INSET, MIN_TARGET_SIZE, RADII, SPACING } from "../../../theme/metrics";
-import { useRowMenu } from "../../overlay/useMenu";
+import { useSelectionStyle } from "../../keyboard/useSelectionStyle";
 import { AppText } from "../../ui/AppText";
 import { IconButton } from "../../ui/IconButton";
 import { LeverageBadge } from "../../ui/LeverageBadge";
 import { PressableSurface } from "../../ui/PressableSurface";
 import { IssueCaption } from "./IssueCaption";
-import { createIssueRowMenu } from "./issueRowMenu";
 import { useIssueCaption } from "./useIssueCaption";
+import { useIssueControlProps } from "./useIssueControlProps";
 import type { IssueRowModel } from "./useIssueRow";
 
 export const ISSUE_ROW_PADDING = 10;
@@ -41,7 +41,8 @@ export function IssueRowFrame({
   const { t } = useTranslation();
   const styles = useStyles();
   const { issue, isDisplayed = false, actions } = row;
-  const menuProps = useRowMenu(createIssueRowMenu(t, row));
+  const controlProps = useIssueControlProps(row);
+  const selectionStyle = useSelectionStyle();
   const captionParts = useIssueCaption(row, { isPinned, hiddenChildCount });
   const labelParts = [
     issue.question,
@@ -53,12 +54,17 @@ export function IssueRowFrame({
   return (
     <View>
       <PressableSurface
-        {...menuProps}
+        {...controlProps}
         aria-label={labelParts.join(t("issues.list.labelSeparator"))}
         aria-current={isDisplayed}
         feedback={isDisplayed ? "dim" : "highlight"}
         onPress={actions.openIssue}
-        style={[styles.row, isDisplayed && styles.displayedRow, { paddingLeft: HIGHLIGHT_OUTSET + indent }]}
+        style={[
+          styles.row,
+          selectionStyle,
+          isDisplayed && styles.displayedRow,
+          { paddingLeft: HIGHLIGHT_OUTSET + indent },
+        ]}
       >
         <View style={styles.text}>
           <AppText weight="medium" color={issue.status === "open" ? "text" : "secondaryText"}>
@@ -90,7 +96,6 @@ const useStyles = createStylesHook(({ colors, isLargeText, getLineHeight }) => (
     paddingVertical: ISSUE_ROW_PADDING,
     paddingRight: HIGHLIGHT_OUTSET + (isLargeText ? 0 : MIN_TARGET_SIZE - ICON_TARGET_INSET),
     borderRadius: RADII.card,
-    outlineOffset: -2,
   },
   displayedRow: { backgroundColor: colors.accentBackground },
   text: isLargeText ? {} : { flex: 1 },

@@ -8,16 +8,19 @@ import { MAX_FOCUS_ISSUE_COUNT } from "../../../core/recordSchemas";
 import { useAppNavigation } from "../../../hooks/useAppNavigation";
 import { useAppSelector } from "../../../hooks/useAppStore";
 import { selectAnsweredIssueItems, selectOpenIssueItems } from "../../../state/issueListSelectors";
+import { SelectableList } from "../../keyboard/SelectableList";
 import { TabScreen } from "../../shell/TabScreen";
 import { EmptyState } from "../../ui/EmptyState";
 import { SectionHeading } from "../../ui/SectionHeading";
 import { SegmentedControl } from "../../ui/SegmentedControl";
-import { VirtualList } from "../../ui/VirtualList";
 import { AnsweredIssueCard } from "./AnsweredIssueCard";
 import { OpenIssueRow } from "./OpenIssueRow";
 
 const LIST_STATUSES = ["open", "answered"] as const;
 type ListStatus = (typeof LIST_STATUSES)[number];
+
+const getItemKey = (item: IssueListItem): string => `${item.kind}:${item.key}`;
+const isIssueItem = (item: IssueListItem): boolean => item.kind !== "heading";
 
 function EmptyIssueList({ status }: { status: ListStatus }): ReactElement {
   const { t } = useTranslation();
@@ -71,10 +74,11 @@ export function IssuesScreen({ displayedIssueId }: { displayedIssueId?: string }
   return (
     <TabScreen title={t("navigation.issues")} subtitle={t(`issues.list.subtitle.${status}`)}>
       {(header) => (
-        <VirtualList
+        <SelectableList
           data={items}
           renderItem={renderItem}
-          keyExtractor={(item) => `${item.kind}:${item.key}`}
+          keyExtractor={getItemKey}
+          isSelectable={isIssueItem}
           getItemType={(item) => item.kind}
           header={
             <>

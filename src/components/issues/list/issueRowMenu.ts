@@ -9,6 +9,7 @@ import Star from "lucide-react-native/icons/star";
 import StarOff from "lucide-react-native/icons/star-off";
 import Trash from "lucide-react-native/icons/trash";
 
+import type { ShortcutHints } from "../../keyboard/shortcutHints";
 import type { MenuItem, MenuOptions } from "../../overlay/menuTypes";
 import type { IssueRowModel } from "./useIssueRow";
 
@@ -24,17 +25,27 @@ function createStatusItems(t: TFunction, { issue, isInFocus, actions }: IssueRow
   ];
 }
 
-export function createIssueRowMenu(t: TFunction, row: IssueRowModel): MenuOptions {
+export function createIssueRowMenu(t: TFunction, row: IssueRowModel, hints: ShortcutHints): MenuOptions {
   const { issue, canMoveUp, canMoveDown, actions } = row;
   const items = [...createStatusItems(t, row), { label: t("common.edit"), icon: Pencil, onSelect: actions.openEditor }];
   if (canMoveUp) {
-    items.push({ label: t("issues.actions.moveUp"), icon: ArrowUp, onSelect: () => actions.moveIssue("up") });
+    items.push({
+      label: t("issues.actions.moveUp"),
+      icon: ArrowUp,
+      shortcutHint: hints.moveUp,
+      onSelect: () => actions.moveIssue("up"),
+    });
   }
   if (canMoveDown) {
-    items.push({ label: t("issues.actions.moveDown"), icon: ArrowDown, onSelect: () => actions.moveIssue("down") });
+    items.push({
+      label: t("issues.actions.moveDown"),
+      icon: ArrowDown,
+      shortcutHint: hints.moveDown,
+      onSelect: () => actions.moveIssue("down"),
+    });
   }
   items.push(
-    { label: t("common.drop"), icon: Archive, onSelect: actions.dropIssue },
+    { label: t("common.drop"), icon: Archive, shortcutHint: hints.drop, onSelect: actions.dropIssue },
     { label: t("common.delete"), icon: Trash, tone: "danger", onSelect: actions.deleteIssue },
   );
   return { title: issue.question, items };

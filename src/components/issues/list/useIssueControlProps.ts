@@ -1,0 +1,22 @@
+import { useTranslation } from "react-i18next";
+
+import { useRowShortcuts } from "../../keyboard/useRowShortcuts";
+import { useShortcutHints } from "../../keyboard/useShortcutHints";
+import { useRowMenu } from "../../overlay/useMenu";
+import { createIssueRowMenu } from "./issueRowMenu";
+import type { IssueRowModel } from "./useIssueRow";
+
+/** Returns the props that give an issue's button its row menu and its keys. */
+export function useIssueControlProps(row: IssueRowModel): object {
+  const { t } = useTranslation();
+  const { isCollapsed, canMoveUp, canMoveDown, actions } = row;
+  const menuProps = useRowMenu(createIssueRowMenu(t, row, useShortcutHints()));
+  const mainControlProps = useRowShortcuts({
+    drop: actions.dropIssue,
+    collapse: isCollapsed === false ? () => actions.setCollapsed(true) : null,
+    expand: isCollapsed ? () => actions.setCollapsed(false) : null,
+    moveUp: canMoveUp ? () => actions.moveIssue("up") : null,
+    moveDown: canMoveDown ? () => actions.moveIssue("down") : null,
+  });
+  return { ...menuProps, ...mainControlProps };
+}

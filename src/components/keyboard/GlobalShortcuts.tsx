@@ -1,0 +1,4 @@
+/** React Native has no key events on iOS and Android. */
+export function GlobalShortcuts(): null {
+  return null;
+}
