@@ -3,16 +3,17 @@ import { AccessibilityInfo } from "react-native";
 
 import { buildIssue, buildTask } from "../../../test/builders";
 import { finishAnimations, pressControl } from "../../../test/jest/interactions";
+import { activateControl } from "../../../test/jest/screenReader";
 import { renderApp } from "../../../test/renderApp";
 
 const issue = buildIssue({ hypothesis: "They never import their data." });
 
 async function openPrompt(language = "en") {
   const records = [issue, buildTask({ issueId: issue.id, title: "Last task" })];
-  const app = await renderApp({ records, settings: { language }, initialUrl: `/issue/${issue.id}` });
-  await pressControl(/Last task/, "checkbox");
+  await renderApp({ records, settings: { language }, initialUrl: `/issue/${issue.id}` });
+  const checkbox = await activateControl(/Last task/, "checkbox");
   await finishAnimations();
-  return app;
+  return { checkbox };
 }
 
 it("opens the conclusion sheet from Mark answered", async () => {
@@ -23,7 +24,7 @@ it("opens the conclusion sheet from Mark answered", async () => {
   expect(screen.getByLabelText("Conclusion")).toHaveDisplayValue(issue.hypothesis);
 });
 
-it("removes the completion toast, which would cover the conclusion sheet", async () => {
+it("removes the completion toast, which would shorten the conclusion sheet", async () => {
   await openPrompt();
   expect(screen.getByRole("button", { name: "Undo" })).toBeOnTheScreen();
 
@@ -64,4 +65,12 @@ it("moves the screen reader's focus to its Japanese title", async () => {
 
   expect(eventType).toBe("focus");
   expect(target.props.children).toBe(screen.getByRole("heading", { name: "問いは変わりましたか？" }).props.children);
+});
+
+it("returns the screen reader's focus to the checkbox on close", async () => {
+  const { checkbox } = await openPrompt("ja");
+
+  await activateControl("今はまだ");
+
+  expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenLastCalledWith(checkbox, "focus");
 });

@@ -1,6 +1,7 @@
 import { useMemo } from "react";
 import type { AccessibilityActionEvent, AccessibilityActionInfo, GestureResponderEvent } from "react-native";
 
+import { recordActiveControl } from "../../platform/screenReaderFocus";
 import { Menu } from "./Menu";
 import { getMenuAnchor } from "./menuAnchor";
 import type { MenuOptions } from "./menuTypes";
@@ -41,7 +42,9 @@ export function useRowMenu(options: MenuOptions): RowMenuProps {
       openMenu(options, event);
     },
     accessibilityActions: enabledItems.map(({ label }) => ({ name: label, label })),
-    onAccessibilityAction: (event) =>
-      enabledItems.find((item) => item.label === event.nativeEvent.actionName)?.onSelect(),
+    onAccessibilityAction: (event) => {
+      recordActiveControl(event);
+      enabledItems.find((item) => item.label === event.nativeEvent.actionName)?.onSelect();
+    },
   };
 }

@@ -3,6 +3,7 @@ import { Pressable, type PressableProps, type StyleProp, type View, type ViewSty
 
 import { createStylesHook } from "../../hooks/useStyles";
 import { isFocusVisible } from "../../platform/keyboard";
+import { ACTIVATION_TRACKING_PROPS } from "../../platform/screenReaderFocus";
 import { MIN_TARGET_SIZE } from "../../theme/metrics";
 import { TabStopContext } from "../keyboard/selectionContexts";
 import { SPACE_KEY_PROPS } from "./spaceKeyProps";
@@ -35,6 +36,7 @@ export function PressableSurface({
       role={role}
       {...(role !== "button" && SPACE_KEY_PROPS)}
       {...(!isTabStop && { tabIndex: -1 })}
+      {...ACTIVATION_TRACKING_PROPS}
       {...pressableProps}
       style={({ pressed, hovered, focused }: InteractionState) => [
         styles.surface,
