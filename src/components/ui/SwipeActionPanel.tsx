@@ -7,11 +7,11 @@ import { createStylesHook } from "../../hooks/useStyles";
 import { useTheme } from "../../hooks/useTheme";
 import { SPACING } from "../../theme/metrics";
 import { AppText } from "./AppText";
+import { FullSwipeObserver, isFullSwipeTranslation } from "./FullSwipeObserver";
 import { Icon } from "./Icon";
 import { PressableSurface } from "./PressableSurface";
 
 const ACTION_WIDTH = 88;
-const FULL_SWIPE_DISTANCE = 190;
 
 export type SwipeSide = "leading" | "trailing";
 
@@ -31,6 +31,7 @@ interface SwipeActionPanelProps {
   /** False while the row is closed, so that a list does not render two hidden icons for each row. */
   isVisible: boolean;
   translation: SharedValue<number>;
+  onFullSwipeChange: (isFullSwipe: boolean) => void;
   ref: Ref<SwipeActionPanelHandle>;
 }
 
@@ -47,16 +48,23 @@ function SwipeActionLabel({ action }: { action: SwipeAction }): ReactElement {
 }
 
 /** The decorative area that a swipe uncovers. */
-export function SwipeActionPanel({ action, isVisible, translation, ref }: SwipeActionPanelProps): ReactElement {
+export function SwipeActionPanel({
+  action,
+  isVisible,
+  translation,
+  onFullSwipeChange,
+  ref,
+}: SwipeActionPanelProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  useImperativeHandle(ref, () => ({ isFullSwipe: () => Math.abs(translation.get()) >= FULL_SWIPE_DISTANCE }));
+  useImperativeHandle(ref, () => ({ isFullSwipe: () => isFullSwipeTranslation(translation.get()) }));
   return (
     <>
       <View style={[StyleSheet.absoluteFill, { backgroundColor: colors[action.color] }]} />
       <View aria-hidden style={styles.action}>
         {isVisible && <SwipeActionLabel action={action} />}
       </View>
+      {isVisible && <FullSwipeObserver translation={translation} onChange={onFullSwipeChange} />}
     </>
   );
 }

@@ -1,12 +1,13 @@
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import ReanimatedSwipeable, {
   SwipeDirection,
   type SwipeableMethods,
 } from "react-native-gesture-handler/ReanimatedSwipeable";
-import { ReduceMotion } from "react-native-reanimated";
+import { ReduceMotion, type SharedValue } from "react-native-reanimated";
 
 import { createStylesHook } from "../../hooks/useStyles";
+import { playHaptic } from "../../platform/haptics";
 import { SCREEN_MARGIN } from "../../theme/metrics";
 import { DragClickFilter } from "./DragClickFilter";
 import {
@@ -17,11 +18,13 @@ import {
   type SwipeSide,
 } from "./SwipeActionPanel";
 
-/** Leaves the left edge of the screen to the system's back gesture. */
-const GESTURE_HIT_SLOP = { left: -28 };
+const BACK_GESTURE_WIDTH = 28;
 
-/** The swipe distance is read just after the release, so the row must not jump to its open position. */
-const SPRING_OPTIONS = { reduceMotion: ReduceMotion.Never };
+/** The system's back gesture starts at the left edge on iOS, and at either edge on Android. */
+const GESTURE_HIT_SLOP = { left: -BACK_GESTURE_WIDTH, right: Platform.OS === "android" ? -BACK_GESTURE_WIDTH : 0 };
+
+/** The row must not jump on release, as it would under Reduce Motion or when a velocity overshoots the clamped spring. */
+const SPRING_OPTIONS = { reduceMotion: ReduceMotion.Never, velocity: 0 };
 
 /** A row that opens closes these, so that at most one row stays open. */
 const openSwipeables = new Set<SwipeableMethods>();
@@ -45,6 +48,7 @@ function SwipeRowInstance({ leadingAction, trailingAction, children }: Omit<Swip
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const panelRef = useRef<SwipeActionPanelHandle>(null);
+  const isFullSwipeRef = useRef(false);
   const [isDisplaced, setIsDisplaced] = useState(false);
   const [openSide, setOpenSide] = useState<SwipeSide | null>(null);
   const actionBySide = { leading: leadingAction, trailing: trailingAction };
@@ -66,13 +70,33 @@ function SwipeRowInstance({ leadingAction, trailingAction, children }: Omit<Swip
     actionBySide[side]?.onPress();
   }
 
+  function handleFullSwipeChange(isFullSwipe: boolean): void {
+    if (isFullSwipe && !isFullSwipeRef.current) {
+      playHaptic("selection");
+    }
+    isFullSwipeRef.current = isFullSwipe;
+  }
+
   function handleWillOpen(direction: SwipeDirection): void {
     const side = direction === SwipeDirection.RIGHT ? "leading" : "trailing";
-    if (panelRef.current?.isFullSwipe()) {
+    // The row can have sprung back by now. The direct read covers a release in the same frame as the crossing.
+    if (isFullSwipeRef.current || panelRef.current?.isFullSwipe()) {
       runAction(side);
     } else {
       setOpenSide(side);
     }
+  }
+
+  function renderPanel(action: SwipeAction, translation: SharedValue<number>): ReactElement {
+    return (
+      <SwipeActionPanel
+        ref={panelRef}
+        action={action}
+        isVisible={isDisplaced}
+        translation={translation}
+        onFullSwipeChange={handleFullSwipeChange}
+      />
+    );
   }
 
   return (
@@ -82,21 +106,8 @@ function SwipeRowInstance({ leadingAction, trailingAction, children }: Omit<Swip
         enabled={!!(leadingAction ?? trailingAction)}
         hitSlop={GESTURE_HIT_SLOP}
         animationOptions={SPRING_OPTIONS}
-        renderLeftActions={(_progress, translation) =>
-          leadingAction && (
-            <SwipeActionPanel ref={panelRef} action={leadingAction} isVisible={isDisplaced} translation={translation} />
-          )
-        }
-        renderRightActions={(_progress, translation) =>
-          trailingAction && (
-            <SwipeActionPanel
-              ref={panelRef}
-              action={trailingAction}
-              isVisible={isDisplaced}
-              translation={translation}
-            />
-          )
-        }
+        renderLeftActions={(_progress, translation) => leadingAction && renderPanel(leadingAction, translation)}
+        renderRightActions={(_progress, translation) => trailingAction && renderPanel(trailingAction, translation)}
         onSwipeableOpenStartDrag={() => setIsDisplaced(true)}
         onSwipeableWillOpen={handleWillOpen}
         onSwipeableCloseStartDrag={() => setOpenSide(null)}
