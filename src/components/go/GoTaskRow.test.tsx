@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { impactAsync } from "expo-haptics";
 
 import { buildIssue, buildTask } from "../../../test/builders";
 import { swipeRow } from "../../../test/jest/gestures";
@@ -7,10 +6,11 @@ import { advanceTime, finishAnimations, pressControl } from "../../../test/jest/
 import { setWindowSize } from "../../../test/jest/layout";
 import { listTaskTitles, openTaskMenu, selectTaskMenuItem, toggleTask } from "../../../test/jest/taskRows";
 import { renderApp } from "../../../test/renderApp";
+import { playHaptic } from "../../platform/haptics";
 import { selectTask } from "../../state/recordSelectors";
 import { deleteTask, updateTask } from "../../state/taskThunks";
 
-jest.mock("expo-haptics", () => ({ ...jest.requireActual("expo-haptics"), impactAsync: jest.fn(async () => {}) }));
+jest.mock("../../platform/haptics");
 
 const PROMPT_TITLE = "Did the question change?";
 const issue = buildIssue({ question: "Why churn?" });
@@ -26,7 +26,7 @@ describe("completion", () => {
     await toggleTask("First");
 
     expect(selectTask(store.getState(), first.id)).toMatchObject({ status: "done", today: false });
-    expect(impactAsync).toHaveBeenLastCalledWith("light");
+    expect(playHaptic).toHaveBeenLastCalledWith("light");
   });
 
   it("keeps done rows in position until 1.2 s after the last completion", async () => {
