@@ -27,7 +27,7 @@ export function Pager({ pageIndex, onPageChange, children, ref }: PagerProps): R
       style={styles.pager}
     >
       {children.map((page, index) => (
-        <View key={page.key} aria-hidden={index !== pageIndex}>
+        <View key={page.key} aria-hidden={index !== pageIndex} collapsable={false}>
           {page}
         </View>
       ))}

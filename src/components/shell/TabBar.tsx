@@ -12,6 +12,7 @@ import { useToastClearance } from "../overlay/useToast";
 import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
 import { PressableSurface } from "../ui/PressableSurface";
+import { TAB_LIST_PROPS } from "../ui/tabListProps";
 import { TAB_ICONS } from "./tabIcons";
 
 /** The largest scale at which インボックス fits a quarter of a 320 pt window. */
@@ -26,7 +27,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
   return (
     <View
-      role="tablist"
+      {...TAB_LIST_PROPS}
       onLayout={handleLayout}
       aria-label={t("navigation.sections")}
       style={[styles.bar, safeAreaPadding]}

@@ -5,6 +5,7 @@ import { createStylesHook } from "../../hooks/useStyles";
 import { RADII, SPACING } from "../../theme/metrics";
 import { AppText } from "./AppText";
 import { PressableSurface } from "./PressableSurface";
+import { TAB_LIST_PROPS } from "./tabListProps";
 
 const SEGMENT_INSET = 3;
 
@@ -24,7 +25,7 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   return (
-    <View role="tablist" aria-label={label} style={styles.track}>
+    <View {...TAB_LIST_PROPS} aria-label={label} style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

@@ -1,7 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 
 import { finishAnimations } from "../../../test/jest/interactions";
 import { renderUi } from "../../../test/jest/renderUi";
+import { Banner } from "./Banner";
 import { Button } from "./Button";
 import { Checkbox } from "./Checkbox";
 import { Chip } from "./Chip";
@@ -71,4 +73,17 @@ it("SwitchRow reports the new value of its switch", () => {
   fireEvent(screen.getByRole("switch", { name: "Sync" }), "valueChange", true);
 
   expect(onChange).toHaveBeenCalledWith(true);
+});
+
+it("SegmentedControl is a native view with the platform's role for a group of tabs", () => {
+  renderUi(<SegmentedControl label="Status" options={[]} value="open" onChange={jest.fn()} />);
+
+  const expectedRole = Platform.select({ ios: { accessibilityRole: "tabbar" }, android: { role: "tablist" } });
+  expect(screen.getByLabelText("Status").props).toMatchObject({ ...expectedRole, collapsable: false });
+});
+
+it("Banner exempts its live region from view flattening", () => {
+  renderUi(<Banner message="Not saved" />);
+
+  expect(screen.UNSAFE_getByProps({ "aria-live": "polite" }).props.collapsable).toBe(false);
 });
