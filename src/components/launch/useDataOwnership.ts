@@ -31,7 +31,10 @@ export function useDataOwnership(): () => Promise<boolean> {
     const lock = requestWindowLock({
       async onAcquired() {
         stopJobs();
-        await store.dispatch(loadData());
+        // Android mounts the app again on the same store when it recreates the activity. A load would drop unsaved changes.
+        if (store.getState().persistence.loadStatus !== "loaded") {
+          await store.dispatch(loadData());
+        }
         startJobs();
       },
       async onUnavailable() {
