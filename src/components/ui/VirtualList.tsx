@@ -8,7 +8,8 @@ import { useListProps, type VirtualListProps } from "./useListProps";
 
 export type { VirtualListHandle } from "./useListProps";
 
-const ROW_ANIMATION = LayoutAnimation.create(250, "easeInEaseOut", "opacity");
+/** Applies to every view of the next commit. Animating deletions would delay the removal of an editor that closes in it. */
+const ROW_ANIMATION = { duration: 250, update: { type: "easeInEaseOut" } } as const;
 /** A larger change, such as a new search result or an import, replaces the rows without an animation. */
 const MAX_ANIMATED_ROW_COUNT = 10;
 
