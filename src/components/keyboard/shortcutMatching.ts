@@ -1,7 +1,5 @@
+import { isCompositionKey } from "../ui/imeComposition";
 import { isSingleKeyBinding, SHORTCUTS, type KeyBinding, type ShortcutName } from "./shortcuts";
-
-/** Safari ends a composition before its last `keydown`, which only this key code identifies. */
-const IME_KEY_CODE = 229;
 
 /** Some layouts need Shift to type these characters. */
 const SHIFTED_CHARACTER = /^[\d?]$/;
@@ -41,7 +39,7 @@ function hasExactModifiers(keyPress: KeyPress, { key, modifier }: KeyBinding, ha
 }
 
 export function matchShortcut(keyPress: KeyPress, context: MatchContext): ShortcutName | undefined {
-  if (keyPress.isComposing || keyPress.keyCode === IME_KEY_CODE) {
+  if (isCompositionKey(keyPress)) {
     return undefined;
   }
   const key = normalizeKey(keyPress);

@@ -1,7 +1,6 @@
 import type { TextInputProps } from "react-native";
 
-/** Safari reports the Enter that ends a composition with this key code and `isComposing` false. */
-const IME_KEY_CODE = 229;
+import { isCompositionKey } from "./imeComposition";
 
 export const AUTO_GROW_STYLE = { fieldSizing: "content" };
 
@@ -9,8 +8,8 @@ export const AUTO_GROW_STYLE = { fieldSizing: "content" };
 export function createSubmitProps(onSubmit?: () => void): TextInputProps {
   return {
     onKeyPress: (event) => {
-      const { key, isComposing, keyCode }: Partial<KeyboardEvent> = event.nativeEvent;
-      if (key === "Enter" && !isComposing && keyCode !== IME_KEY_CODE && !event.isDefaultPrevented()) {
+      const keyEvent: Partial<KeyboardEvent> = event.nativeEvent;
+      if (keyEvent.key === "Enter" && !isCompositionKey(keyEvent) && !event.isDefaultPrevented()) {
         event.preventDefault();
         onSubmit?.();
       }
