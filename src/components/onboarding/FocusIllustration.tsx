@@ -36,6 +36,6 @@ export function FocusIllustration(): ReactElement {
 
 const useStyles = createStylesHook(({ isLargeText }) => ({
   list: { gap: SPACING.md },
-  card: { flexDirection: isLargeText ? "column" : "row", alignItems: "flex-start", columnGap: 10 },
+  card: { flexDirection: isLargeText ? "column" : "row", alignItems: "flex-start", gap: isLargeText ? SPACING.xs : 10 },
   question: isLargeText ? { alignSelf: "stretch" } : { flex: 1 },
 }));

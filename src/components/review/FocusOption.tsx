@@ -63,7 +63,7 @@ const useStyles = createStylesHook(({ isLargeText }) => ({
   card: {
     flexDirection: isLargeText ? "column" : "row",
     alignItems: "flex-start",
-    columnGap: 10,
+    gap: isLargeText ? SPACING.xs : 10,
     marginBottom: 10,
     paddingVertical: SPACING.md,
     paddingHorizontal: 14,

@@ -80,7 +80,11 @@ export function Banner({
 }
 
 const useStyles = createStylesHook(({ isLargeText }) => ({
-  banner: { flexDirection: isLargeText ? "column" : "row", columnGap: 10, paddingVertical: SPACING.md },
+  banner: {
+    flexDirection: isLargeText ? "column" : "row",
+    gap: isLargeText ? SPACING.xs : 10,
+    paddingVertical: SPACING.md,
+  },
   body: { flexShrink: 1 },
   actions: {
     flexDirection: "row",
