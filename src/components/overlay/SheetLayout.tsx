@@ -30,6 +30,8 @@ export interface SheetLayoutProps extends SheetHeading {
   onCancel?: () => void;
   /** Resolves to false to keep the sheet open. */
   confirmDismissal?: () => Promise<boolean>;
+  /** False removes the close and cancel buttons and ignores every dismissal. */
+  isDismissible?: boolean;
   children?: ReactNode;
 }
 
@@ -40,6 +42,7 @@ export function SheetLayout({
   cancelLabel,
   onCancel,
   confirmDismissal,
+  isDismissible = true,
   children,
   ...heading
 }: SheetLayoutProps): ReactElement {
@@ -56,6 +59,9 @@ export function SheetLayout({
   }
 
   function dismissSheet(): void {
+    if (!isDismissible) {
+      return;
+    }
     if (confirmDismissal) {
       void confirmDismissal().then((isConfirmed) => isConfirmed && cancelSheet());
     } else {
@@ -63,7 +69,7 @@ export function SheetLayout({
     }
   }
 
-  const hasCloseButton = cancelLabel === undefined && (isWide || isTall);
+  const hasCloseButton = isDismissible && cancelLabel === undefined && (isWide || isTall);
   const header = <SheetHeader {...heading} onClose={hasCloseButton ? dismissSheet : undefined} />;
   const buttons = hasFooter && (
     <View
@@ -78,7 +84,9 @@ export function SheetLayout({
         />
       )}
       {footer}
-      {cancelLabel !== undefined && <Button label={cancelLabel} variant="plain" onPress={cancelSheet} />}
+      {isDismissible && cancelLabel !== undefined && (
+        <Button label={cancelLabel} variant="plain" onPress={cancelSheet} />
+      )}
     </View>
   );
   const body = (
@@ -109,7 +117,11 @@ export function SheetLayout({
       {isWide ? (
         <DialogFrame isTall={isTall}>{body}</DialogFrame>
       ) : (
-        <BottomSheetFrame isTall={isTall} staysOpenOnSwipe={confirmDismissal !== undefined} onSwipeDown={dismissSheet}>
+        <BottomSheetFrame
+          isTall={isTall}
+          staysOpenOnSwipe={!isDismissible || confirmDismissal !== undefined}
+          onSwipeDown={dismissSheet}
+        >
           {body}
         </BottomSheetFrame>
       )}

@@ -76,8 +76,8 @@ export function DataDeletionSheet(): ReactElement {
           onPress={() => void submitDeletion()}
         />
       }
-      cancelLabel={isDeleting ? undefined : t("common.cancel")}
-      confirmDismissal={isDeleting ? () => Promise.resolve(false) : undefined}
+      cancelLabel={t("common.cancel")}
+      isDismissible={!isDeleting}
     >
       {isKeyboardHidden && <AppText color="secondaryText">{t("settings.deleteAll.message")}</AppText>}
       <AppText>{scopeMessage}</AppText>

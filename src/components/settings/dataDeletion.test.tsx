@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { buildIssue, buildTask } from "../../../test/builders";
 import type { TestStoreOptions } from "../../../test/createTestStore";
 import { advanceTime, pressAndroidBack, pressControl, setKeyboardHeight } from "../../../test/jest/interactions";
+import { setWindowSize } from "../../../test/jest/layout";
 import { renderApp } from "../../../test/renderApp";
 import { listServerTaskTitles } from "../../../test/syncDevices";
 import { createSignedInEnvironment, FAKE_CREDENTIALS } from "../../../test/syncEnvironment";
@@ -162,6 +163,17 @@ describe("Delete all data", () => {
     await advanceTime(SYNC_TIMEOUT_MS);
 
     expect(listServerTaskTitles(server)).toEqual([]);
+  });
+
+  it("has no close button in a wide window while it waits for the server", async () => {
+    const { options, connection } = createSignedInEnvironment();
+    setWindowSize({ width: 1280 });
+    await openSheet(options);
+    connection.holdNextResponse();
+
+    await confirmDeletion();
+
+    expect(screen.queryByRole("button", { name: "Close" })).toBeNull();
   });
 
   it("cannot be dismissed while it waits for the server", async () => {
