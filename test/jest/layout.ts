@@ -1,4 +1,4 @@
-import { act } from "@testing-library/react-native";
+import { act, type screen } from "@testing-library/react-native";
 import {
   Dimensions,
   StyleSheet,
@@ -6,7 +6,11 @@ import {
   type LayoutChangeEvent,
   type LayoutRectangle,
   type ScaledSize,
+  type ViewProps,
+  type ViewStyle,
 } from "react-native";
+
+type TestElement = ReturnType<typeof screen.getByText>;
 
 const PHONE_WINDOW: ScaledSize = { width: 390, height: 844, scale: 3, fontScale: 1 };
 const ROW_HEIGHT = 60;
@@ -24,6 +28,15 @@ export function getWindowLayout(): LayoutRectangle {
 
 export function getRowLayout(): LayoutRectangle {
   return { ...getWindowLayout(), height: ROW_HEIGHT };
+}
+
+/** Returns the style of `element` or of its closest ancestor that sets `property`. */
+export function findAncestorStyle(element: TestElement | null, property: keyof ViewStyle): ViewStyle {
+  if (element === null) {
+    throw new Error(`The element has no ancestor with the style property ${property}.`);
+  }
+  const style = StyleSheet.flatten((element.props as ViewProps).style) ?? {};
+  return style[property] === undefined ? findAncestorStyle(element.parent, property) : style;
 }
 
 /**

@@ -21,6 +21,7 @@ import { EmptyState } from "../ui/EmptyState";
 import { TextField } from "../ui/TextField";
 import { VirtualList } from "../ui/VirtualList";
 import { IssuePickerRow } from "./IssuePickerRow";
+import { useEarlierToastRemoval } from "./useEarlierToastRemoval";
 
 interface IssuePickerSheetProps {
   selectedIssueId?: string | null;
@@ -44,6 +45,7 @@ export function IssuePickerSheet({
   const { t } = useTranslation();
   const { isWide } = useLayout();
   const closeOverlay = useCloseOverlay();
+  useEarlierToastRemoval();
   const [query, setQuery] = useState("");
   const options = useAppSelector(selectIssueOptions);
   const hierarchy = useAppSelector(selectHierarchy);

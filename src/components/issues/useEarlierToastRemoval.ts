@@ -2,7 +2,7 @@ import { useContext, useEffect, useState } from "react";
 
 import { OverlayStateContext, useOverlayDispatch } from "../overlay/overlayContexts";
 
-/** Removes the toast that is visible when the caller mounts, which would cover part of a full-height sheet. */
+/** Removes the toast that is visible when the caller mounts, whose timeout would resize a full-height sheet. */
 export function useEarlierToastRemoval(): void {
   const dispatch = useOverlayDispatch();
   const [toastId] = useState(useContext(OverlayStateContext).toast?.id);

@@ -42,11 +42,11 @@ export function BottomSheetFrame({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
-  const { isClosing, hostHeight } = useCurrentOverlay();
+  const { isClosing, availableHeight } = useCurrentOverlay();
   const sheetRef = useRef<BottomSheet>(null);
   const duration = useTransitionDuration();
   const animationConfigs = useMemo(() => ({ duration, easing: TRANSITION_EASING }), [duration]);
-  const maxHeight = hostHeight - insets.top - SPACING.xxl - HANDLE_HEIGHT;
+  const maxHeight = availableHeight - insets.top - SPACING.xxl - HANDLE_HEIGHT;
 
   useEffect(() => {
     if (isClosing) {

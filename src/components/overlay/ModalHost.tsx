@@ -31,9 +31,11 @@ export function ModalHost({ label, onSubmit, children }: ModalHostProps): ReactE
     if (!isFocused) {
       return;
     }
-    dispatch({ type: "modalHostAdded", hostId });
-    return () => dispatch({ type: "modalHostRemoved", hostId });
+    dispatch({ type: "modalHostFocused", hostId });
+    return () => dispatch({ type: "modalHostBlurred", hostId });
   }, [dispatch, hostId, isFocused]);
+
+  useLayoutEffect(() => () => dispatch({ type: "modalHostUnmounted", hostId }), [dispatch, hostId]);
 
   // On iOS, dragging a sheet would also drag the page sheet that contains it.
   useEffect(() => navigation.setOptions({ gestureEnabled: !hasOpenOverlay }), [navigation, hasOpenOverlay]);

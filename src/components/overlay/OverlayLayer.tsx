@@ -20,7 +20,7 @@ interface OverlayLayerProps {
 /** What sheets, dialogs and popovers share: the backdrop, the focus trap and every way to dismiss them. */
 export function OverlayLayer({ label, isDimmed, onDismiss, onSubmit, children }: OverlayLayerProps): ReactElement {
   const dispatch = useOverlayDispatch();
-  const { id, isClosing, isTopmost } = useCurrentOverlay();
+  const { id, isClosing, isTopmost, isSuspended } = useCurrentOverlay();
   const containerRef = useRef<View>(null);
   const fadeStyle = useFadeStyle();
 
@@ -41,7 +41,7 @@ export function OverlayLayer({ label, isDimmed, onDismiss, onSubmit, children }:
       aria-hidden={!isTopmost}
       collapsable={false}
       onAccessibilityEscape={onDismiss}
-      style={[StyleSheet.absoluteFill, isClosing && styles.closing]}
+      style={[StyleSheet.absoluteFill, isClosing && styles.closing, isSuspended && styles.suspended]}
     >
       <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
         <Backdrop isDimmed={isDimmed} onPress={onDismiss} />
@@ -51,5 +51,9 @@ export function OverlayLayer({ label, isDimmed, onDismiss, onSubmit, children }:
   );
 }
 
-// The second tap of a double tap reaches neither the overlay's buttons nor the screen below.
-const styles = StyleSheet.create({ closing: { pointerEvents: "box-only" } });
+const styles = StyleSheet.create({
+  // The second tap of a double tap reaches neither the overlay's buttons nor the screen below.
+  closing: { pointerEvents: "box-only" },
+  // On Android and in a browser, a modal screen is drawn below the root's overlays. These stay mounted for their drafts.
+  suspended: { opacity: 0, pointerEvents: "none" },
+});

@@ -9,15 +9,16 @@ import { TRANSITION_DURATION_MS } from "./transition";
 interface MountedOverlayProps {
   overlay: OverlayEntry;
   isTopmost: boolean;
-  hostHeight: number;
+  isSuspended: boolean;
+  availableHeight: number;
 }
 
-function MountedOverlay({ overlay, isTopmost, hostHeight }: MountedOverlayProps): ReactElement {
+function MountedOverlay({ overlay, isTopmost, isSuspended, availableHeight }: MountedOverlayProps): ReactElement {
   const { id, isClosing, element } = overlay;
   const dispatch = useOverlayDispatch();
   const currentOverlay = useMemo(
-    () => ({ id, isClosing, isTopmost, hostHeight }),
-    [id, isClosing, isTopmost, hostHeight],
+    () => ({ id, isClosing, isTopmost, isSuspended, availableHeight }),
+    [id, isClosing, isTopmost, isSuspended, availableHeight],
   );
 
   useEffect(() => {
@@ -35,8 +36,11 @@ function MountedOverlay({ overlay, isTopmost, hostHeight }: MountedOverlayProps)
 export function OverlayOutlet({ hostId, children }: { hostId: string | null; children: ReactNode }): ReactElement {
   const state = useContext(OverlayStateContext);
   const [hostHeight, setHostHeight] = useState(Dimensions.get("window").height);
+  const [toastHeight, setToastHeight] = useState(0);
   const isTopHost = getTopHostId(state) === hostId;
-  const topOverlay = getOpenOverlays(state, hostId).at(-1);
+  const toast = isTopHost ? state.toast : null;
+  // A modal screen is among the root's `children`, so a suspended overlay must not hide them.
+  const topOverlay = isTopHost ? getOpenOverlays(state, hostId).at(-1) : undefined;
   const hasOpenOverlay = topOverlay !== undefined;
 
   return (
@@ -50,17 +54,19 @@ export function OverlayOutlet({ hostId, children }: { hostId: string | null; chi
           <MountedOverlay
             key={overlay.id}
             overlay={overlay}
-            isTopmost={isTopHost && overlay === topOverlay}
-            hostHeight={hostHeight}
+            isTopmost={overlay === topOverlay}
+            isSuspended={!isTopHost}
+            availableHeight={hostHeight - (toast ? toastHeight : 0)}
           />
         ))}
-      {isTopHost && state.toast && (
+      {toast && (
         <ToastViewport
-          key={state.toast.id}
-          toast={state.toast}
+          key={toast.id}
+          toast={toast}
           clearance={state.toastClearance}
           hasOpenOverlay={hasOpenOverlay}
           isInModalScreen={hostId !== null}
+          onHeightChange={setToastHeight}
         />
       )}
     </View>

@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { ScrollView, useWindowDimensions, type LayoutRectangle } from "react-native";
 import Animated from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStylesHook } from "../../hooks/useStyles";
 import { useTheme } from "../../hooks/useTheme";
@@ -24,10 +25,17 @@ export function Popover({ label, anchor, children }: PopoverProps): ReactElement
   const fadeStyle = useFadeStyle();
   const closeOverlay = useCloseOverlay();
   const windowSize = useWindowDimensions();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const safeArea = {
+    x: left,
+    y: top,
+    width: windowSize.width - left - right,
+    height: windowSize.height - top - bottom,
+  };
   const [height, setHeight] = useState(0);
   const width = BASE_WIDTH * useTheme().iconScale;
-  const maxHeight = windowSize.height - 2 * POPOVER_WINDOW_MARGIN;
-  const position = getPopoverPosition(anchor, { width, height }, windowSize);
+  const maxHeight = safeArea.height - 2 * POPOVER_WINDOW_MARGIN;
+  const position = getPopoverPosition(anchor, { width, height }, safeArea);
 
   return (
     <OverlayLayer label={label} isDimmed={false} onDismiss={closeOverlay}>

@@ -1,7 +1,7 @@
 import BottomSheet, { useBottomSheet } from "@gorhom/bottom-sheet";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { useState } from "react";
-import { AccessibilityInfo, Platform, StyleSheet } from "react-native";
+import { AccessibilityInfo, Platform } from "react-native";
 
 import { swipeSheetDown } from "../../../test/jest/gestures";
 import {
@@ -11,7 +11,7 @@ import {
   setKeyboardHeight,
   setReducedMotion,
 } from "../../../test/jest/interactions";
-import { setWindowSize } from "../../../test/jest/layout";
+import { findAncestorStyle, setWindowSize } from "../../../test/jest/layout";
 import { renderOverlay } from "../../../test/jest/renderOverlay";
 import { TextField } from "../ui/TextField";
 import { Sheet } from "./Sheet";
@@ -35,11 +35,6 @@ function NoteSheet({ children = null }) {
 
 const querySheet = () => screen.queryByText("New note", { includeHiddenElements: true });
 const typeNote = () => fireEvent.changeText(screen.getByLabelText("Note"), "Draft");
-
-function findStyleWithMaxHeight(element) {
-  const style = StyleSheet.flatten(element.props.style);
-  return style?.maxHeight ? style : findStyleWithMaxHeight(element.parent);
-}
 
 async function performEscapeGesture() {
   fireEvent(querySheet(), "accessibilityEscape");
@@ -141,7 +136,7 @@ it("raises the footer by the height of the keyboard", async () => {
 
   setKeyboardHeight(300);
 
-  expect(findStyleWithMaxHeight(screen.getByText("Save")).paddingBottom).toBe(300);
+  expect(findAncestorStyle(screen.getByText("Save"), "maxHeight").paddingBottom).toBe(300);
 });
 
 describe("position of the bottom sheet", () => {

@@ -9,9 +9,18 @@ import { useOverlayDispatch } from "./overlayContexts";
 import type { ToastAction, ToastEntry } from "./overlayState";
 import { TRANSITION_DURATION_MS } from "./transition";
 
-export function ToastCard({ toast, isVisible }: { toast: ToastEntry; isVisible: boolean }): ReactElement {
+interface ToastCardProps {
+  toast: ToastEntry;
+  isVisible: boolean;
+  isAboveSheet: boolean;
+  onHeightChange: (height: number) => void;
+}
+
+export function ToastCard({ toast, isVisible, isAboveSheet, onHeightChange }: ToastCardProps): ReactElement {
   const styles = useStyles();
   const dispatch = useOverlayDispatch();
+  // The sheet gets the height that the toast leaves. A message without actions can be an error, so it stays complete.
+  const maxLineCount = isAboveSheet && toast.actions?.length ? 1 : 3;
 
   // The library keeps a hidden toast mounted, where the keyboard and screen readers would still reach its actions.
   useEffect(() => {
@@ -28,13 +37,20 @@ export function ToastCard({ toast, isVisible }: { toast: ToastEntry; isVisible: 
   }
 
   return (
-    <View style={styles.card}>
-      <AppText variant="subtitle" color="background" numberOfLines={3} style={styles.message}>
+    <View style={styles.card} onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}>
+      <AppText variant="subtitle" color="background" numberOfLines={maxLineCount} style={styles.message}>
         {toast.message}
       </AppText>
       <View style={styles.actions}>
         {toast.actions?.map((action) => (
-          <PressableSurface key={action.label} feedback="dim" onPress={() => runAction(action)} style={styles.action}>
+          <PressableSurface
+            key={action.label}
+            feedback="dim"
+            // The library's swipe responder would take over, and cancel the press, once the finger has moved 3 pt.
+            cancelable={false}
+            onPress={() => runAction(action)}
+            style={styles.action}
+          >
             <AppText variant="subtitle" weight="semibold" color="background">
               {action.label}
             </AppText>

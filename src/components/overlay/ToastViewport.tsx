@@ -17,10 +17,17 @@ interface ToastViewportProps {
   clearance: number;
   hasOpenOverlay: boolean;
   isInModalScreen: boolean;
+  onHeightChange: (toastHeight: number) => void;
 }
 
 /** Shows `toast` in the part of the window that no bar, button or keyboard occupies. */
-export function ToastViewport({ toast, clearance, hasOpenOverlay, isInModalScreen }: ToastViewportProps): ReactElement {
+export function ToastViewport({
+  toast,
+  clearance,
+  hasOpenOverlay,
+  isInModalScreen,
+  onHeightChange,
+}: ToastViewportProps): ReactElement {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   const duration = useTransitionDuration();
@@ -35,6 +42,7 @@ export function ToastViewport({ toast, clearance, hasOpenOverlay, isInModalScree
     left: insets.left + SCREEN_MARGIN,
     right: insets.right + SCREEN_MARGIN,
   };
+  const actions = toast.actions?.filter((action) => !(action.pushesScreen && isInModalScreen));
 
   useEffect(() => {
     Toast.show({ position, visibilityTime: Math.max(toast.expiresAt - Date.now(), 0) });
@@ -45,7 +53,16 @@ export function ToastViewport({ toast, clearance, hasOpenOverlay, isInModalScree
       <View style={[styles.bounds, bounds]}>
         <Toast
           type="card"
-          config={{ card: ({ isVisible }) => <ToastCard toast={toast} isVisible={isVisible} /> }}
+          config={{
+            card: ({ isVisible }) => (
+              <ToastCard
+                toast={{ ...toast, actions }}
+                isVisible={isVisible}
+                isAboveSheet={position === "top"}
+                onHeightChange={onHeightChange}
+              />
+            ),
+          }}
           animationConfig={{ type: "timing", duration }}
           topOffset={SPACING.sm}
           bottomOffset={SPACING.lg}

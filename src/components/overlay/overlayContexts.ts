@@ -7,7 +7,10 @@ interface CurrentOverlay {
   isClosing: boolean;
   /** True if no other overlay or modal screen covers this one. */
   isTopmost: boolean;
-  hostHeight: number;
+  /** True while a modal screen is above this overlay's host. */
+  isSuspended: boolean;
+  /** The height of the host, less that of a toast at its top. */
+  availableHeight: number;
 }
 
 export const OverlayStateContext = createContext(INITIAL_OVERLAY_STATE);

@@ -13,6 +13,8 @@ export interface OverlayEntry {
 export interface ToastAction {
   label: string;
   onPress: () => void;
+  /** Omits the action in a modal screen, above which iOS would present the pushed screen with no overlay host. */
+  pushesScreen?: boolean;
 }
 
 export interface ToastOptions {
@@ -41,7 +43,7 @@ export type OverlayEvent =
   | { type: "overlayOpened"; element: ReactElement }
   | { type: "overlayChanged"; id: number; changes: Partial<Pick<OverlayEntry, "isPresented" | "isClosing">> }
   | { type: "overlayRemoved"; id: number }
-  | { type: "modalHostAdded" | "modalHostRemoved"; hostId: string }
+  | { type: "modalHostFocused" | "modalHostBlurred" | "modalHostUnmounted"; hostId: string }
   | { type: "toastShown"; toast: Omit<ToastEntry, "id"> }
   | { type: "toastRemoved"; id: number }
   | { type: "toastClearanceChanged"; delta: number };
@@ -54,7 +56,7 @@ export const INITIAL_OVERLAY_STATE: OverlayState = {
   toastClearance: 0,
 };
 
-export function getTopHostId({ modalHostIds }: Pick<OverlayState, "modalHostIds">): string | null {
+export function getTopHostId({ modalHostIds }: OverlayState): string | null {
   return modalHostIds.at(-1) ?? null;
 }
 
@@ -63,13 +65,12 @@ export function getOpenOverlays({ overlays }: OverlayState, hostId: string | nul
 }
 
 /** Moves the host's overlays to the host below, so that a prompt opened by a closing editor is still shown. */
-function removeModalHost(state: OverlayState, removedHostId: string): OverlayState {
-  const modalHostIds = state.modalHostIds.filter((hostId) => hostId !== removedHostId);
-  const hostId = getTopHostId({ modalHostIds });
+function transferOverlays(state: OverlayState, removedHostId: string): OverlayState {
+  const hostId = getTopHostId(state);
   const overlays = state.overlays
     .filter((overlay) => overlay.hostId !== removedHostId || !overlay.isClosing)
     .map((overlay) => (overlay.hostId === removedHostId ? { ...overlay, hostId } : overlay));
-  return { ...state, modalHostIds, overlays };
+  return { ...state, overlays };
 }
 
 export function reduceOverlayState(state: OverlayState, event: OverlayEvent): OverlayState {
@@ -87,10 +88,12 @@ export function reduceOverlayState(state: OverlayState, event: OverlayEvent): Ov
       };
     case "overlayRemoved":
       return { ...state, overlays: overlays.filter((overlay) => overlay.id !== event.id) };
-    case "modalHostAdded":
+    case "modalHostFocused":
       return { ...state, modalHostIds: [...state.modalHostIds, event.hostId] };
-    case "modalHostRemoved":
-      return removeModalHost(state, event.hostId);
+    case "modalHostBlurred":
+      return { ...state, modalHostIds: state.modalHostIds.filter((hostId) => hostId !== event.hostId) };
+    case "modalHostUnmounted":
+      return transferOverlays(state, event.hostId);
     case "toastShown":
       return { ...state, nextId: nextId + 1, toast: { ...event.toast, id: nextId } };
     case "toastRemoved":

@@ -7,24 +7,25 @@ type Size = Pick<LayoutRectangle, "width" | "height">;
 export const POPOVER_WINDOW_MARGIN = SPACING.sm;
 const ANCHOR_GAP = SPACING.xs;
 
-function chooseOffset(preferredOffset: number, flippedOffset: number, freeSpace: number): number {
-  const maxOffset = freeSpace - POPOVER_WINDOW_MARGIN;
+function chooseOffset(preferredOffset: number, flippedOffset: number, areaStart: number, freeSpace: number): number {
+  const maxOffset = areaStart + freeSpace - POPOVER_WINDOW_MARGIN;
   const offset = preferredOffset <= maxOffset ? preferredOffset : Math.min(flippedOffset, maxOffset);
-  return Math.max(offset, POPOVER_WINDOW_MARGIN);
+  return Math.max(offset, areaStart + POPOVER_WINDOW_MARGIN);
 }
 
-/** Positions a popover below `anchor` from its left edge, flipping on each axis where it would leave the window. */
+/** Positions a popover below `anchor` from its left edge, flipping on each axis where it would leave `safeArea`. */
 export function getPopoverPosition(
   anchor: LayoutRectangle,
   size: Size,
-  windowSize: Size,
+  safeArea: LayoutRectangle,
 ): { left: number; top: number } {
   return {
-    left: chooseOffset(anchor.x, anchor.x + anchor.width - size.width, windowSize.width - size.width),
+    left: chooseOffset(anchor.x, anchor.x + anchor.width - size.width, safeArea.x, safeArea.width - size.width),
     top: chooseOffset(
       anchor.y + anchor.height + ANCHOR_GAP,
       anchor.y - ANCHOR_GAP - size.height,
-      windowSize.height - size.height,
+      safeArea.y,
+      safeArea.height - size.height,
     ),
   };
 }

@@ -55,3 +55,11 @@ it("restarts the timeout for a toast that replaces another", async () => {
 
   expect(screen.getByText("Second")).toBeOnTheScreen();
 });
+
+it("keeps the press of an action when the toast's swipe responder requests the touch", () => {
+  renderToast({ message: "Dropped", actions: [{ label: "Undo", onPress: jest.fn() }] });
+
+  const isTouchReleased = screen.getByRole("button", { name: "Undo" }).props.onResponderTerminationRequest();
+
+  expect(isTouchReleased).toBe(false);
+});

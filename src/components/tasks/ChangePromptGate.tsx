@@ -1,22 +1,14 @@
-import { useContext, useEffect, type ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 
 import { useAppSelector } from "../../hooks/useAppStore";
 import { selectIssueTaskCount } from "../../state/taskSelectors";
 import { ChangePromptSheet } from "../issues/ChangePromptSheet";
-import { OverlayStateContext, useCurrentOverlay } from "../overlay/overlayContexts";
-import { getTopHostId } from "../overlay/overlayState";
 import { useCloseOverlay } from "../overlay/useOverlay";
 
-/**
- * Makes the change prompt follow the toast that is shown with it: Undo closes the prompt, and the editor that
- * "Add finding" opens hides the prompt until that editor closes.
- */
-export function ChangePromptGate({ issueId }: { issueId: string }): ReactElement | null {
+/** Closes the change prompt when the issue has an open task again, as after Undo in the toast that is shown with it. */
+export function ChangePromptGate({ issueId }: { issueId: string }): ReactElement {
   const closeOverlay = useCloseOverlay();
-  const { id: overlayId } = useCurrentOverlay();
-  const overlayState = useContext(OverlayStateContext);
   const hasOpenTask = useAppSelector((state) => selectIssueTaskCount(state, issueId, "open") > 0);
-  const hostId = overlayState.overlays.find(({ id }) => id === overlayId)?.hostId;
 
   useEffect(() => {
     if (hasOpenTask) {
@@ -24,5 +16,5 @@ export function ChangePromptGate({ issueId }: { issueId: string }): ReactElement
     }
   }, [hasOpenTask, closeOverlay]);
 
-  return hostId === getTopHostId(overlayState) ? <ChangePromptSheet issueId={issueId} /> : null;
+  return <ChangePromptSheet issueId={issueId} />;
 }

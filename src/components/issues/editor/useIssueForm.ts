@@ -70,7 +70,7 @@ export function useIssueForm(params: IssueEditorParams): IssueForm {
     if (createdId) {
       showResult(result, {
         message: t("issues.toast.created", { question: values.question }),
-        actions: [{ label: t("issues.toast.view"), onPress: () => openIssue(createdId) }],
+        actions: [{ label: t("issues.toast.view"), onPress: () => openIssue(createdId), pushesScreen: true }],
       });
     }
   }
