@@ -25,6 +25,11 @@ const TITLES_BY_PATH = {
   "/settings/privacy": "Privacy",
   "/settings/rejected-changes": "Rejected changes",
   "/settings/replaced-text": "Replaced text",
+  "/issue-editor": "New issue",
+  "/task-editor": "New task",
+  "/paste-list": "Paste a list",
+  "/account/sign-in": "Sign in",
+  "/account/create": "Create account",
   "/no/such/page": "This page isn’t here",
 };
 
@@ -125,6 +130,29 @@ test("closing the window with an edited form asks first", async ({ page, openApp
   await page.getByRole("textbox", { name: "Title" }).pressSequentially("Draft");
 
   expect(await attemptClose(page)).toBe("beforeunload");
+});
+
+test("closing the window with text in the capture field asks first", async ({ page, openApp }) => {
+  await openApp({ path: "/inbox" });
+  await getCaptureField(page).pressSequentially("Draft");
+
+  expect(await attemptClose(page)).toBe("beforeunload");
+});
+
+test("closing the window with an edited conclusion asks first", async ({ page, openApp }) => {
+  await openApp({ path: `/issue/${ISSUE.id}`, records: [ISSUE] });
+  await page.getByRole("button", { name: "Answered" }).click();
+  await page.getByRole("dialog").getByRole("textbox").pressSequentially("Draft");
+
+  expect(await attemptClose(page)).toBe("beforeunload");
+});
+
+test("closing an editor restores the title of the screen below it", async ({ page, openApp }) => {
+  await openApp({ path: "/task-editor" });
+
+  await page.getByRole("button", { name: "Cancel" }).click();
+
+  await expect(page).toHaveTitle("GO · Toido");
 });
 
 test("closing the window with an unsaved change asks first", async ({ page, openApp }) => {

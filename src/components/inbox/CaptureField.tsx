@@ -10,6 +10,7 @@ import { useTheme } from "../../hooks/useTheme";
 import { playHaptic } from "../../platform/haptics";
 import { createTask } from "../../state/taskThunks";
 import { SPACING } from "../../theme/metrics";
+import { useUnloadConfirmation } from "../account/useUnloadConfirmation";
 import { useChangeFeedback } from "../changes/useChangeFeedback";
 import { getLengthMessage } from "../ui/FormTextField";
 import { IconButton } from "../ui/IconButton";
@@ -28,6 +29,7 @@ export function CaptureField({ onCaptured, ref }: CaptureFieldProps): ReactEleme
   const { showResult } = useChangeFeedback();
   const [title, setTitle] = useState("");
   const lengthError = findLengthError(title, TEXT_LIMITS.title);
+  useUnloadConfirmation(title.trim() !== "");
 
   function captureTask(): void {
     if (lengthError !== null) {

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 
+import { useDocumentTitle } from "../../hooks/useDocumentTitle";
 import type { DialogAction } from "./dialogTypes";
 import { ModalFrame, type ModalFrameProps } from "./ModalFrame";
 import { ModalHeader } from "./ModalHeader";
@@ -23,6 +24,7 @@ export function ModalScreen({
   header,
   ...frameProps
 }: ModalScreenProps): ReactElement {
+  useDocumentTitle(title);
   return (
     <ModalHost label={title} onSubmit={primaryAction?.disabled ? undefined : primaryAction?.onPress}>
       <ModalFrame

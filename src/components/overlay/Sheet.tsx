@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { useUnloadConfirmation } from "../account/useUnloadConfirmation";
 import { SheetLayout, type SheetLayoutProps } from "./SheetLayout";
 import { useDiscardConfirmation } from "./useConfirmation";
 
@@ -11,5 +12,6 @@ interface SheetProps extends Omit<SheetLayoutProps, "confirmDismissal"> {
 /** A bottom sheet, or a centered dialog in a wide window. Render it from an element passed to `openOverlay`. */
 export function Sheet({ isDirty = false, ...layoutProps }: SheetProps): ReactElement {
   const confirmDiscard = useDiscardConfirmation();
+  useUnloadConfirmation(isDirty);
   return <SheetLayout {...layoutProps} confirmDismissal={isDirty ? confirmDiscard : undefined} />;
 }
