@@ -5,6 +5,7 @@ import { AppRoot } from "../src/components/shell/AppRoot";
 import { ROOT_LAYOUT_SETTINGS } from "../src/hooks/routeMap";
 import { subscribeToConnectivity } from "../src/platform/connectivity";
 import { getDefaultServerUrl } from "../src/platform/defaultServerUrl";
+import { deleteTemporaryFiles } from "../src/platform/files";
 import { subscribeToForeground } from "../src/platform/foreground";
 import { generateId } from "../src/platform/ids";
 import { createKeyValueStore } from "../src/platform/keyValueStore";
@@ -12,6 +13,7 @@ import { createTokenStore } from "../src/platform/tokenStore";
 import { createAppStore } from "../src/state/store";
 
 void preventAutoHideAsync();
+deleteTemporaryFiles();
 
 const store = createAppStore({
   keyValueStore: createKeyValueStore(),

@@ -30,9 +30,10 @@ export async function pickFile(): Promise<PickedFile | null> {
 /** Deletes the cached copies of shared and chosen files, which hold the user's text. */
 export function deleteTemporaryFiles(): void {
   for (const directoryName of [SHARED_DIRECTORY_NAME, PICKER_DIRECTORY_NAME]) {
-    const directory = new Directory(Paths.cache, directoryName);
-    if (directory.exists) {
-      directory.delete();
+    try {
+      new Directory(Paths.cache, directoryName).delete();
+    } catch {
+      // Usually the directory does not exist. After any other failure, the next launch repeats the deletion.
     }
   }
 }
