@@ -20,7 +20,7 @@ type EntryMap = Map<string, RecordEntry>;
 function updateEntries(state: EntriesState, mutate: (getCopy: (type: RecordType) => EntryMap) => void): EntriesState {
   const copiesByType: Record<string, EntryMap> = {};
   mutate((type) => (copiesByType[type] ??= new Map<string, RecordEntry>(state[type])));
-  return { ...state, ...copiesByType };
+  return Object.keys(copiesByType).length === 0 ? state : { ...state, ...copiesByType };
 }
 
 function storeEntries(state: EntriesState, entries: readonly RecordEntry[]): EntriesState {
