@@ -54,8 +54,10 @@ export function previewBackupImport(backup: Backup): AppThunk<Promise<ImportPrev
 export function importBackup(backup: Backup): AppThunk<Promise<{ plan: ImportPlan; isSaved: boolean }>> {
   return async (dispatch) => {
     const plan = dispatch(createImportPlan(backup));
+    // Immer traverses every object that a slice stores, unless it is frozen.
+    const entries = [...plan.addedEntries, ...plan.updatedEntries].map((entry) => Object.freeze(entry));
     // No write starts between synchronous dispatches, so each entry is saved together with its conflict copies.
-    dispatch(entriesStored([...plan.addedEntries, ...plan.updatedEntries]));
+    dispatch(entriesStored(entries));
     if (plan.conflictCopies.length > 0) {
       dispatch(conflictCopiesAdded(plan.conflictCopies));
     }
