@@ -1,12 +1,12 @@
 import { groupByKey } from "./collections";
 
-/** Past this many removed items, computing the result from scratch is cheaper than removing them from it. */
-const MAX_REMOVED_COUNT = 16;
+/** Each item of a diff costs linear time, so the result is computed from scratch after a longer diff. */
+const MAX_DIFF_LENGTH = 32;
 
 type Comparator<Item> = (left: Item, right: Item) => number;
 
 /** An edited item is in both lists, as its old and its new object. Each list keeps the order of its input. */
-export interface ListDiff<Item> {
+interface ListDiff<Item> {
   removedItems: readonly Item[];
   addedItems: readonly Item[];
 }
@@ -36,9 +36,10 @@ export function memoizeByDiff<Item extends object, Result>(
   let lastResult = emptyResult;
   return (items) => {
     const diff = diffLists(lastItems, items);
-    if (diff.removedItems.length > MAX_REMOVED_COUNT) {
+    const diffLength = diff.removedItems.length + diff.addedItems.length;
+    if (diffLength > MAX_DIFF_LENGTH) {
       lastResult = applyDiff(emptyResult, { removedItems: [], addedItems: items });
-    } else if (diff.removedItems.length > 0 || diff.addedItems.length > 0) {
+    } else if (diffLength > 0) {
       lastResult = applyDiff(lastResult, diff);
     }
     lastItems = items;
@@ -60,24 +61,19 @@ function findInsertionIndex<Item>(sortedItems: readonly Item[], item: Item, comp
   return start;
 }
 
-/** Merges two lists that are sorted by `compare`. It makes few comparisons if `insertedItems` is short. */
-export function mergeSortedLists<Item>(
-  items: readonly Item[],
-  insertedItems: readonly Item[],
+/** `addedItems` is sorted too. `compare` returns 0 for each of `removedItems` and exactly one of `sortedItems`. */
+export function updateSortedList<Item>(
+  sortedItems: readonly Item[],
+  { removedItems, addedItems }: ListDiff<Item>,
   compare: Comparator<Item>,
 ): readonly Item[] {
-  if (items.length === 0 || insertedItems.length === 0) {
-    return items.concat(insertedItems);
+  if (sortedItems.length === 0) {
+    return addedItems;
   }
-  const mergedItems: Item[] = [];
-  let copiedCount = 0;
-  for (const insertedItem of insertedItems) {
-    const index = findInsertionIndex(items, insertedItem, compare);
-    items.slice(copiedCount, index).forEach((item) => mergedItems.push(item));
-    mergedItems.push(insertedItem);
-    copiedCount = index;
-  }
-  return mergedItems.concat(items.slice(copiedCount));
+  const items = sortedItems.slice();
+  removedItems.forEach((item) => items.splice(findInsertionIndex(items, item, compare) - 1, 1));
+  addedItems.forEach((item) => items.splice(findInsertionIndex(items, item, compare), 0, item));
+  return items;
 }
 
 /** Filters, then sorts. `compare` must return 0 for no two items, or the order would depend on earlier calls. */
@@ -85,9 +81,10 @@ export function createMemoizedSort<Item extends object>(
   compare: Comparator<Item>,
   isIncluded: (item: Item) => boolean = () => true,
 ): (items: readonly Item[]) => readonly Item[] {
-  return memoizeByDiff<Item, readonly Item[]>([], (sortedItems, { removedItems, addedItems }) => {
-    const keptItems = sortedItems.filter((item) => !removedItems.includes(item));
-    return mergeSortedLists(keptItems, addedItems.filter(isIncluded).sort(compare), compare);
+  return memoizeByDiff<Item, readonly Item[]>([], (sortedItems, diff) => {
+    const removedItems = diff.removedItems.filter(isIncluded);
+    const addedItems = diff.addedItems.filter(isIncluded).sort(compare);
+    return updateSortedList(sortedItems, { removedItems, addedItems }, compare);
   });
 }
 

@@ -1,5 +1,5 @@
 import { compareStrings } from "./collections";
-import { memoizeByDiff, mergeSortedLists } from "./incremental";
+import { memoizeByDiff, updateSortedList } from "./incremental";
 import { findLinkedIssue } from "./links";
 import type { Issue, IssuesById, Task } from "./records";
 import { MAX_LEVERAGE } from "./recordSchemas";
@@ -8,7 +8,7 @@ export const UNLINKED_RANK = 0;
 const MAX_IMPACT_RANK = 2 * MAX_LEVERAGE;
 
 /** The impact rank of a task, by its `issueId`. A task whose `issueId` is not a key is unlinked. */
-export type ImpactRanks = ReadonlyMap<string | null, number>;
+type ImpactRanks = ReadonlyMap<string | null, number>;
 
 /** `id` and `today` are copied so that building the rows of GO reads no record, which would be a cache miss per row. */
 export interface RankedTask extends Pick<Task, "id" | "today"> {
@@ -80,8 +80,9 @@ export function sortTasksByImpact(tasks: readonly Task[], ranks: ImpactRanks): R
 
 /** Returns a memoized `sortTasksByImpact` for tasks that are already in manual order. */
 export function createMemoizedImpactSort(ranks: ImpactRanks): (tasks: readonly Task[]) => readonly RankedTask[] {
-  return memoizeByDiff<Task, readonly RankedTask[]>([], (rankedTasks, { removedItems, addedItems }) => {
-    const keptTasks = rankedTasks.filter(({ task }) => !removedItems.includes(task));
-    return mergeSortedLists(keptTasks, sortTasksByRank(addedItems, ranks), compareByImpact);
+  return memoizeByDiff<Task, readonly RankedTask[]>([], (rankedTasks, diff) => {
+    const removedItems = sortTasksByRank(diff.removedItems, ranks);
+    const addedItems = sortTasksByRank(diff.addedItems, ranks);
+    return updateSortedList(rankedTasks, { removedItems, addedItems }, compareByImpact);
   });
 }

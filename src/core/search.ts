@@ -20,9 +20,8 @@ const foldedRecords = new WeakMap<SearchableRecord, FoldedRecord>();
 export function foldRecord(record: SearchableRecord): FoldedRecord {
   let foldedRecord = foldedRecords.get(record);
   if (!foldedRecord) {
-    const [heading = "", ...otherTexts] = getTextFields(record).values();
-    const foldedHeading = foldText(heading);
-    foldedRecord = { heading: foldedHeading, allFields: `${foldedHeading}\n${foldText(otherTexts.join("\n"))}` };
+    const texts = [...getTextFields(record).values()].filter(Boolean).map(foldText);
+    foldedRecord = { heading: texts[0] ?? "", allFields: texts.join("\n") };
     foldedRecords.set(record, foldedRecord);
   }
   return foldedRecord;

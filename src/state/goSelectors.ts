@@ -1,5 +1,5 @@
 import { buildGoItems } from "../core/goList";
-import { mergeSortedLists } from "../core/incremental";
+import { updateSortedList } from "../core/incremental";
 import { compareByImpact, sortTasksByImpact } from "../core/ordering";
 import type { Task } from "../core/records";
 import { getStartTimeOfDate } from "../core/weeks";
@@ -15,8 +15,10 @@ const selectRetainedTasksByImpact = createAppSelector(
 /** The second argument is the done tasks whose rows are still shown. */
 export const selectGoItems = createAppSelector(
   [selectTasksByImpact, selectRetainedTasksByImpact, (state) => state.view.isOtherTasksCollapsed],
-  (openTasks, retainedTasks, isCollapsed) =>
-    buildGoItems(mergeSortedLists(openTasks, retainedTasks, compareByImpact), isCollapsed),
+  (openTasks, retainedTasks, isCollapsed) => {
+    const tasks = updateSortedList(openTasks, { removedItems: [], addedItems: retainedTasks }, compareByImpact);
+    return buildGoItems(tasks, isCollapsed);
+  },
 );
 
 export const selectHasDoneTasks = createAppSelector([selectTasks], (tasks) =>

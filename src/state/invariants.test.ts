@@ -5,9 +5,18 @@ import { buildIssue, buildTask } from "../../test/builders";
 import { createTestStore } from "../../test/createTestStore";
 import { findCurrentFocusWeek } from "../core/focus";
 import { flattenIssueNodes } from "../core/issueTree";
+import { getImpactRanks, sortTasksByImpact } from "../core/ordering";
+import { selectFocusIssueIds } from "./focusSelectors";
 import { selectIssueTree } from "./issueSelectors";
 import * as issueThunks from "./issueThunks";
-import { selectFocusWeeks, selectIssue, selectIssues, selectTask, selectTasks } from "./recordSelectors";
+import {
+  selectFocusWeeks,
+  selectIssue,
+  selectIssues,
+  selectIssuesById,
+  selectTask,
+  selectTasks,
+} from "./recordSelectors";
 import { selectTasksByImpact } from "./taskSelectors";
 import * as taskThunks from "./taskThunks";
 import { undoLastChange } from "./undoThunks";
@@ -89,6 +98,15 @@ describe("after any sequence of actions", { timeout: 60_000 }, () => {
       const listedIds = selectTasksByImpact(getState()).map(({ task }) => task.id);
 
       expect(listedIds.sort()).toEqual(listOpenIds(selectTasks(getState())));
+    });
+  });
+
+  it("the memoized impact order equals a sort from scratch", async () => {
+    await assertAfterEveryAction(({ getState }) => {
+      const openTasks = selectTasks(getState()).filter(({ status }) => status === "open");
+      const ranks = getImpactRanks(selectIssuesById(getState()), selectFocusIssueIds(getState()));
+
+      expect(selectTasksByImpact(getState())).toEqual(sortTasksByImpact(openTasks, ranks));
     });
   });
 

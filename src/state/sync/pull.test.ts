@@ -99,6 +99,16 @@ describe("a first sync of 10,000 records", () => {
     expect(selectIsFirstSyncInProgress(state)).toBe(true);
   });
 
+  it("merges later pages together", async () => {
+    const device = await createDevice();
+    const taskCounts = new Set();
+    device.subscribe(() => taskCounts.add(selectTasks(device.getState()).length));
+
+    await signInAndSync(device);
+
+    expect([...taskCounts]).toEqual([0, 1000, 2000, 3000, 4000, 6000, 8000, 10_000]);
+  });
+
   it("saves every record with one write of each key", async () => {
     const device = await signInAndSync(await createDevice());
 
