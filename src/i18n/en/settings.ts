@@ -19,7 +19,7 @@ export const settings = {
     scope: {
       noAccount: "Only this device is cleared.",
       signedOut:
-        "You’re signed out, so only this device is cleared. What has synced stays in the account “{{username}}”.",
+        "You’re signed out, so only this device is cleared. What has synced stays in the account “{{username}}”, unless you deleted that account.",
       online: "This clears the account “{{username}}” and every device signed in to it.",
       offline:
         "The server is out of reach. The account “{{username}}” and your other devices are cleared at the next sync, except for what this device hasn’t received yet.",
