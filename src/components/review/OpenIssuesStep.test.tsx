@@ -55,6 +55,17 @@ describe("a hypothesis", () => {
     expect(getField()).toHaveDisplayValue("Synced");
   });
 
+  it("keeps a text that arrived between two keystrokes as a conflict copy", async () => {
+    const { store } = await renderStep();
+    await typeHypothesis("Typed");
+    await act(async () => store.dispatch(updateIssue(issue.id, { hypothesis: "Synced" })));
+
+    await typeHypothesis("Typed on");
+    await typeHypothesis("Typed on and on");
+
+    expect(store.getState().conflictCopies).toMatchObject([{ text: "Synced" }]);
+  });
+
   it("is in a scroll view that keeps the caret above the keyboard", async () => {
     await renderStep();
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 
-import { buildIssue, buildTask } from "../../../test/builders";
+import { buildFocusWeek, buildIssue, buildTask } from "../../../test/builders";
 import {
   createDevicePair,
   DAY_MS,
@@ -10,8 +10,10 @@ import {
   signInAndSync,
   syncDevices,
 } from "../../../test/syncDevices";
+import { deleteAllData } from "../dataDeletionThunks";
+import { selectFocusIssueIds } from "../focusSelectors";
 import { selectIssueTree } from "../issueSelectors";
-import { updateIssue } from "../issueThunks";
+import { createIssue, deleteIssue, toggleFocus, updateIssue } from "../issueThunks";
 import { createTask, deleteTask, updateTask } from "../taskThunks";
 import { completeFullPull, syncNow } from "./syncThunks";
 
@@ -117,4 +119,28 @@ describe("a server that was restored from an older backup", () => {
 
     expect(listServerTaskTitles(server)).toEqual(["Added", "Renamed"]);
   });
+});
+
+it("syncs a new focus for a deleted week, also from a clock that is behind the deletion", async () => {
+  const { deviceA, deviceB, advanceClock } = await createDevicePair([buildFocusWeek()]);
+  await deviceA.dispatch(deleteAllData());
+  await syncDevices(deviceA, deviceB);
+  advanceClock(-MINUTE_MS);
+  const { createdId } = deviceB.dispatch(createIssue({ question: "A new start?" }));
+
+  deviceB.dispatch(toggleFocus(createdId));
+  await syncDevices(deviceB, deviceA);
+
+  expect(selectFocusIssueIds(deviceA.getState())).toEqual([createdId]);
+});
+
+it("shows a sub-issue at the root when another device deleted its parent meanwhile", async () => {
+  const parent = buildIssue();
+  const { deviceA, deviceB } = await createDevicePair([parent]);
+  deviceA.dispatch(deleteIssue(parent.id));
+  const { createdId } = deviceB.dispatch(createIssue({ question: "A sub-issue?", parentId: parent.id }));
+
+  await syncDevices(deviceA, deviceB, deviceA);
+
+  expect(selectIssueTree(deviceA.getState()).otherNodes).toMatchObject([{ issue: { id: createdId } }]);
 });
