@@ -7,11 +7,11 @@ import { setWindowSize } from "../../../test/jest/layout";
 import { renderApp } from "../../../test/renderApp";
 import { listServerTaskTitles } from "../../../test/syncDevices";
 import { createSignedInEnvironment, FAKE_CREDENTIALS } from "../../../test/syncEnvironment";
-import { saveTextFile } from "../../platform/files";
+import { deleteTemporaryFiles, saveTextFile } from "../../platform/files";
 import { selectIssues, selectTasks } from "../../state/recordSelectors";
 import { signOut } from "../../state/sync/sessionThunks";
 
-jest.mock("../../platform/files", () => ({ saveTextFile: jest.fn() }));
+jest.mock("../../platform/files", () => ({ deleteTemporaryFiles: jest.fn(), saveTextFile: jest.fn() }));
 
 /** Longer than the delay between an edit and its push. */
 const SYNC_TIMEOUT_MS = 2000;
@@ -97,6 +97,15 @@ describe("Delete all data", () => {
 
     expect(screen.queryByRole("heading", { name: "Delete all data?" })).toBeNull();
     expect(screen.getByText("All data deleted")).toBeOnTheScreen();
+  });
+
+  it("deletes the cached exports", async () => {
+    await openSheet();
+    jest.mocked(deleteTemporaryFiles).mockClear();
+
+    await confirmDeletion();
+
+    expect(deleteTemporaryFiles).toHaveBeenCalledTimes(1);
   });
 
   it("exports a backup and stays open", async () => {
