@@ -27,7 +27,9 @@ export function mergeRecords(records: readonly SyncRecord[]): AppThunk {
     const changedEntries: RecordEntry[] = [];
     const deletedRecords: RecordReference[] = [];
     const conflictCopies: ConflictCopy[] = [];
-    for (const record of records) {
+    // A record that changes during a pull is on two pages, and the later one has its newer version.
+    const recordsById = new Map(records.map((record) => [record.id, record]));
+    for (const record of recordsById.values()) {
       const localEntry = entries[record.type].get(record.id);
       const { entry, overwrittenFieldNames } = mergeRecord(localEntry, record, deviceId);
       if (entry !== localEntry) {
