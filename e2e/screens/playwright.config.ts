@@ -1,0 +1,9 @@
+import { defineConfig } from "@playwright/test";
+
+import baseConfig from "../playwright.config";
+
+export default defineConfig(baseConfig, {
+  testMatch: "screenshots.capture.ts",
+  outputDir: "../../test-results",
+  use: { trace: "off" },
+});
