@@ -18,6 +18,7 @@ export default function NotFoundRoute(): ReactElement {
         <ScrollBody>
           <EmptyState
             icon={Compass}
+            headingLevel={1}
             title={title}
             message={t("navigation.notFound.message")}
             action={{ label: t("navigation.notFound.action"), onPress: () => openTab("go") }}

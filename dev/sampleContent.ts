@@ -32,7 +32,7 @@ export const UNLINKED_SAMPLE_TASKS: SampleTask[] = [
 export const CLOSED_SAMPLE_ISSUES: SampleIssue[] = [
   {
     question: { en: "Do we need an agency?", ja: "広告代理店は必要か？" },
-    hypothesis: { en: "An agency would double our sign-ups.", ja: "代理店に任せれば、登録数は倍になるはず。" },
+    hypothesis: { en: "An agency would double our sign-ups.", ja: "代理店に任せれば、登録数は倍になる。" },
     leverage: 3,
     answer: {
       conclusion: {

@@ -1,10 +1,10 @@
 import type { SampleIssue } from "./sampleContent";
 
 const retentionIssue: SampleIssue = {
-  question: { en: "Why do trial users leave in week one?", ja: "トライアルの1週目で離脱するのはなぜか？" },
+  question: { en: "Why do trial users leave in week one?", ja: "なぜ試用の1週目で離脱するのか？" },
   hypothesis: {
     en: "They never import their own data, so the product feels empty on day two.",
-    ja: "自分のデータを取り込まないまま使い始めるので、2日目には見るものがなくなるはず。",
+    ja: "自分のデータを取り込まないので、2日目には見るものがなくなる。",
   },
   leverage: 4,
   isFocus: true,
@@ -27,7 +27,7 @@ const retentionIssue: SampleIssue = {
   ],
   subIssues: [
     {
-      question: { en: "Is the importer hard to find?", ja: "取り込み機能が見つけにくいのか？" },
+      question: { en: "Is the importer hard to find?", ja: "取り込み機能は目立たないのか？" },
       hypothesis: {
         en: "It is under Settings, where new users never look.",
         ja: "設定の奥にあるので、初めての人は気づかないはず。",
@@ -49,7 +49,7 @@ const pricingIssue: SampleIssue = {
   question: { en: "Should we charge per seat?", ja: "料金を人数課金に変えるべきか？" },
   hypothesis: {
     en: "Larger teams would pay more, and small ones would stay if three seats are included.",
-    ja: "3人分を基本料金に含めれば、小さなチームを失わずに単価を上げられるはず。",
+    ja: "3人分を基本料金に含めれば、小さなチームを失わずに単価を上げられる。",
   },
   leverage: 5,
   tasks: [

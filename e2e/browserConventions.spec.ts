@@ -21,7 +21,7 @@ const TITLES_BY_PATH = {
   "/onboarding?replay=true": "Guide",
   "/settings": "Settings",
   "/settings/account": "Account",
-  "/settings/backup": "Backup",
+  "/settings/backup": "Export and import",
   "/settings/privacy": "Privacy",
   "/settings/rejected-changes": "Rejected changes",
   "/settings/replaced-text": "Replaced text",

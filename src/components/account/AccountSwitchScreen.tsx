@@ -76,6 +76,7 @@ function AccountSwitchChoice({ account, pendingAccount }: { account: Account; pe
           icon={CloudUpload}
           label={t("account.switch.add")}
           caption={t("account.switch.addCaption", names)}
+          trailing={null}
           disabled={isSaving}
           onPress={() => void applyChoice("add")}
         />

@@ -83,7 +83,7 @@ export function SignInForm({ initialMode, sendRequest }: SignInFormProps): React
     >
       <View style={styles.links}>
         {mode === "signIn" && renderModeLink(t("account.resetPassword.link"), "resetPassword")}
-        {mode === "signIn" && renderModeLink(t("account.create.link"), "create")}
+        {mode === "signIn" && renderModeLink(t("account.create.title"), "create")}
         {mode === "create" && renderModeLink(t("account.signIn.link"), "signIn")}
         {mode === "resetPassword" && renderModeLink(t("account.resetPassword.backLink"), "signIn")}
       </View>

@@ -1,5 +1,5 @@
+import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import Check from "lucide-react-native/icons/check";
-import Undo2 from "lucide-react-native/icons/undo-2";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -31,7 +31,7 @@ export function DropLogRow({ item }: { item: DropLogItem }): ReactElement {
           {title}
         </AppText>
         <View style={styles.caption}>
-          <Tag label={t(`dropLog.entityType.${entityType}`)} />
+          <Tag label={t(`common.recordType.${entityType}`)} />
           <AppText variant="caption" color="mutedText" style={styles.captionText}>
             {t("dropLog.droppedAt", { date: formatDate(droppedAt) })}
           </AppText>
@@ -49,7 +49,7 @@ export function DropLogRow({ item }: { item: DropLogItem }): ReactElement {
         <RowChip
           label={t("common.restore")}
           rowTitle={title}
-          icon={Undo2}
+          icon={ArchiveRestore}
           color="text"
           onPress={() => restoreRecord(entityId)}
         />

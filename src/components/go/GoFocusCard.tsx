@@ -36,7 +36,11 @@ function FocusCardRow({ title, caption, isInFocus, onPress }: FocusCardRowProps)
     >
       {!isLargeText && <FocusStar isFilled={isInFocus} size={16} alignWith="body" />}
       <View style={styles.text}>
-        <AppText weight="medium" color={isInFocus ? "text" : "secondaryText"}>
+        <AppText
+          weight="medium"
+          color={isInFocus ? "text" : "secondaryText"}
+          numberOfLines={isLargeText ? undefined : 3}
+        >
           {title}
         </AppText>
         <AppText variant="caption" color="mutedText">

@@ -1,4 +1,4 @@
-import CircleCheck from "lucide-react-native/icons/circle-check";
+import ListChecks from "lucide-react-native/icons/list-checks";
 import CloudDownload from "lucide-react-native/icons/cloud-download";
 import { useCallback, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -71,7 +71,7 @@ export function GoList({ header }: { header: ReactElement }): ReactElement {
       footer={
         hasDoneTasks && (
           <ListFooterLink
-            icon={CircleCheck}
+            icon={ListChecks}
             label={t("navigation.completed")}
             onPress={() => openScreen("/completed")}
           />

@@ -52,7 +52,7 @@ export function InboxList({ header }: { header: ReactElement }): ReactElement {
       }
       empty={<EmptyState icon={Inbox} title={t("inbox.empty.title")} message={t("inbox.empty.message")} />}
       footer={
-        <ListFooterLink icon={ClipboardList} label={t("inbox.pasteList")} onPress={() => openScreen("/paste-list")} />
+        <ListFooterLink icon={ClipboardList} label={t("pasteList.title")} onPress={() => openScreen("/paste-list")} />
       }
     />
   );

@@ -78,7 +78,7 @@ export function ConclusionSheet({ issueId }: { issueId: string }): ReactElement 
       {issue && <AppText color="secondaryText">{issue.question}</AppText>}
       <ConclusionConflictBanner issue={issue} draft={draft} />
       <TextField
-        label={t("issues.conclusion")}
+        label={t("common.fieldName.conclusion")}
         placeholder={t("issues.conclusionSheet.placeholder")}
         mode="multiline"
         minLineCount={Math.min(MIN_LINE_COUNT, visibleLineCount)}

@@ -9,8 +9,9 @@ export function IssueNotFound({ onClose }: { onClose: () => void }): ReactElemen
   return (
     <EmptyState
       icon={SearchX}
+      headingLevel={1}
       title={t("issues.detail.notFound.title")}
-      message={t("issues.detail.notFound.message")}
+      message={t("common.possiblyDeleted")}
       action={{ label: t("issues.detail.notFound.action"), onPress: onClose }}
     />
   );

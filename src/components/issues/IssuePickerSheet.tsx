@@ -15,6 +15,7 @@ import { selectHierarchy } from "../../state/issueSelectors";
 import { SPACING } from "../../theme/metrics";
 import { Sheet } from "../overlay/Sheet";
 import { useCloseOverlay } from "../overlay/useOverlay";
+import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { ContentColumn } from "../ui/ContentColumn";
 import { EmptyState } from "../ui/EmptyState";
@@ -24,6 +25,8 @@ import { IssuePickerRow } from "./IssuePickerRow";
 import { useEarlierToastRemoval } from "./useEarlierToastRemoval";
 
 interface IssuePickerSheetProps {
+  /** The title of the task to link, whose row the sheet covers. */
+  taskTitle?: string;
   selectedIssueId?: string | null;
   /** Called after the sheet starts to close. `issueId` is null for the row of `noneLabel`. */
   onSelect: (issueId: string | null) => void;
@@ -36,6 +39,7 @@ interface IssuePickerSheetProps {
 }
 
 export function IssuePickerSheet({
+  taskTitle,
   selectedIssueId,
   onSelect,
   noneLabel,
@@ -91,7 +95,7 @@ export function IssuePickerSheet({
   }
 
   return (
-    <Sheet title={t(childIssueId === undefined ? "issues.picker.title" : "issues.parent")} isTall>
+    <Sheet title={t(childIssueId === undefined ? "tasks.whatsTheQuestion" : "issues.parent")} isTall>
       {options.length > 0 && (
         <ContentColumn>
           <TextField
@@ -113,6 +117,11 @@ export function IssuePickerSheet({
         renderItem={renderOption}
         header={
           <>
+            {taskTitle !== undefined && (
+              <AppText variant="subtitle" color="secondaryText" numberOfLines={2} style={styles.taskTitle}>
+                {t("common.labeledValue", { label: t("common.recordType.task"), value: taskTitle })}
+              </AppText>
+            )}
             {onCreateIssue && (
               <Button
                 label={t("issues.picker.createIssue")}
@@ -139,4 +148,7 @@ export function IssuePickerSheet({
   );
 }
 
-const styles = StyleSheet.create({ createButton: { marginTop: SPACING.xs, marginBottom: SPACING.sm } });
+const styles = StyleSheet.create({
+  taskTitle: { marginBottom: SPACING.xs },
+  createButton: { marginTop: SPACING.xs, marginBottom: SPACING.sm },
+});

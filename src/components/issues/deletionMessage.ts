@@ -11,21 +11,21 @@ export function buildDeletionMessage(t: TFunction, state: RootState, { id, quest
   const parent = selectParentIssue(state, id);
   const subIssueCount = selectIssuesByParentId(state).get(id)?.length ?? 0;
   const taskCount = selectIssueTasks(state, id).length;
-  const sentences: string[] = [t("issues.deletion.message", { question })];
+  const consequences: string[] = [];
 
   if (subIssueCount > 0) {
-    sentences.push(
+    consequences.push(
       parent
         ? t("issues.deletion.subIssuesToParent", { count: subIssueCount, parent: parent.question })
         : t("issues.deletion.subIssuesToRoot", { count: subIssueCount }),
     );
   }
   if (taskCount > 0) {
-    sentences.push(
+    consequences.push(
       parent && parent.status !== "dropped"
         ? t("issues.deletion.tasksToParent", { count: taskCount, parent: parent.question })
         : t("issues.deletion.tasksUnlinked", { count: taskCount }),
     );
   }
-  return sentences.join("\n\n");
+  return `${t("issues.deletion.message", { question })}\n\n${consequences.join("\n")}`.trimEnd();
 }

@@ -65,7 +65,7 @@ export function useIssueActions(): IssueActions {
           disabledReason: parentError ? t(`common.ruleError.${parentError}`) : undefined,
           onSelect: () => openIssueEditor({ parentId: issueId }),
         },
-        { label: t("issues.actions.task"), icon: SquareCheck, onSelect: () => openTaskEditor({ issueId }) },
+        { label: t("common.recordType.task"), icon: SquareCheck, onSelect: () => openTaskEditor({ issueId }) },
       ];
       openMenu({ title: t("issues.actions.addTo", { question: getQuestion(issueId) }), items }, event);
     }

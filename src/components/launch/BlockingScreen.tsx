@@ -26,7 +26,7 @@ export function BlockingScreen({ icon, title, message, error, children }: Blocki
     <SafeAreaView role="main" style={styles.screen}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <ContentColumn>
-          <EmptyState icon={icon} title={title} message={message} />
+          <EmptyState icon={icon} title={title} message={message} headingLevel={1} />
           <View style={styles.actions}>
             {children}
             {!!error && (

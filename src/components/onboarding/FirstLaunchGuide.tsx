@@ -21,7 +21,7 @@ export function FirstLaunchGuide(): ReactElement {
 
   const signInButton = (
     <Button
-      label={t("onboarding.signIn")}
+      label={t("account.signIn.title")}
       variant="plain"
       size="compact"
       onPress={() => openScreen("/account/sign-in")}

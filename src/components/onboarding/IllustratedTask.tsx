@@ -1,10 +1,11 @@
+import Check from "lucide-react-native/icons/check";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { createStylesHook } from "../../hooks/useStyles";
-import { ICON_TARGET_INSET, SPACING } from "../../theme/metrics";
+import { ICON_SIZE, RADII, SPACING } from "../../theme/metrics";
 import { AppText } from "../ui/AppText";
-import { Checkbox } from "../ui/Checkbox";
+import { Icon } from "../ui/Icon";
 import { LeverageBadge } from "../ui/LeverageBadge";
 
 interface IllustratedTaskProps {
@@ -18,7 +19,9 @@ export function IllustratedTask({ title, isDone = false, issue }: IllustratedTas
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      <Checkbox label={title} isChecked={isDone} onChange={() => undefined} tabIndex={-1} style={styles.checkbox} />
+      <View style={[styles.box, isDone && styles.checkedBox]}>
+        {isDone && <Icon icon={Check} size={16} color="onAccent" strokeWidth={3} />}
+      </View>
       <View style={styles.text}>
         <AppText>{title}</AppText>
         {issue && (
@@ -32,8 +35,17 @@ export function IllustratedTask({ title, isDone = false, issue }: IllustratedTas
   );
 }
 
-const useStyles = createStylesHook(({ isLargeText }) => ({
+const useStyles = createStylesHook(({ colors, iconScale, isLargeText }) => ({
   row: { flexDirection: isLargeText ? "column" : "row", alignItems: "flex-start", columnGap: 10, rowGap: SPACING.xs },
-  checkbox: { margin: -ICON_TARGET_INSET },
+  box: {
+    width: ICON_SIZE * iconScale,
+    height: ICON_SIZE * iconScale,
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 1.5,
+    borderRadius: RADII.checkbox * iconScale,
+    borderColor: colors.controlBorder,
+  },
+  checkedBox: { borderColor: colors.accent, backgroundColor: colors.accent },
   text: isLargeText ? { alignSelf: "stretch" } : { flex: 1 },
 }));

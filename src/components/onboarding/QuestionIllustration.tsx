@@ -12,11 +12,11 @@ export function QuestionIllustration(): ReactElement {
   const styles = useStyles();
   return (
     <View>
-      <Card stripColor="accent" label={t("onboarding.sample.questionLabel")}>
+      <Card stripColor="accent" label={t("common.fieldName.question")}>
         <AppText weight="medium">{t("onboarding.sample.meetingsQuestion")}</AppText>
       </Card>
       <View style={styles.connector} />
-      <Card stripColor="hypothesis" label={t("onboarding.sample.hypothesisLabel")}>
+      <Card stripColor="hypothesis" label={t("common.fieldName.hypothesis")}>
         <AppText color="secondaryText">{t("onboarding.sample.hypothesis")}</AppText>
       </Card>
       <View style={styles.connector} />

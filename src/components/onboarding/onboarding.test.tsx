@@ -141,7 +141,7 @@ describe("signing in", () => {
   }
 
   async function createAccount() {
-    await pressControl("Create an account");
+    await pressControl("Create account");
     await submitCredentials("Create account", "noor");
   }
 

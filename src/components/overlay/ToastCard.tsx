@@ -1,4 +1,5 @@
 import { useEffect, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { createStylesHook } from "../../hooks/useStyles";
@@ -17,6 +18,7 @@ interface ToastCardProps {
 }
 
 export function ToastCard({ toast, isVisible, isAboveSheet, onHeightChange }: ToastCardProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useOverlayDispatch();
   // The sheet gets the height that the toast leaves. A message without actions can be an error, so it stays complete.
@@ -37,7 +39,12 @@ export function ToastCard({ toast, isVisible, isAboveSheet, onHeightChange }: To
   }
 
   return (
-    <View style={styles.card} onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}>
+    <View
+      role="region"
+      aria-label={t("overlay.toast")}
+      style={styles.card}
+      onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
+    >
       <AppText variant="subtitle" color="background" numberOfLines={maxLineCount} style={styles.message}>
         {toast.message}
       </AppText>
@@ -72,6 +79,8 @@ const useStyles = createStylesHook(({ colors, fontScale }) => ({
     paddingHorizontal: SPACING.sm,
     borderRadius: RADII.card,
     backgroundColor: colors.text,
+    // A text selection would cancel the swipe that dismisses the toast.
+    userSelect: "none",
     boxShadow: `0 4px 16px ${colors.shadow}`,
   },
   // The actions wrap to a second line when they leave the message less than `flexBasis`.

@@ -28,7 +28,7 @@ export function useDiscardConfirmation(): () => Promise<boolean> {
     requestConfirmation({
       title: t("overlay.discard.title"),
       message: t("overlay.discard.message"),
-      confirmLabel: t("overlay.discard.confirm"),
+      confirmLabel: t("common.discard"),
       cancelLabel: t("overlay.discard.cancel"),
       tone: "danger",
     });

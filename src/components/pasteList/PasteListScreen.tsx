@@ -85,7 +85,7 @@ export function PasteListScreen(): ReactElement {
         spellCheck={false}
         style={styles.field}
       />
-      {lines.length > 0 && <SectionHeading label={t("pasteList.preview")} count={formatTaskCount(t, lines)} />}
+      {lines.length > 0 && <SectionHeading label={t("common.preview")} count={formatTaskCount(t, lines)} />}
     </>
   );
 

@@ -29,7 +29,7 @@ export function FocusStep(): ReactElement {
           icon={Star}
           title={t("review.focus.empty.title")}
           message={t("review.focus.empty.message")}
-          action={{ label: t("issues.newIssue"), onPress: () => openIssueEditor() }}
+          action={{ label: t("issues.newIssue"), variant: "secondary", onPress: () => openIssueEditor() }}
         />
       }
     />

@@ -21,7 +21,7 @@ export function HypothesisField({ issue }: { issue: Issue }): ReactElement {
 
   return (
     <TextField
-      label={t("common.labeledValue", { label: t("issues.hypothesis"), value: issue.question })}
+      label={t("common.labeledValue", { label: t("common.fieldName.hypothesis"), value: issue.question })}
       isLabelHidden
       mode="multiline"
       minLineCount={1}

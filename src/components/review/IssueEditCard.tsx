@@ -57,7 +57,7 @@ export const IssueEditCard = memo(function IssueEditCard({ issueId }: { issueId:
         />
       </View>
       <AppText aria-hidden variant="label" color="hypothesis" style={styles.fieldLabel}>
-        {t("issues.hypothesis")}
+        {t("common.fieldName.hypothesis")}
       </AppText>
       <HypothesisField key={issueId} issue={issue} />
       <View style={styles.controls}>

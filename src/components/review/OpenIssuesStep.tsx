@@ -34,7 +34,7 @@ export function OpenIssuesStep(): ReactElement {
           icon={ListTree}
           title={t("review.openIssues.empty.title")}
           message={t("review.openIssues.empty.message")}
-          action={{ label: t("issues.newIssue"), onPress: () => openIssueEditor() }}
+          action={{ label: t("issues.newIssue"), variant: "secondary", onPress: () => openIssueEditor() }}
         />
       }
     />

@@ -1,6 +1,6 @@
-import Archive from "lucide-react-native/icons/archive";
+import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
-import SquareCheck from "lucide-react-native/icons/square-check";
+import ListChecks from "lucide-react-native/icons/list-checks";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -39,8 +39,8 @@ export function ReviewOverview(): ReactElement {
               t("review.counts", { linkedCount: lastReview.linkedCount, droppedCount: lastReview.droppedCount })
             }
           />
-          <GroupedRow icon={SquareCheck} label={t("navigation.completed")} onPress={() => openScreen("/completed")} />
-          <GroupedRow icon={Archive} label={t("navigation.dropped")} onPress={() => openScreen("/dropped")} />
+          <GroupedRow icon={ListChecks} label={t("navigation.completed")} onPress={() => openScreen("/completed")} />
+          <GroupedRow icon={ArchiveRestore} label={t("navigation.dropped")} onPress={() => openScreen("/dropped")} />
         </GroupedList>
       </View>
     </TabScreen>

@@ -20,4 +20,4 @@ export function StepHeading({ title, subtitle }: { title: string; subtitle: stri
   );
 }
 
-const styles = StyleSheet.create({ heading: { paddingTop: SPACING.lg, paddingBottom: SPACING.lg } });
+const styles = StyleSheet.create({ heading: { gap: SPACING.xs, paddingVertical: SPACING.lg } });

@@ -24,7 +24,7 @@ export function FieldExcerpt({ fieldName, text, terms }: FieldExcerptProps): Rea
   }
   return (
     <AppText variant="caption" color="secondaryText" numberOfLines={isLargeText ? undefined : 2}>
-      <AppText variant="label" color={FIELD_COLORS[fieldName]}>{`${t(`search.fieldName.${fieldName}`)} `}</AppText>
+      <AppText variant="label" color={FIELD_COLORS[fieldName]}>{`${t(`common.fieldName.${fieldName}`)} `}</AppText>
       <HighlightedText segments={segments} variant="caption" color="secondaryText" />
     </AppText>
   );

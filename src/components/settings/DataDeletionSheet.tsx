@@ -1,4 +1,4 @@
-import Download from "lucide-react-native/icons/download";
+import FileUp from "lucide-react-native/icons/file-up";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -16,6 +16,7 @@ import { useCloseOverlay } from "../overlay/useOverlay";
 import { useToast } from "../overlay/useToast";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
+import { Chip } from "../ui/Chip";
 import { TextField } from "../ui/TextField";
 
 const SCOPE_KEY_BY_SYNC_STATUS = {
@@ -82,10 +83,10 @@ export function DataDeletionSheet(): ReactElement {
       {isKeyboardHidden && <AppText color="secondaryText">{t("settings.deleteAll.message")}</AppText>}
       <AppText>{scopeMessage}</AppText>
       {isKeyboardHidden && (
-        <Button
-          icon={Download}
+        <Chip
+          icon={FileUp}
           label={t("settings.deleteAll.exportFirst")}
-          variant="secondary"
+          color="text"
           disabled={isDeleting}
           onPress={() => void exportBackup()}
         />

@@ -42,7 +42,7 @@ export function DataSettingsGroup(): ReactElement {
   return (
     <GroupedList label={t("settings.data")}>
       <GroupedRow icon={ArchiveRestore} label={t("navigation.dropped")} onPress={() => openScreen("/dropped")} />
-      <GroupedRow icon={Download} label={t("settings.backup")} onPress={() => openScreen("/settings/backup")} />
+      <GroupedRow icon={Download} label={t("backup.title")} onPress={() => openScreen("/settings/backup")} />
       <GroupedRow
         icon={BookOpen}
         label={t("settings.replayGuide")}

@@ -8,6 +8,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useTheme } from "../../hooks/useTheme";
 import { SPACING } from "../../theme/metrics";
+import { TEXT_WRAP_STYLES } from "../../theme/textWrap";
 import { SubScreen } from "../shell/SubScreen";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
@@ -27,7 +28,9 @@ export function PrivacyScreen(): ReactElement {
   return (
     <SubScreen title={t("settings.privacy.title")}>
       <Card stripColor="accent" label={t("settings.privacy.summaryLabel")}>
-        <AppText weight="medium">{t("settings.privacy.summary")}</AppText>
+        <AppText weight="medium" style={TEXT_WRAP_STYLES.filled}>
+          {t("settings.privacy.summary")}
+        </AppText>
       </Card>
       {TOPICS.map(({ name, icon }) => (
         <View key={name} style={styles.topic}>
@@ -37,7 +40,9 @@ export function PrivacyScreen(): ReactElement {
               {t(`settings.privacy.${name}.title`)}
             </AppText>
           </View>
-          <AppText color="secondaryText">{t(`settings.privacy.${name}.text`)}</AppText>
+          <AppText color="secondaryText" style={TEXT_WRAP_STYLES.filled}>
+            {t(`settings.privacy.${name}.text`)}
+          </AppText>
         </View>
       ))}
     </SubScreen>

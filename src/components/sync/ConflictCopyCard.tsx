@@ -45,7 +45,7 @@ function ConflictCopyActions({ copy, currentText }: { copy: ConflictCopy; curren
     const isConfirmed = await requestConfirmation({
       title: t("sync.replacedText.discardTitle"),
       message: t("sync.replacedText.discardMessage"),
-      confirmLabel: t("sync.replacedText.discard"),
+      confirmLabel: t("common.discard"),
       tone: "danger",
     });
     if (isConfirmed) {
@@ -56,13 +56,8 @@ function ConflictCopyActions({ copy, currentText }: { copy: ConflictCopy; curren
   return (
     <View style={styles.actions}>
       <Chip {...getLabelProps(t("common.restore"))} icon={RotateCcw} color="accentText" onPress={restoreCopy} />
-      <Chip {...getLabelProps(t("sync.replacedText.copy"))} icon={Copy} onPress={() => void copyText(copy.text)} />
-      <Chip
-        {...getLabelProps(t("sync.replacedText.discard"))}
-        variant="plain"
-        color="danger"
-        onPress={() => void discardCopy()}
-      />
+      <Chip {...getLabelProps(t("common.copy"))} icon={Copy} onPress={() => void copyText(copy.text)} />
+      <Chip {...getLabelProps(t("common.discard"))} variant="plain" color="danger" onPress={() => void discardCopy()} />
     </View>
   );
 }
@@ -79,7 +74,7 @@ export function ConflictCopyCard({ copy }: { copy: ConflictCopy }): ReactElement
   return (
     <Card style={styles.card}>
       <AppText variant="caption" color="mutedText" headingLevel={2}>
-        {`${t(`sync.replacedText.field.${copy.fieldName}`)} · ${formatDateTime(copy.replacedAt)}`}
+        {`${t(`common.fieldName.${copy.fieldName}`)} · ${formatDateTime(copy.replacedAt)}`}
       </AppText>
       {recordTitle !== copy.text && <AppText weight="medium">{recordTitle}</AppText>}
       <View style={styles.versions}>

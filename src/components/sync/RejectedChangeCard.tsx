@@ -1,3 +1,4 @@
+import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -9,6 +10,7 @@ import type { RejectedChange } from "../../state/sync/queueSelectors";
 import { SPACING } from "../../theme/metrics";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
+import { RowChip } from "../ui/RowChip";
 
 function useRecordSummary(record: SyncRecord): { title: string; openEditor?: () => void } {
   const { t } = useTranslation();
@@ -35,11 +37,14 @@ export function RejectedChangeCard({ record, message }: RejectedChange): ReactEl
   const { t } = useTranslation();
   const { title, openEditor } = useRecordSummary(record);
   return (
-    <Card stripColor="danger" label={t(`sync.rejected.type.${record.type}`)} onPress={openEditor} style={styles.card}>
+    <Card stripColor="danger" label={t(`common.recordType.${record.type}`)} style={styles.card}>
       <AppText weight="medium">{title}</AppText>
       <AppText variant="caption" color="mutedText">
         {t("sync.rejected.reason", { message })}
       </AppText>
+      {openEditor && (
+        <RowChip rowTitle={title} label={t("common.edit")} icon={Pencil} color="text" onPress={openEditor} />
+      )}
     </Card>
   );
 }

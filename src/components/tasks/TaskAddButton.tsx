@@ -20,7 +20,7 @@ export function TaskAddButton({ task, issue }: Pick<TaskRowModel, "task" | "issu
 
   function openUnlinkedMenu(event: GestureResponderEvent): void {
     const items = [
-      { label: t("issues.actions.task"), icon: SquareCheck, onSelect: () => openTaskEditor() },
+      { label: t("common.recordType.task"), icon: SquareCheck, onSelect: () => openTaskEditor() },
       {
         label: t("issues.picker.createIssue"),
         icon: ListTree,

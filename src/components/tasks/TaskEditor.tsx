@@ -44,7 +44,7 @@ export function TaskEditor({ params }: { params: TaskEditorParams }): ReactEleme
       <EmptyState
         icon={SearchX}
         title={t("tasks.editor.notFoundTitle")}
-        message={t("tasks.editor.notFoundMessage")}
+        message={t("common.possiblyDeleted")}
         action={{ label: t("common.close"), onPress: leaveModalRoute }}
       />
     </ModalScreen>

@@ -43,14 +43,13 @@ export function TaskForm({ taskId, initialValues, focusedField, isFinding }: Tas
     return () => cancelAnimationFrame(frameId);
   }, [focusedField, setFocus]);
 
-  const noteKind = isFinding ? "finding" : "note";
   const noteField = (
     <FormTextField
       control={control}
       name="note"
       mode="multiline"
-      label={t(`tasks.editor.${noteKind}`)}
-      placeholder={t(`tasks.editor.${noteKind}Placeholder`)}
+      label={t(isFinding ? "tasks.editor.finding" : "common.fieldName.note")}
+      placeholder={t(isFinding ? "tasks.editor.findingPlaceholder" : "tasks.editor.notePlaceholder")}
       hint={isFinding ? t("tasks.editor.findingHint") : undefined}
       autoFocus={focusedField === "note"}
     />
@@ -74,7 +73,7 @@ export function TaskForm({ taskId, initialValues, focusedField, isFinding }: Tas
         name="title"
         mode="paragraph"
         isProminent
-        label={t("tasks.editor.title")}
+        label={t("common.fieldName.title")}
         placeholder={t("tasks.editor.titlePlaceholder")}
         autoFocus={focusedField === "title"}
         onSubmit={saveTask}

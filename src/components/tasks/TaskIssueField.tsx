@@ -18,7 +18,7 @@ export function TaskIssueField({ control }: { control: Control<TaskInput> }): Re
   const noIssueLabel = t("tasks.editor.noIssue");
   return (
     <PickerField
-      label={t("tasks.editor.issue")}
+      label={t("common.recordType.issue")}
       value={issue?.question ?? null}
       placeholder={noIssueLabel}
       onPress={() =>

@@ -101,6 +101,7 @@ export function useTaskActions(): TaskActions {
       openLinkPicker: (taskId, onLinked) =>
         openOverlay(
           <IssuePickerSheet
+            taskTitle={getTitle(taskId)}
             selectedIssueId={findIssueId(taskId)}
             noneLabel={findIssueId(taskId) ? t("tasks.editor.noIssue") : undefined}
             onSelect={(issueId) => setIssue(taskId, issueId, onLinked)}

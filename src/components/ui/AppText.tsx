@@ -3,6 +3,7 @@ import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from "reac
 
 import { useTheme } from "../../hooks/useTheme";
 import type { ColorName } from "../../theme/colors";
+import { TEXT_WRAP_STYLES } from "../../theme/textWrap";
 import type { TextVariant, TextWeight } from "../../theme/typography";
 
 interface AppTextProps extends TextProps {
@@ -57,7 +58,12 @@ export function AppText({
       {...(headingLevel && { role: "heading", "aria-level": headingLevel })}
       dynamicTypeRamp={DYNAMIC_TYPE_RAMPS[variant]}
       {...textProps}
-      style={[theme.getTextStyle(variant, weight), { color: theme.colors[color], textAlign: align }, style]}
+      style={[
+        theme.getTextStyle(variant, weight),
+        { color: theme.colors[color], textAlign: align },
+        align === "center" && TEXT_WRAP_STYLES.balanced,
+        style,
+      ]}
     >
       {Platform.OS === "ios" ? applyJapaneseFont(children) : children}
     </Text>

@@ -12,18 +12,20 @@ interface EmptyStateProps {
   icon: LucideIcon;
   title: string;
   message?: string;
-  action?: { label: string; onPress: () => void };
+  action?: { label: string; onPress: () => void; variant?: "secondary" };
+  /** 1 if the screen has no other title. */
+  headingLevel?: 1 | 2;
 }
 
 /** Fills the free height of its parent and centers its content there. */
-export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
+export function EmptyState({ icon, title, message, action, headingLevel = 2 }: EmptyStateProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.container}>
       <View style={styles.iconBackground}>
         <Icon icon={icon} size={44} color="accentText" strokeWidth={1.25} maxScale={1.25} />
       </View>
-      <AppText variant="subheading" align="center" headingLevel={2} style={styles.text}>
+      <AppText variant="subheading" align="center" headingLevel={headingLevel} style={styles.text}>
         {title}
       </AppText>
       {!!message && (
@@ -31,7 +33,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
           {message}
         </AppText>
       )}
-      {action && <Button label={action.label} onPress={action.onPress} style={styles.action} />}
+      {action && <Button {...action} style={styles.action} />}
     </View>
   );
 }

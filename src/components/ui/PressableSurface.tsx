@@ -43,7 +43,7 @@ export function PressableSurface({
         focused && isFocusVisible() && styles.focusRing,
         pressableProps.disabled && styles.disabled,
         style,
-        hovered && styles[`${feedback}Hovered`],
+        hovered && !pressableProps.disabled && styles[`${feedback}Hovered`],
         pressed && styles[`${feedback}Pressed`],
       ]}
     />

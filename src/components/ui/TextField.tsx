@@ -14,6 +14,7 @@ import { getTextLength, type TextLimits } from "../../core/text";
 import { createStylesHook } from "../../hooks/useStyles";
 import { useTheme } from "../../hooks/useTheme";
 import { RADII, SPACING } from "../../theme/metrics";
+import { TEXT_WRAP_STYLES } from "../../theme/textWrap";
 import { FieldLabel } from "./FieldLabel";
 import { FieldMessages } from "./FieldMessages";
 import { Icon } from "./Icon";
@@ -75,7 +76,7 @@ export function TextField({
   return (
     <View style={style}>
       {!isLabelHidden && <FieldLabel label={label} />}
-      <View style={styles.box}>
+      <View style={[styles.box, inputProps.readOnly && styles.readOnlyBox]}>
         {icon && (
           <View style={styles.icon}>
             <Icon icon={icon} size={20} color="mutedText" />
@@ -114,7 +115,14 @@ export function TextField({
           ]}
         />
         {trailing}
-        <View style={[styles.border, isFocused && styles.focusedBorder, !!error && styles.invalidBorder]} />
+        <View
+          style={[
+            styles.border,
+            inputProps.readOnly && styles.readOnlyBorder,
+            isFocused && styles.focusedBorder,
+            !!error && styles.invalidBorder,
+          ]}
+        />
       </View>
       <FieldMessages
         id={messagesId}
@@ -138,6 +146,8 @@ const useStyles = createStylesHook(({ colors, getTextStyle }) => ({
     borderRadius: RADII.control,
     borderColor: colors.controlBorder,
   },
+  readOnlyBox: { backgroundColor: colors.navigationBackground },
+  readOnlyBorder: { borderColor: colors.separator },
   focusedBorder: { borderWidth: 2, borderColor: colors.accentText },
   invalidBorder: { borderColor: colors.danger },
   icon: { paddingLeft: INPUT_PADDING },
@@ -156,5 +166,10 @@ const useStyles = createStylesHook(({ colors, getTextStyle }) => ({
   inputAfterIcon: { paddingLeft: SPACING.sm },
   // With a line height, iOS draws the text of a single-line input below its center.
   singleLineInput: { lineHeight: undefined },
-  wrappingInput: { ...AUTO_GROW_STYLE, paddingVertical: INPUT_PADDING, textAlignVertical: "top" },
+  wrappingInput: {
+    ...AUTO_GROW_STYLE,
+    ...TEXT_WRAP_STYLES.filled,
+    paddingVertical: INPUT_PADDING,
+    textAlignVertical: "top",
+  },
 }));

@@ -49,7 +49,6 @@ export const account = {
   create: {
     title: "Create account",
     intro: "One account for your phone and desktop.",
-    link: "Create an account",
   },
   resetPassword: {
     title: "Reset password",
@@ -91,18 +90,18 @@ export const account = {
     replace: "Replace this device’s data",
     replaceCaption: "Remove it here, and show only what {{next}} has.",
     replaceTitle: "Replace this device’s data?",
-    replaceMessage: "Anything that isn’t still stored in {{previous}} will be gone for good.",
+    replaceMessage: "Anything that isn’t still stored in {{previous}} will be lost permanently.",
     replaceMessageWithPending_one:
-      "Anything that isn’t still stored in {{previous}} will be gone for good, including {{count}} change that never synced.",
+      "Anything that isn’t still stored in {{previous}} will be lost permanently, including {{count}} change that never synced.",
     replaceMessageWithPending_other:
-      "Anything that isn’t still stored in {{previous}} will be gone for good, including {{count}} changes that never synced.",
+      "Anything that isn’t still stored in {{previous}} will be lost permanently, including {{count}} changes that never synced.",
     replaceConfirm: "Replace",
-    failed: "This device couldn’t save the change. Free some space and try again.",
+    failed: "This device couldn’t save the change. Free up some space and try again.",
   },
   delete: {
     title: "Delete account",
     intro:
-      "This removes your account and everything in it from the server, for good. Your issues and tasks stay on your devices, and stop syncing.",
+      "This permanently removes your account and everything in it from the server. Your issues and tasks stay on your devices, and stop syncing.",
     done: "Account deleted. Your data is still on this device.",
   },
 } as const;

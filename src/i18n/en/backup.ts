@@ -1,5 +1,5 @@
 export const backup = {
-  title: "Backup",
+  title: "Export and import",
   subtitle: "Your questions and moves, in a file you keep",
   export: {
     label: "Export",

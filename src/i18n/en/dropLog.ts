@@ -1,6 +1,5 @@
 export const dropLog = {
   subtitle: "Anything here can come back",
-  entityType: { issue: "Issue", task: "Task" },
   droppedAt: "Dropped {{date}}",
   restoredAt: "Restored {{time}}",
   restored: "Restored",

@@ -1,7 +1,4 @@
 export const issues = {
-  question: "Question",
-  hypothesis: "Hypothesis",
-  conclusion: "Conclusion",
   previousConclusion: "Previous conclusion",
   findings: "Findings",
   subIssues: "Sub-issues",
@@ -14,7 +11,6 @@ export const issues = {
   actions: {
     addTo: "Add to “{{question}}”",
     subIssue: "Sub-issue",
-    task: "Task",
     answer: "Mark answered",
     reopen: "Reopen",
     removeFocus: "Remove from focus",
@@ -77,7 +73,7 @@ export const issues = {
       title: "You dropped this question",
       message: "Until you restore it, any open tasks it has wait in Inbox.",
     },
-    notFound: { title: "This issue isn’t here", message: "It may have been deleted.", action: "Go back" },
+    notFound: { title: "This issue isn’t here", action: "Go back" },
   },
   editor: {
     editTitle: "Edit issue",
@@ -86,11 +82,13 @@ export const issues = {
     questionHint: "Try it as a question, ending in “?”",
     hypothesisPlaceholder: "Your best guess so far",
     noParent: "None",
-    deleted: { title: "This issue was deleted elsewhere", message: "Your text is still here, and can be a new issue." },
+    deleted: {
+      title: "This issue was deleted on another device",
+      message: "Your text is still here. You can save it as a new issue.",
+    },
     saveAsNew: "Save as new",
   },
   picker: {
-    title: "What’s the question?",
     filter: "Filter questions",
     createIssue: "New issue from this",
     empty: { title: "No open questions", message: "Questions appear here while you’re working on them." },

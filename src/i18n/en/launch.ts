@@ -15,7 +15,7 @@ export const launch = {
   saveCopyFailed: "The copy couldn’t be saved. Restart Toido and try again.",
   notSaved: {
     title: "Changes not saved",
-    message: "Keep Toido open and free up some storage.",
+    message: "Keep Toido open and free up some space.",
     retry: "Retry",
   },
   otherWindow: {
@@ -24,7 +24,7 @@ export const launch = {
     unsavedMessage: "Some changes you made here aren’t saved yet. Use Toido here to keep them.",
     acquire: "Use here",
     acquiring: "Switching…",
-    refused: "The other window has changes that aren’t saved yet. Free up some storage, then try again.",
+    refused: "The other window has changes that aren’t saved yet. Free up some space, then try again.",
   },
   update: {
     title: "A new version is ready",

@@ -2,9 +2,7 @@ export const memo = {
   share: "Share as memo",
   title: "Decision memo",
   description: "Markdown, ready to paste into a document or a chat.",
-  preview: "Preview",
   truncatedPreview: "The preview ends here. Copy and Download include everything.",
-  copy: "Copy",
   download: "Download",
   shareFailed: "Couldn’t share the memo. Try again.",
 } as const;

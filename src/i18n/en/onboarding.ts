@@ -1,6 +1,5 @@
 export const onboarding = {
   title: "Guide",
-  signIn: "Sign in",
   tryExample: "Try an example",
   startEmpty: "Start empty",
   previousCard: "Previous card",
@@ -27,8 +26,6 @@ export const onboarding = {
     },
   },
   sample: {
-    questionLabel: "Question",
-    hypothesisLabel: "Hypothesis",
     taskLabel: "Move",
     todayLabel: "GO · Today",
     meetingsQuestion: "Are meetings really what stalls my most important work?",

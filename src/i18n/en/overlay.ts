@@ -1,9 +1,9 @@
 export const overlay = {
   dismiss: "Dismiss",
+  toast: "Notification",
   discard: {
     title: "Discard your changes?",
     message: "What you changed here isn’t saved yet.",
-    confirm: "Discard",
     cancel: "Keep editing",
   },
 } as const;

@@ -4,7 +4,6 @@ export const pasteList = {
   field: "One task per line",
   placeholder: "- Call the supplier\n- Draft the survey\n- [x] Book the room",
   hint: "Bullets and numbers are removed. A checked line goes to Completed.",
-  preview: "Preview",
   taskCount_one: "{{count}} task",
   taskCount_other: "{{count}} tasks",
   taskCountWithDone: "{{openCount}} open · {{doneCount}} done",

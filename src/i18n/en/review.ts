@@ -48,7 +48,7 @@ export const review = {
     keep: "Keep",
     keepAll: "Keep all",
     droppedIssue: "Its question was dropped: {{question}}",
-    empty: { title: "Nothing floating", message: "There are no loose tasks to sort." },
+    empty: { title: "Nothing floating", message: "There are no tasks to sort." },
   },
   openIssues: {
     title: "Revisit questions",

@@ -10,5 +10,4 @@ export const search = {
   resultCount_other: "{{count}} results",
   section: { issue: "Issues", task: "Tasks" },
   status: { answered: "Answered", done: "Done", dropped: "Dropped" },
-  fieldName: { hypothesis: "Hypothesis", conclusion: "Conclusion", note: "Note" },
 } as const;

@@ -4,25 +4,24 @@ export const settings = {
   theme: { label: "Appearance", system: "System", light: "Light", dark: "Dark" },
   weekStartDay: "Week starts on",
   data: "Your data",
-  backup: "Export and import",
   replayGuide: "Replay guide",
   deleteExample: {
     label: "Delete example data",
     title: "Delete the example?",
-    message: "Its issues and tasks are deleted for good, even if you edited them. Anything you added stays.",
+    message: "Its issues and tasks are deleted permanently, even if you edited them. Anything you added stays.",
     done: "Example deleted",
   },
   deleteAll: {
     label: "Delete all data",
     title: "Delete all data?",
-    message: "Every issue, task and review is deleted for good, along with the Dropped log.",
+    message: "Every issue, task and review is deleted permanently, along with the Dropped log.",
     scope: {
       noAccount: "Only this device is cleared.",
       signedOut:
         "You’re signed out, so only this device is cleared. What has synced stays in the account “{{username}}”, unless you deleted that account.",
       online: "This clears the account “{{username}}” and every device signed in to it.",
       offline:
-        "The server is out of reach. The account “{{username}}” and your other devices are cleared at the next sync, except for what this device hasn’t received yet.",
+        "The server can’t be reached. The account “{{username}}” and your other devices are cleared at the next sync, except for what this device hasn’t received yet.",
       switchedOff:
         "Sync is off. The account “{{username}}” and your other devices are cleared at the next sync, except for what this device hasn’t received yet.",
     },

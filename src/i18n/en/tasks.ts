@@ -35,17 +35,14 @@ export const tasks = {
   },
   deletion: {
     title: "Delete this task?",
-    message: "“{{title}}” will be deleted permanently. This can’t be undone.",
+    message: "“{{title}}” will be deleted permanently.",
   },
   editor: {
     newTitle: "New task",
     editTitle: "Edit task",
-    title: "Title",
     titlePlaceholder: "What’s the next move?",
-    issue: "Issue",
     noIssue: "No question yet",
     todayCaption: "Stays at the top of GO until it’s done",
-    note: "Note",
     notePlaceholder: "Anything worth remembering",
     finding: "Finding",
     findingPlaceholder: "What did you learn?",
@@ -55,6 +52,5 @@ export const tasks = {
     deletedElsewhere: "This task was deleted on another device. Your text is still here.",
     saveAsNew: "Save as a new task",
     notFoundTitle: "This task isn’t here",
-    notFoundMessage: "It may have been deleted.",
   },
 } as const;

@@ -3,7 +3,7 @@ import type { Translation } from "../translation";
 
 export const account: Translation<typeof english> = {
   title: "アカウント",
-  signedIn: "サインイン中",
+  signedIn: "サインイン済み",
   signedOutTitle: "サインインしていません",
   server: "サーバー",
   changeServerHint: "別のサーバーを入力できます",
@@ -28,14 +28,14 @@ export const account: Translation<typeof english> = {
   error: {
     usernameFormat: "使えるのは英数字、ピリオド、ハイフン、アンダースコアです。",
     recoveryCodeFormat: "復旧コードは英数字{{length}}文字です。",
-    invalidAddress: "sync.example.com のような形式で入力してください。",
-    insecureAddress: "http ではパスワードを守れません。https か、同じネットワーク内のサーバーを使ってください。",
+    invalidAddress: "sync.example.comのような形式で入力してください。",
+    insecureAddress: "httpではパスワードを守れません。httpsか、同じネットワーク内のサーバーを使ってください。",
     invalidInput: "サーバーが入力内容を受け付けませんでした。確認してもう一度お試しください。",
     invalidCredentials: "ユーザー名かパスワードが違います。",
     invalidRecoveryCode: "ユーザー名か復旧コードが違います。",
     wrongPassword: "パスワードが違います。",
     usernameTaken: "このユーザー名は使われています。別の名前をお試しください。",
-    signUpDisabled: "このサーバーは新規登録を受け付けていません。運営者にお問い合わせください。",
+    signUpDisabled: "このサーバーではアカウントを作成できません。運営者にお問い合わせください。",
     sessionExpired: "サインインが無効になりました。設定からもう一度サインインしてください。",
     rateLimited_one: "試行回数が上限に達しました。{{count}}分後にお試しください。",
     rateLimited_other: "試行回数が上限に達しました。{{count}}分後にお試しください。",
@@ -52,17 +52,16 @@ export const account: Translation<typeof english> = {
   create: {
     title: "アカウントを作成",
     intro: "スマートフォンでも、パソコンでも。",
-    link: "新規登録",
   },
   resetPassword: {
     title: "パスワード再設定",
     intro: "保存しておいた復旧コードを使います。ほかの端末はサインアウトされます。",
-    link: "パスワードを忘れた方",
+    link: "パスワードをお忘れの方",
     backLink: "サインインに戻る",
   },
   recoveryCode: {
     title: "復旧コードを保存",
-    intro: "パスワードを忘れたときは、このコードだけが頼りです。表示されるのは今回限りです。",
+    intro: "パスワードの再設定に必要なコードです。表示されるのは今回だけです。",
     replacesOldCode: "パスワードを変更しました。以前のコードはもう使えません。",
     advice: "パスワード管理アプリか紙に控えてください。",
     copy: "コードをコピー",
@@ -76,7 +75,7 @@ export const account: Translation<typeof english> = {
   },
   signOut: {
     label: "サインアウト",
-    title: "{{username}} からサインアウトしますか？",
+    title: "「{{username}}」からサインアウトしますか？",
     message: "同期は止まりますが、イシューとタスクはこの端末に残ります。",
     messageWithPending_one:
       "イシューとタスクはこの端末に残ります。未送信の変更{{count}}件は、次のサインイン後に同期されます。",
@@ -87,17 +86,18 @@ export const account: Translation<typeof english> = {
   switch: {
     title: "アカウント切替",
     heading: "この端末のデータをどうしますか？",
-    intro: "この端末には {{previous}} のデータがあります。選ぶまで、{{next}} には何も送信されません。",
+    intro: "この端末には「{{previous}}」のデータがあります。選ぶまで、「{{next}}」には何も送信されません。",
     nameWithServer: "{{username}}（{{server}}）",
     add: "この端末のデータを追加",
-    addCaption: "端末に残したまま、{{next}} に統合します。",
+    addCaption: "端末に残したまま、「{{next}}」に統合します。",
     replace: "この端末のデータを置き換える",
-    replaceCaption: "端末から消して、{{next}} のデータだけにします。",
+    replaceCaption: "端末から消して、「{{next}}」のデータだけにします。",
     replaceTitle: "この端末のデータを置き換えますか？",
-    replaceMessage: "{{previous}} に残っていないデータは、元に戻せません。",
-    replaceMessageWithPending_one: "未送信の変更{{count}}件を含め、{{previous}} に残っていないデータは元に戻せません。",
+    replaceMessage: "「{{previous}}」に残っていないデータは、元に戻せません。",
+    replaceMessageWithPending_one:
+      "未送信の変更{{count}}件を含め、「{{previous}}」に残っていないデータは元に戻せません。",
     replaceMessageWithPending_other:
-      "未送信の変更{{count}}件を含め、{{previous}} に残っていないデータは元に戻せません。",
+      "未送信の変更{{count}}件を含め、「{{previous}}」に残っていないデータは元に戻せません。",
     replaceConfirm: "置き換える",
     failed: "この端末に保存できませんでした。空き容量を増やして、もう一度お試しください。",
   },

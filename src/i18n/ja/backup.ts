@@ -2,21 +2,21 @@ import type { backup as english } from "../en/backup";
 import type { Translation } from "../translation";
 
 export const backup: Translation<typeof english> = {
-  title: "バックアップ",
+  title: "書き出しと読み込み",
   subtitle: "問いもタスクも、ファイルにして手元に",
   export: {
     label: "書き出し",
-    description: "すべてのイシューとタスクを、フォーカス、振り返り、見送り履歴とあわせて1つのファイルに保存します。",
+    description: "イシュー、タスク、フォーカス、振り返り、見送り履歴を1つのファイルに保存します。",
     caption: "アカウントと設定は含まれません。暗号化はされないため、安全な場所に保管してください。",
     action: "バックアップを書き出す",
-    failed: "バックアップを保存できませんでした。空き容量を確かめて、もう一度お試しください。",
+    failed: "バックアップを保存できませんでした。空き容量を増やして、もう一度お試しください。",
     notImportableTitle: "Toidoでは読み込めないバックアップになります",
     notImportableMessage: "{{cause}}書き出して、ほかのツールで読むことはできます。",
     exportAnyway: "このまま書き出す",
   },
   import: {
     label: "読み込み",
-    description: "足りないデータを取り戻します。何も削除されず、新しい内容はそのまま残ります。",
+    description: "足りないデータを取り戻します。削除はせず、新しい内容も残します。",
     caption: "読み込む前に、変わる内容を確認できます。",
     action: "バックアップを読み込む",
     refusedTitle: "読み込めませんでした",
@@ -35,9 +35,9 @@ export const backup: Translation<typeof english> = {
     unchanged_one: "{{count}}件は、この端末の内容が同じか新しいため変わりません。",
     unchanged_other: "{{count}}件は、この端末の内容が同じか新しいため変わりません。",
     replacedText_one:
-      "この端末で入力したテキスト{{count}}件が置き換わります。元の内容は設定の「上書きされたテキスト」に残ります。",
+      "この端末で入力したテキスト{{count}}件が上書きされます。元の内容は設定の「上書きされたテキスト」に残ります。",
     replacedText_other:
-      "この端末で入力したテキスト{{count}}件が置き換わります。元の内容は設定の「上書きされたテキスト」に残ります。",
+      "この端末で入力したテキスト{{count}}件が上書きされます。元の内容は設定の「上書きされたテキスト」に残ります。",
     action: "読み込む",
   },
   recordType: {

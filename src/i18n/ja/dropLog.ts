@@ -3,7 +3,6 @@ import type { Translation } from "../translation";
 
 export const dropLog: Translation<typeof english> = {
   subtitle: "見送ったものは、いつでも復元できます",
-  entityType: { issue: "イシュー", task: "タスク" },
   droppedAt: "{{date}}に見送り",
   restoredAt: "{{time}}に復元",
   restored: "復元済み",

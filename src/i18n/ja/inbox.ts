@@ -5,6 +5,5 @@ export const inbox: Translation<typeof english> = {
   subtitle: "まず書きとめて、整理はあとで",
   capture: { label: "思いついたことを書く", placeholder: "気になっていることは？", submit: "インボックスに追加" },
   linkLabel: "そもそも、問いは？「{{title}}」",
-  pasteList: "リストを貼り付ける",
   empty: { title: "インボックスは空です", message: "思いついたら上の欄へ。問いはあとで考えましょう。" },
 };

@@ -2,9 +2,6 @@ import type { issues as english } from "../en/issues";
 import type { Translation } from "../translation";
 
 export const issues: Translation<typeof english> = {
-  question: "問い",
-  hypothesis: "仮説",
-  conclusion: "結論",
   previousConclusion: "前回の結論",
   findings: "わかったこと",
   subIssues: "サブイシュー",
@@ -17,7 +14,6 @@ export const issues: Translation<typeof english> = {
   actions: {
     addTo: "「{{question}}」に追加",
     subIssue: "サブイシュー",
-    task: "タスク",
     answer: "結論を書く",
     reopen: "検証中に戻す",
     removeFocus: "フォーカスから外す",
@@ -77,7 +73,7 @@ export const issues: Translation<typeof english> = {
       title: "見送った問いです",
       message: "復元するまで、未完了のタスクはインボックスに入ります。",
     },
-    notFound: { title: "イシューが見つかりません", message: "削除されたのかもしれません。", action: "前の画面に戻る" },
+    notFound: { title: "イシューが見つかりません", action: "前の画面に戻る" },
   },
   editor: {
     editTitle: "イシューを編集",
@@ -87,13 +83,12 @@ export const issues: Translation<typeof english> = {
     hypothesisPlaceholder: "いまの見立て",
     noParent: "なし",
     deleted: {
-      title: "このイシューは別の端末で削除されました",
+      title: "このイシューはほかの端末で削除されました",
       message: "入力した内容は残っています。新しいイシューとして保存できます。",
     },
     saveAsNew: "新規保存",
   },
   picker: {
-    title: "そもそも、問いは？",
     filter: "問いを探す",
     createIssue: "ここからイシューを立てる",
     empty: { title: "検証中の問いはありません", message: "問いを立てると、ここから選べます。" },
@@ -103,13 +98,13 @@ export const issues: Translation<typeof english> = {
     title: "答えは何でしたか？",
     placeholder: "いま言えること",
     prefillHint: "仮説を下書きにしました。わかったことに合わせて書き直しましょう。",
-    usePrevious: "この文章を使う",
+    usePrevious: "この結論を使う",
     olderFindingCount_one: "それより前の1件は、イシューのタスク欄にあります。",
     olderFindingCount_other: "それより前の{{count}}件は、イシューのタスク欄にあります。",
-    answeredElsewhere: "この問いには、別の端末で結論が書かれました。検証中に戻すと、この文章で確定できます。",
-    droppedElsewhere: "この問いは別の端末で見送られました。復元すると、この文章で確定できます。",
-    deletedElsewhere: "この問いは別の端末で削除されました。入力した文章は残っています。",
-    copy: "文章をコピー",
+    answeredElsewhere: "この問いには、ほかの端末で結論が書かれました。検証中に戻すと、この内容で確定できます。",
+    droppedElsewhere: "この問いはほかの端末で見送られました。復元すると、この内容で確定できます。",
+    deletedElsewhere: "この問いはほかの端末で削除されました。入力した内容は残っています。",
+    copy: "テキストをコピー",
   },
   changePrompt: {
     title: "問いは変わりましたか？",

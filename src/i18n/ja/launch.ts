@@ -4,7 +4,7 @@ import type { Translation } from "../translation";
 export const launch: Translation<typeof english> = {
   unreadable: {
     title: "データを読み込めません",
-    message: "データは変更も削除もされていません。念のため、コピーを保存できます。",
+    message: "データは変更も削除もされていません。コピーを保存しておくと安心です。",
   },
   newerFormat: {
     title: "Toidoの更新が必要です",

@@ -3,7 +3,6 @@ import type { Translation } from "../translation";
 
 export const onboarding: Translation<typeof english> = {
   title: "ガイド",
-  signIn: "サインイン",
   tryExample: "サンプルで試す",
   startEmpty: "白紙からはじめる",
   previousCard: "前のカード",
@@ -29,8 +28,6 @@ export const onboarding: Translation<typeof english> = {
     },
   },
   sample: {
-    questionLabel: "問い",
-    hypothesisLabel: "仮説",
     taskLabel: "次の一手",
     todayLabel: "GO · 今日",
     meetingsQuestion: "大事な仕事が進まないのは、本当に会議のせいか？",

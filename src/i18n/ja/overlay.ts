@@ -3,10 +3,10 @@ import type { Translation } from "../translation";
 
 export const overlay: Translation<typeof english> = {
   dismiss: "閉じて戻る",
+  toast: "通知",
   discard: {
     title: "変更を破棄しますか？",
     message: "まだ保存されていません。",
-    confirm: "破棄する",
     cancel: "編集を続ける",
   },
 };

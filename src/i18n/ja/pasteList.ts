@@ -7,7 +7,6 @@ export const pasteList: Translation<typeof english> = {
   field: "1行に1つのタスク",
   placeholder: "・仕入先に電話する\n・アンケートを作る\n・[x] 会議室を予約する",
   hint: "行頭の記号や番号は取り除かれます。チェック済みの行は完了したタスクになります。",
-  preview: "プレビュー",
   taskCount_one: "{{count}}件",
   taskCount_other: "{{count}}件",
   taskCountWithDone: "未完了{{openCount}}件・完了{{doneCount}}件",

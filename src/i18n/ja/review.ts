@@ -6,7 +6,7 @@ export const review: Translation<typeof english> = {
   stepCounter: "ステップ {{number}} / {{total}}",
   thisWeek: "今週",
   nextWeek: "来週・{{dates}}",
-  counts: "つなげた {{linkedCount}}件・見送り {{droppedCount}}件",
+  counts: "つなげたタスク {{linkedCount}}件・見送り {{droppedCount}}件",
   start: {
     title: "{{dates}}に向けて",
     finishedTitle: "{{dates}}の準備完了",
@@ -55,7 +55,7 @@ export const review: Translation<typeof english> = {
   },
   openIssues: {
     title: "問いを見直す",
-    subtitle: "今の考えに更新しましょう。自動で保存されます。",
+    subtitle: "いまの考えは？ 編集は自動で保存されます。",
     tooLong: "未保存です。{{maxLength}}文字以内にしてください。",
     empty: { title: "検証中の問いはありません", message: "いま、確かめたいことはありますか？" },
   },
@@ -74,7 +74,7 @@ export const review: Translation<typeof english> = {
   unsaved: {
     title_one: "長すぎて保存できない仮説が{{count}}件あります",
     title_other: "長すぎて保存できない仮説が{{count}}件あります",
-    message: "仮説は{{maxLength}}文字までです。このまま完了すると、保存されていない文章は破棄されます。",
+    message: "仮説は{{maxLength}}文字までです。このまま完了すると、未保存の内容は破棄されます。",
     edit: "戻って短くする",
     discard: "破棄して完了する",
   },

@@ -5,9 +5,8 @@ export const settings: Translation<typeof english> = {
   general: "一般",
   language: { label: "言語", system: "端末に合わせる", en: "English", ja: "日本語" },
   theme: { label: "外観", system: "端末に合わせる", light: "ライト", dark: "ダーク" },
-  weekStartDay: "週の始まり",
+  weekStartDay: "週の開始日",
   data: "データ",
-  backup: "書き出しと読み込み",
   replayGuide: "ガイドをもう一度見る",
   deleteExample: {
     label: "サンプルを削除",
@@ -22,8 +21,8 @@ export const settings: Translation<typeof english> = {
     scope: {
       noAccount: "削除されるのは、この端末のデータだけです。",
       signedOut:
-        "サインアウト中のため、削除されるのはこの端末のデータだけです。アカウント「{{username}}」を削除していなければ、同期済みのデータはそこに残ります。",
-      online: "アカウント「{{username}}」と、サインイン中のすべての端末から削除されます。",
+        "サインアウトしているため、削除されるのはこの端末のデータだけです。アカウント「{{username}}」を削除していなければ、同期済みのデータはそこに残ります。",
+      online: "アカウント「{{username}}」と、サインインしているすべての端末から削除されます。",
       offline:
         "現在サーバーに接続できません。アカウント「{{username}}」とほかの端末からは、次の同期で削除されます。この端末にまだ届いていないデータは残ります。",
       switchedOff:

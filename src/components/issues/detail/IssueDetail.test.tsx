@@ -189,7 +189,7 @@ describe("Share as memo", () => {
 
   it.each([
     ["en", "More actions", "Share as memo", "Open · Leverage ×3\n\n## Hypothesis"],
-    ["ja", "その他の操作", "メモとして共有", "検証中 · 影響度 ×3\n\n## 仮説"],
+    ["ja", "その他の操作", "検討メモを共有", "検証中 · 影響度 ×3\n\n## 仮説"],
   ])("passes Markdown in %s to the share sheet", async (language, menuLabel, label, expectedText) => {
     await renderDetail([issue], language);
 

@@ -20,21 +20,28 @@ export function IssueStatements({ issue }: { issue: Issue }): ReactElement {
   return (
     <>
       {hypothesis !== "" && !isHypothesisConfirmed && (
-        <Card stripColor="hypothesis" label={t(isAnswered ? "issues.detail.originalHypothesis" : "issues.hypothesis")}>
+        <Card
+          stripColor="hypothesis"
+          label={t(isAnswered ? "issues.detail.originalHypothesis" : "common.fieldName.hypothesis")}
+        >
           <AppText color="secondaryText" selectable>
             {hypothesis}
           </AppText>
         </Card>
       )}
       {hypothesis === "" && issue.status === "open" && (
-        <Card stripColor="hypothesis" label={t("issues.hypothesis")} onPress={() => openIssueEditor(editorParams)}>
+        <Card
+          stripColor="hypothesis"
+          label={t("common.fieldName.hypothesis")}
+          onPress={() => openIssueEditor(editorParams)}
+        >
           <AppText color="mutedText">{t("issues.detail.addHypothesis")}</AppText>
         </Card>
       )}
       {conclusion !== null && (
         <Card
           stripColor={isAnswered ? "success" : "mutedText"}
-          label={t(isAnswered ? "issues.conclusion" : "issues.previousConclusion")}
+          label={t(isAnswered ? "common.fieldName.conclusion" : "issues.previousConclusion")}
         >
           <AppText color={isAnswered ? "text" : "secondaryText"} selectable>
             {conclusion}

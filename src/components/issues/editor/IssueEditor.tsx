@@ -50,7 +50,7 @@ export function IssueEditor({ field: focusedField, ...params }: IssueEditorProps
       <FormTextField
         control={control}
         name="question"
-        label={t("issues.question")}
+        label={t("common.fieldName.question")}
         placeholder={t("issues.editor.questionPlaceholder")}
         mode="paragraph"
         minLineCount={2}
@@ -64,7 +64,7 @@ export function IssueEditor({ field: focusedField, ...params }: IssueEditorProps
       <FormTextField
         control={control}
         name="hypothesis"
-        label={t("issues.hypothesis")}
+        label={t("common.fieldName.hypothesis")}
         placeholder={t("issues.editor.hypothesisPlaceholder")}
         mode="multiline"
         autoFocus={focusedField === "hypothesis"}

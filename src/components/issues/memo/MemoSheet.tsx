@@ -32,7 +32,7 @@ export function MemoSheet({ file }: { file: TextFile }): ReactElement {
   return (
     <Sheet
       title={t("memo.title")}
-      primaryAction={{ label: t("memo.copy"), onPress: copyMemo }}
+      primaryAction={{ label: t("common.copy"), onPress: copyMemo }}
       footer={<Button label={t("memo.download")} variant="secondary" onPress={downloadMemo} />}
     >
       <AppText variant="subtitle" color="mutedText">
@@ -40,7 +40,7 @@ export function MemoSheet({ file }: { file: TextFile }): ReactElement {
       </AppText>
       <ScrollView
         role="region"
-        aria-label={t("memo.preview")}
+        aria-label={t("common.preview")}
         tabIndex={0}
         style={styles.preview}
         contentContainerStyle={styles.previewContent}

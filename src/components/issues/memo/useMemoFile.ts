@@ -21,9 +21,9 @@ export function useMemoFile(): (issue: Issue) => TextFile {
         : t(`issues.status.${status}`);
     return {
       summary: `${statusText} · ${t("issues.detail.leverage", { value: leverage })}`,
-      hypothesis: t("issues.hypothesis"),
+      hypothesis: t("common.fieldName.hypothesis"),
       findings: t("issues.findings"),
-      conclusion: t("issues.conclusion"),
+      conclusion: t("common.fieldName.conclusion"),
       previousConclusion: t("issues.previousConclusion"),
       subIssues: t("issues.subIssues"),
       status: {
