@@ -40,7 +40,7 @@ test("Back leaves the app instead of returning to onboarding", async ({ page }) 
 test("a new account leads to GO, with no onboarding left in the history", async ({ page }) => {
   await page.goto("/");
   await page.getByRole("button", { name: "Sign in" }).click();
-  await page.getByRole("button", { name: "Create an account" }).click();
+  await page.getByRole("button", { name: "Create account" }).click();
   await page.getByLabel("Username").fill("first-launch");
   await page.getByLabel("Password", { exact: true }).fill(crypto.randomUUID());
   await page.getByRole("button", { name: "Create account" }).click();

@@ -58,7 +58,10 @@ export function defineScenarioTests(
 
   for (const scenario of buildCatalog(language)) {
     test.describe(() => {
-      test.use({ expectedErrorPattern: scenario.expectedErrorPattern ?? null });
+      test.use({
+        expectedErrorPattern: scenario.expectedErrorPattern ?? null,
+        serviceWorkers: scenario.hasServiceWorker ? "allow" : "block",
+      });
 
       test(scenario.name, async ({ page }) => {
         test.slow();

@@ -5,5 +5,5 @@ import baseConfig from "../playwright.config";
 export default defineConfig(baseConfig, {
   testMatch: "screenshots.capture.ts",
   outputDir: "../../test-results",
-  use: { trace: "off" },
+  use: { trace: "off", deviceScaleFactor: 2 },
 });

@@ -17,6 +17,8 @@ export interface Sample {
   subIssueTask: Task;
   unlinkedTask: Task;
   droppedTask: Task;
+  /** Matches issues and tasks. */
+  searchQuery: string;
 }
 
 function findRequired<T>(items: T[], predicate: (item: T) => boolean): T {
@@ -44,6 +46,7 @@ export function buildSample(language: Language): Sample {
     subIssueTask: findRequired(tasks, (task) => task.issueId === subIssue.id),
     unlinkedTask: findRequired(tasks.toReversed(), (task) => task.issueId === null && task.status === "open"),
     droppedTask: findRequired(tasks, (task) => task.status === "dropped"),
+    searchQuery: { en: "import", ja: "取り込" }[language],
   };
 }
 

@@ -22,6 +22,7 @@ export interface Scenario extends SeedData {
   storedValues?: [key: string, value: string][];
   /** Matches the console errors that the scenario provokes. */
   expectedErrorPattern?: RegExp;
+  hasServiceWorker?: boolean;
   states: ScreenState[];
 }
 

@@ -12,17 +12,17 @@ export function listEditorScenarios({ t, sample }: CatalogContext): Scenario[] {
         { name: "new", steps: [pressControl(t("navigation.new"))], expectedText: t("common.leverage.help") },
         {
           name: "question-hint",
-          steps: [fillField(t("issues.question"), title)],
+          steps: [fillField(t("common.fieldName.question"), title)],
           expectedText: t("issues.editor.questionHint"),
         },
         {
           name: "too-short",
-          steps: [fillField(t("issues.question"), "?"), pressControl(t("common.save"))],
+          steps: [fillField(t("common.fieldName.question"), "?"), pressControl(t("common.save"))],
           expectedText: t("common.field.tooShort", { minLength: 3 }),
         },
         {
           name: "too-long",
-          steps: [fillField(t("issues.question"), repeatToLength(sample.focusIssue.question, 210))],
+          steps: [fillField(t("common.fieldName.question"), repeatToLength(sample.focusIssue.question, 210))],
           expectedText: t("common.field.tooLong", { maxLength: 200 }),
         },
         { name: "discard", steps: [pressKey("Escape")], expectedText: t("overlay.discard.title") },

@@ -1,7 +1,8 @@
 import { getDocumentKey } from "../../../src/storage/storageFormat";
 import { buildTask } from "../../../test/builders";
+import { setWritesFailing } from "../../support/storageFaults";
 import type { CatalogContext, Scenario } from "../scenario";
-import { fillField, pressControl, pressKey, rejectStorageWrites } from "../steps";
+import { downloadUpdate, fillField, pressControl, pressInNewWindow, pressKey } from "../steps";
 
 export function listLaunchScenarios({ t, sample }: CatalogContext): Scenario[] {
   const showNextCard = pressControl(t("onboarding.nextCard"));
@@ -48,6 +49,19 @@ export function listLaunchScenarios({ t, sample }: CatalogContext): Scenario[] {
       states: [{ name: "error", expectedText: t("launch.renderError.title") }],
     },
     {
+      name: "browser",
+      path: "/",
+      hasServiceWorker: true,
+      states: [
+        { name: "update", steps: [downloadUpdate], expectedText: t("launch.update.title") },
+        {
+          name: "other-window",
+          steps: [pressInNewWindow(t("launch.otherWindow.acquire"))],
+          expectedText: t("launch.otherWindow.title"),
+        },
+      ],
+    },
+    {
       name: "launch",
       path: "/no/such/page",
       states: [
@@ -57,7 +71,7 @@ export function listLaunchScenarios({ t, sample }: CatalogContext): Scenario[] {
           steps: [
             pressControl(t("navigation.notFound.action")),
             pressControl(t("navigation.inbox")),
-            rejectStorageWrites,
+            (page) => setWritesFailing(page, true),
             fillField(t("inbox.capture.label"), sample.droppedTask.title),
             pressKey("Enter"),
           ],

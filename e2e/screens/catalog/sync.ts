@@ -1,7 +1,8 @@
+import { addDays } from "date-fns/addDays";
 import type { TFunction } from "i18next";
 
 import type { SignInRequest } from "../../../src/core/accountProtocol";
-import { buildTombstone } from "../../../test/builders";
+import { buildTombstone, TEST_NOW } from "../../../test/builders";
 import { generateCredentials } from "../../support/accounts";
 import { repeatToLength } from "../sample";
 import type { CatalogContext, Scenario, Step } from "../scenario";
@@ -99,7 +100,7 @@ function buildConflictScenario({ t, sample }: CatalogContext): Scenario {
           signInAndSync(t, credentials),
           pressControl(todayTask.title),
           goOffline,
-          fillField(t("tasks.editor.note"), sample.subIssue.hypothesis),
+          fillField(t("common.fieldName.note"), sample.subIssue.hypothesis),
           pressControl(t("common.save")),
           pushRemoteChange(credentials, { ...todayTask, note: subIssueTask.title }),
           goOnline,
@@ -119,7 +120,7 @@ function buildConflictScenario({ t, sample }: CatalogContext): Scenario {
           goOffline,
           pushRemoteChange(
             credentials,
-            buildTombstone({ type: "task", id: todayTask.id, updatedAt: "2030-01-01T00:00:00.000Z" }),
+            buildTombstone({ type: "task", id: todayTask.id, updatedAt: addDays(TEST_NOW, 1).toISOString() }),
           ),
           goOnline,
         ],

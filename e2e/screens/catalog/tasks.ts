@@ -89,7 +89,11 @@ export function listTaskScenarios({ t, sample }: CatalogContext): Scenario[] {
       path: "/search",
       states: [
         { name: "prompt", expectedText: t("search.promptTitle") },
-        { name: "results", steps: [fillField(t("search.field"), "1")], expectedText: t("search.section.issue") },
+        {
+          name: "results",
+          steps: [fillField(t("search.field"), sample.searchQuery)],
+          expectedText: t("search.section.issue"),
+        },
         { name: "no-results", steps: [fillField(t("search.field"), "xyz")], expectedText: t("search.noResultsTitle") },
       ],
     },
