@@ -1,9 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet } from "react-native";
+import { Platform, Pressable, StyleSheet } from "react-native";
 
 import { createStylesHook } from "../../hooks/useStyles";
 
+/**
+ * Without `onAccessibilityTap` on iOS, or with a negative `tabIndex` on Android, a screen reader activates a view by
+ * tapping its center, where the sheet's own controls are.
+ */
 export function Backdrop({ isDimmed, onPress }: { isDimmed: boolean; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -11,8 +15,9 @@ export function Backdrop({ isDimmed, onPress }: { isDimmed: boolean; onPress: ()
     <Pressable
       role="button"
       aria-label={t("overlay.dismiss")}
-      tabIndex={-1}
+      tabIndex={Platform.OS === "web" ? -1 : undefined}
       onPress={onPress}
+      onAccessibilityTap={onPress}
       style={[StyleSheet.absoluteFill, styles.backdrop, isDimmed && styles.dimmed]}
     />
   );
