@@ -12,6 +12,7 @@ import { createTask } from "../../state/taskThunks";
 import { SPACING } from "../../theme/metrics";
 import { useUnloadConfirmation } from "../account/useUnloadConfirmation";
 import { useChangeFeedback } from "../changes/useChangeFeedback";
+import { dismissKeyboard } from "../overlay/softKeyboard";
 import { getLengthMessage } from "../ui/FormTextField";
 import { IconButton } from "../ui/IconButton";
 import { TextField } from "../ui/TextField";
@@ -32,6 +33,10 @@ export function CaptureField({ onCaptured, ref }: CaptureFieldProps): ReactEleme
   useUnloadConfirmation(title.trim() !== "");
 
   function captureTask(): void {
+    // The keyboard stays open for the next thought and covers the tab bar, so Enter in an empty field hides it.
+    if (lengthError === "tooShort") {
+      dismissKeyboard();
+    }
     if (lengthError !== null) {
       return;
     }

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { TextInput } from "react-native";
+import { Keyboard, TextInput } from "react-native";
 
 import { buildIssue, buildTask } from "../../../test/builders";
 import { advanceTime, pressControl } from "../../../test/jest/interactions";
@@ -26,6 +26,15 @@ describe("capture", () => {
     await captureText("Call supplier");
 
     expect(getCaptureField().props).toMatchObject({ value: "", submitBehavior: "submit" });
+  });
+
+  it("hides the keyboard on Enter in an empty field", async () => {
+    const dismissSpy = jest.spyOn(Keyboard, "dismiss");
+    await renderInbox();
+
+    await captureText("");
+
+    expect(dismissSpy).toHaveBeenCalledTimes(1);
   });
 
   it("ignores an entry of only spaces", async () => {

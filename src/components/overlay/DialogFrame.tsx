@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
 import Animated from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStylesHook } from "../../hooks/useStyles";
 import type { ThemeColors } from "../../theme/colors";
@@ -8,7 +9,7 @@ import { RADII, SPACING } from "../../theme/metrics";
 import { useKeyboardHeight } from "./softKeyboard";
 import { useFadeStyle } from "./transition";
 
-export const DIALOG_MARGIN = SPACING.xxxl;
+const DIALOG_MARGIN = SPACING.xxxl;
 
 /** The outline and shadow of a surface that is raised above the screen. */
 export function createRaisedStyle(colors: ThemeColors): ViewStyle {
@@ -21,19 +22,31 @@ export function createRaisedStyle(colors: ThemeColors): ViewStyle {
   };
 }
 
+/** Keeps a dialog in the safe area and above the keyboard, which leaves a phone in landscape no height for margins. */
+export function useDialogPadding(): ViewStyle {
+  const { top, bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  const verticalMargin = keyboardHeight > 0 ? SPACING.xs : DIALOG_MARGIN;
+  return {
+    paddingHorizontal: DIALOG_MARGIN,
+    paddingTop: top + verticalMargin,
+    paddingBottom: Math.max(bottom, keyboardHeight) + verticalMargin,
+  };
+}
+
 export function DialogFrame({ isTall, children }: { isTall: boolean; children: ReactNode }): ReactElement {
   const styles = useStyles();
   const fadeStyle = useFadeStyle();
-  const keyboardHeight = useKeyboardHeight();
+  const dialogPadding = useDialogPadding();
   return (
-    <View style={[StyleSheet.absoluteFill, styles.container, { bottom: keyboardHeight }]}>
+    <View style={[StyleSheet.absoluteFill, styles.container, dialogPadding]}>
       <Animated.View style={[styles.dialog, isTall && styles.tall, fadeStyle]}>{children}</Animated.View>
     </View>
   );
 }
 
 const useStyles = createStylesHook(({ colors, iconScale }) => ({
-  container: { alignItems: "center", justifyContent: "center", padding: DIALOG_MARGIN, pointerEvents: "box-none" },
+  container: { alignItems: "center", justifyContent: "center", pointerEvents: "box-none" },
   dialog: {
     ...createRaisedStyle(colors),
     width: 500 * iconScale,

@@ -6,9 +6,9 @@ import { useLayout } from "../../hooks/useLayout";
 import { createStylesHook } from "../../hooks/useStyles";
 import { SCREEN_MARGIN, SPACING } from "../../theme/metrics";
 import { Backdrop } from "./Backdrop";
-import { createRaisedStyle, DIALOG_MARGIN } from "./DialogFrame";
+import { createRaisedStyle, useDialogPadding } from "./DialogFrame";
 import { OverlayStateContext } from "./overlayContexts";
-import { KeyboardAwareScrollView, KeyboardStickyView, useKeyboardHeight } from "./softKeyboard";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "./softKeyboard";
 import { leaveModalRoute } from "./useModalScreen";
 import { useToastClearance } from "./useToast";
 
@@ -43,13 +43,13 @@ export function ModalFrame({ header, footer, isTall = false, children }: ModalFr
   const styles = useStyles();
   const { isWide } = useLayout();
   const { top, right, bottom, left } = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardHeight();
+  const dialogPadding = useDialogPadding();
   // The footer is the only view of a focused modal screen that declares a clearance.
   const { toastClearance: footerHeight } = useContext(OverlayStateContext);
   const safeAreaPadding = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
 
   return (
-    <View style={[styles.fill, isWide && [styles.centered, { paddingBottom: DIALOG_MARGIN + keyboardHeight }]]}>
+    <View style={[styles.fill, isWide && [styles.centered, dialogPadding]]}>
       {isWide && <Backdrop isDimmed onPress={leaveModalRoute} />}
       <View style={[styles.surface, isWide ? [styles.dialog, isTall && styles.tall] : [styles.fill, safeAreaPadding]]}>
         {header}
@@ -73,7 +73,7 @@ export function ModalFrame({ header, footer, isTall = false, children }: ModalFr
 
 const useStyles = createStylesHook(({ colors, iconScale }) => ({
   fill: { flex: 1 },
-  centered: { alignItems: "center", justifyContent: "center", padding: DIALOG_MARGIN },
+  centered: { alignItems: "center", justifyContent: "center" },
   surface: { backgroundColor: colors.background },
   dialog: {
     ...createRaisedStyle(colors),

@@ -1,7 +1,7 @@
 import BottomSheet, { useBottomSheet } from "@gorhom/bottom-sheet";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { useState } from "react";
-import { AccessibilityInfo, Platform } from "react-native";
+import { AccessibilityInfo, DeviceEventEmitter, Platform } from "react-native";
 
 import { swipeSheetDown } from "../../../test/jest/gestures";
 import {
@@ -137,6 +137,33 @@ it("raises the footer by the height of the keyboard", async () => {
   setKeyboardHeight(300);
 
   expect(findAncestorStyle(screen.getByText("Save"), "maxHeight").paddingBottom).toBe(300);
+});
+
+it("lowers the footer as soon as the keyboard starts to hide", async () => {
+  setKeyboardHeight(300);
+  await renderOverlay(<NoteSheet />);
+
+  act(() => DeviceEventEmitter.emit("KeyboardController::keyboardWillHide"));
+
+  expect(findAncestorStyle(screen.getByText("Save"), "maxHeight").paddingBottom).toBe(0);
+});
+
+it("gives a dialog the height above the keyboard of a phone in landscape", async () => {
+  setWindowSize({ width: 932, height: 430 });
+  await renderOverlay(<NoteSheet />);
+
+  setKeyboardHeight(200);
+
+  const dialogArea = findAncestorStyle(screen.getByText("Save"), "pointerEvents");
+  expect(dialogArea).toMatchObject({ paddingTop: 4, paddingBottom: 204 });
+});
+
+it("lets a screen reader activate the backdrop without a tap at its center", async () => {
+  await renderOverlay(<NoteSheet />);
+
+  const { onAccessibilityTap, tabIndex } = screen.getByRole("button", { name: "Dismiss" }).props;
+
+  expect([onAccessibilityTap, tabIndex]).toEqual([expect.any(Function), undefined]);
 });
 
 describe("position of the bottom sheet", () => {

@@ -1,11 +1,25 @@
+import { useLayoutEffect, useState } from "react";
 import { Keyboard } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
+import { KeyboardEvents, useKeyboardState } from "react-native-keyboard-controller";
 
 export { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 
-/** The distance from the bottom of the window to the top of the keyboard, or 0 while it is hidden. */
+const DIRECTION_EVENT_NAMES = ["keyboardWillHide", "keyboardWillShow", "keyboardDidShow"] as const;
+
+/** The distance from the bottom of the window to the top of the keyboard, or 0 once it starts to hide. */
 export function useKeyboardHeight(): number {
-  return useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const height = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const [isHiding, setIsHiding] = useState(false);
+
+  // `height` changes only after the keyboard has left, which would make a sheet that opens meanwhile jump.
+  useLayoutEffect(() => {
+    const subscriptions = DIRECTION_EVENT_NAMES.map((eventName) =>
+      KeyboardEvents.addListener(eventName, () => setIsHiding(eventName === "keyboardWillHide")),
+    );
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+
+  return isHiding ? 0 : height;
 }
 
 export function dismissKeyboard(): void {

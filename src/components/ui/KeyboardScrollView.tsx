@@ -12,6 +12,8 @@ export function KeyboardScrollView(scrollViewProps: ScrollViewProps): ReactEleme
       bottomOffset={CARET_OFFSET}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={Platform.OS === "ios" ? "interactive" : "none"}
+      // By default, hiding the keyboard scrolls back to the field, even after the user has scrolled past it.
+      disableScrollOnKeyboardHide
       {...scrollViewProps}
     />
   );

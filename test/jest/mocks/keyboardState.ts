@@ -1,4 +1,5 @@
 import { useSyncExternalStore } from "react";
+import { DeviceEventEmitter, type EmitterSubscription } from "react-native";
 
 interface KeyboardState {
   isVisible: boolean;
@@ -12,6 +13,11 @@ function subscribeToKeyboard(listener: () => void): () => void {
   listeners.add(listener);
   return () => listeners.delete(listener);
 }
+
+export const KeyboardEvents = {
+  addListener: (eventName: string, listener: () => void): EmitterSubscription =>
+    DeviceEventEmitter.addListener(`KeyboardController::${eventName}`, listener),
+};
 
 export function emitKeyboardHeight(height: number): void {
   keyboardState = { isVisible: height > 0, height };
