@@ -21,6 +21,14 @@ for (const [index, name] of ["GO", "Issues", "Inbox", "Review"].entries()) {
   }
 }
 
+test("after a section key, Tab starts at that screen's first control", async ({ page, openApp }) => {
+  await openApp();
+
+  await pressKeys(page, "2", "Tab");
+
+  await expect(page.getByRole("tab", { name: "Open" })).toBeFocused();
+});
+
 for (const key of ["ControlOrMeta+n", "n"]) {
   test(`${key} opens an empty task editor`, async ({ page, openApp }) => {
     await openApp();

@@ -1,13 +1,13 @@
 import { useNavigationContainerRef } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 
-import { getFocusedRoute, ISSUE_ROUTE_NAME, ONBOARDING_ROUTE_NAME } from "../../hooks/routeMap";
+import { getFocusedRoute, ISSUE_ROUTE_NAME, ONBOARDING_ROUTE_NAME, type TabName } from "../../hooks/routeMap";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAppStore } from "../../hooks/useAppStore";
 import { useIsOverlayOpen, useOverlay } from "../overlay/useOverlay";
 import { useQuickAdd } from "../shell/useQuickAdd";
 import { findShortcutName } from "./keyEvents.web";
-import { createListEntryActions, findNearestList, focusHeaderField } from "./listFocus.web";
+import { createListEntryActions, findNearestList, focusHeaderField, resetTabStartingPoint } from "./listFocus.web";
 import { ShortcutListSheet } from "./ShortcutListSheet";
 import type { ShortcutActions } from "./shortcuts";
 import { useUndoLastChange } from "./useUndoLastChange";
@@ -20,11 +20,16 @@ function useGlobalActions(): (routeName: string | undefined) => ShortcutActions 
   const startQuickAdd = useQuickAdd();
   const undoLastChange = useUndoLastChange();
 
+  function openSection(tabName: TabName): void {
+    resetTabStartingPoint();
+    openTab(tabName);
+  }
+
   return (routeName) => ({
-    go: () => openTab("go"),
-    issues: () => openTab("issues"),
-    inbox: () => openTab("inbox"),
-    review: () => openTab("review"),
+    go: () => openSection("go"),
+    issues: () => openSection("issues"),
+    inbox: () => openSection("inbox"),
+    review: () => openSection("review"),
     quickAdd: startQuickAdd,
     search: routeName === SEARCH_ROUTE_NAME ? () => focusHeaderField(findNearestList()) : () => openScreen("/search"),
     undo: undoLastChange,

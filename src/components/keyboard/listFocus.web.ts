@@ -16,6 +16,18 @@ export function isFocusLost(): boolean {
   return !activeElement || activeElement === document.body || !isInteractive(activeElement);
 }
 
+/** Makes the next Tab go to the screen's first control instead of passing the sidebar. */
+export function resetTabStartingPoint(): void {
+  const content = document.querySelector("main");
+  if (content) {
+    // A container that stayed focusable would take the focus on a click, and Page Down would not scroll its list.
+    content.tabIndex = -1;
+    content.focus();
+    content.blur();
+    content.removeAttribute("tabindex");
+  }
+}
+
 /** Screens that are not displayed stay mounted, so their lists are excluded. */
 function findLists(): HTMLElement[] {
   return [...document.querySelectorAll<HTMLElement>(LIST_SELECTOR)].filter(isInteractive);
