@@ -1,11 +1,10 @@
 import { afterEach, expect, it, vi } from "vitest";
 
 import { buildTask } from "../../test/builders";
-import { createMemoizedCompletionSort, listCompletedDays } from "./completedTasks";
+import { listCompletedDays, listDoneTasks } from "./completedTasks";
 
 function listDays(tasks) {
-  const sortDoneTasks = createMemoizedCompletionSort();
-  return listCompletedDays(sortDoneTasks(tasks));
+  return listCompletedDays(listDoneTasks(tasks));
 }
 
 afterEach(() => {

@@ -1,7 +1,6 @@
 import { startOfDay } from "date-fns/startOfDay";
 
 import { compareStrings } from "./collections";
-import { createMemoizedSort } from "./incremental";
 import { compareByManualOrder } from "./ordering";
 import type { Task } from "./records";
 import { formatCalendarDate } from "./weeks";
@@ -17,13 +16,14 @@ function getCompletionTime(task: Task): string {
   return task.doneAt ?? task.updatedAt;
 }
 
-/** Returns a memoized function that lists the done tasks, newest first. */
-export function createMemoizedCompletionSort(): (tasks: readonly Task[]) => readonly Task[] {
-  return createMemoizedSort<Task>(
-    (left, right) =>
-      compareStrings(getCompletionTime(right), getCompletionTime(left)) || compareByManualOrder(left, right),
-    (task) => task.status === "done",
-  );
+/** Newest first. */
+export function listDoneTasks(tasks: readonly Task[]): Task[] {
+  return tasks
+    .filter((task) => task.status === "done")
+    .sort(
+      (left, right) =>
+        compareStrings(getCompletionTime(right), getCompletionTime(left)) || compareByManualOrder(left, right),
+    );
 }
 
 /** Groups `doneTasks`, which are newest first, by local day. It converts one time per day, not one per task. */

@@ -1,17 +1,15 @@
 import { compareStrings } from "./collections";
-import { memoizeByDiff, updateSortedList } from "./incremental";
 import { findLinkedIssue } from "./links";
 import type { Issue, IssuesById, Task } from "./records";
 import { MAX_LEVERAGE } from "./recordSchemas";
 
-export const UNLINKED_RANK = 0;
+const UNLINKED_RANK = 0;
 const MAX_IMPACT_RANK = 2 * MAX_LEVERAGE;
 
 /** The impact rank of a task, by its `issueId`. A task whose `issueId` is not a key is unlinked. */
 type ImpactRanks = ReadonlyMap<string | null, number>;
 
-/** `id` and `today` are copied so that building the rows of GO reads no record, which would be a cache miss per row. */
-export interface RankedTask extends Pick<Task, "id" | "today"> {
+export interface RankedTask {
   task: Task;
   /** Higher sorts first. Tasks of equal rank are in manual order. */
   rank: number;
@@ -60,29 +58,12 @@ export function getImpactRanks(issuesById: IssuesById, focusIssueIds: readonly s
   );
 }
 
-export function compareByImpact(left: RankedTask, right: RankedTask): number {
-  return right.rank - left.rank || compareByManualOrder(left.task, right.task);
-}
-
-/** A stable bucket sort, in linear time. If `tasks` is in manual order, the result is in impact order. */
-function sortTasksByRank(tasks: readonly Task[], ranks: ImpactRanks): RankedTask[] {
+/** Sorts in manual order, then by rank with a stable bucket sort, so that each task's rank is looked up once. */
+export function sortTasksByImpact(tasks: readonly Task[], ranks: ImpactRanks): RankedTask[] {
   const buckets = Array.from({ length: MAX_IMPACT_RANK + 1 }, (): RankedTask[] => []);
-  tasks.forEach((task) => {
+  [...tasks].sort(compareByManualOrder).forEach((task) => {
     const rank = ranks.get(task.issueId) ?? UNLINKED_RANK;
-    buckets[rank]?.push({ task, rank, id: task.id, today: task.today });
+    buckets[rank]?.push({ task, rank });
   });
   return new Array<RankedTask>().concat(...buckets.reverse());
-}
-
-export function sortTasksByImpact(tasks: readonly Task[], ranks: ImpactRanks): RankedTask[] {
-  return sortTasksByRank([...tasks].sort(compareByManualOrder), ranks);
-}
-
-/** Returns a memoized `sortTasksByImpact` for tasks that are already in manual order. */
-export function createMemoizedImpactSort(ranks: ImpactRanks): (tasks: readonly Task[]) => readonly RankedTask[] {
-  return memoizeByDiff<Task, readonly RankedTask[]>([], (rankedTasks, diff) => {
-    const removedItems = sortTasksByRank(diff.removedItems, ranks);
-    const addedItems = sortTasksByRank(diff.addedItems, ranks);
-    return updateSortedList(rankedTasks, { removedItems, addedItems }, compareByImpact);
-  });
 }

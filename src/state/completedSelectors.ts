@@ -1,10 +1,10 @@
-import { createMemoizedCompletionSort, listCompletedDays } from "../core/completedTasks";
+import { listCompletedDays, listDoneTasks } from "../core/completedTasks";
 import { createAppSelector, selectTasks } from "./recordSelectors";
 
 /** `key` is the calendar date of a day, or the id of a task. */
 export type CompletedListItem = { type: "day"; key: string; taskCount: number } | { type: "task"; key: string };
 
-const selectDoneTasks = createAppSelector([selectTasks], createMemoizedCompletionSort());
+const selectDoneTasks = createAppSelector([selectTasks], listDoneTasks);
 
 export const selectCompletedListItems = createAppSelector([selectDoneTasks], (tasks) =>
   listCompletedDays(tasks).flatMap(({ date, taskIds }): CompletedListItem[] => [

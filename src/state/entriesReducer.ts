@@ -33,10 +33,18 @@ function removeEntries(state: EntriesState, references: readonly RecordReference
   return updateEntries(state, (getCopy) => references.forEach(({ type, id }) => getCopy(type).delete(id)));
 }
 
+/** A Map keeps insertion order, and the sort that follows each edit is quickest on nearly sorted input. */
+function presortEntries(entries: readonly RecordEntry[]): RecordEntry[] {
+  return entries
+    .map((entry) => ({ entry, sortOrder: "sortOrder" in entry.record ? entry.record.sortOrder : 0 }))
+    .sort((left, right) => left.sortOrder - right.sortOrder)
+    .map(({ entry }) => entry);
+}
+
 /** A plain reducer over Maps: `createSlice` would have Immer traverse and freeze every record at launch. */
 export function reduceEntries(state: EntriesState = EMPTY_STATE, action: UnknownAction): EntriesState {
   if (dataLoaded.match(action)) {
-    return storeEntries(EMPTY_STATE, action.payload.entries);
+    return storeEntries(EMPTY_STATE, presortEntries(action.payload.entries));
   }
   if (entriesStored.match(action)) {
     return storeEntries(state, action.payload);

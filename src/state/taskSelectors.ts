@@ -1,7 +1,6 @@
-import { hasEqualEntries } from "../core/collections";
-import { createMemoizedGrouping, createMemoizedSort } from "../core/incremental";
+import { groupByKey, hasEqualEntries } from "../core/collections";
 import { findLinkedIssue, listUnlinkedTasks } from "../core/links";
-import { compareByManualOrder, createMemoizedImpactSort, getImpactRanks, UNLINKED_RANK } from "../core/ordering";
+import { getImpactRanks, sortTasksByImpact } from "../core/ordering";
 import type { Issue, Task } from "../core/records";
 import { selectFocusIssueIds } from "./focusSelectors";
 import { createAppSelector, selectIssuesById, selectTask, selectTasks } from "./recordSelectors";
@@ -9,37 +8,22 @@ import type { RootState } from "./rootState";
 
 const NO_TASKS: readonly Task[] = [];
 
-const selectOpenTasksInManualOrder = createAppSelector(
-  [selectTasks],
-  createMemoizedSort<Task>(compareByManualOrder, (task) => task.status === "open"),
-);
+const selectOpenTasks = createAppSelector([selectTasks], (tasks) => tasks.filter((task) => task.status === "open"));
 
 /** An edit that changes no rank, such as each keystroke in a hypothesis, keeps the result and thus every row of GO. */
-export const selectImpactRanks = createAppSelector([selectIssuesById, selectFocusIssueIds], getImpactRanks, {
+const selectImpactRanks = createAppSelector([selectIssuesById, selectFocusIssueIds], getImpactRanks, {
   memoizeOptions: { resultEqualityCheck: hasEqualEntries },
 });
 
-const selectImpactSort = createAppSelector([selectImpactRanks], createMemoizedImpactSort);
-
-/** Every open task, in impact order. */
+/** Every open task, in impact order. The second argument adds the done tasks whose rows are still shown. */
 export const selectTasksByImpact = createAppSelector(
-  [selectOpenTasksInManualOrder, selectImpactSort],
-  (tasks, sortTasks) => sortTasks(tasks),
+  [selectOpenTasks, (_state, retainedTasks: readonly Task[] = NO_TASKS) => retainedTasks, selectImpactRanks],
+  (openTasks, retainedTasks, ranks) => sortTasksByImpact(openTasks.concat(retainedTasks), ranks),
 );
 
-export const selectUnlinkedTasks = createAppSelector(
-  [selectTasksByImpact, selectIssuesById],
-  (rankedTasks, issuesById) =>
-    listUnlinkedTasks(
-      rankedTasks.filter(({ rank }) => rank === UNLINKED_RANK).map(({ task }) => task),
-      issuesById,
-    ),
-);
+export const selectUnlinkedTasks = createAppSelector([selectOpenTasks, selectIssuesById], listUnlinkedTasks);
 
-const selectTasksByIssueId = createAppSelector(
-  [selectTasks],
-  createMemoizedGrouping((task: Task) => task.issueId),
-);
+const selectTasksByIssueId = createAppSelector([selectTasks], (tasks) => groupByKey(tasks, (task) => task.issueId));
 
 /** The issue's tasks of every status, unordered. */
 export function selectIssueTasks(state: RootState, issueId: string): readonly Task[] {
