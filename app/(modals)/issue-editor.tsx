@@ -2,9 +2,9 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
 import { IssueEditor } from "../../src/components/issues/editor/IssueEditor";
-import type { IssueEditorProps } from "../../src/components/issues/editor/useIssueForm";
+import type { IssueEditorParams } from "../../src/hooks/routeMap";
 
 export default function IssueEditorRoute(): ReactElement {
-  const { id, parentId, fromTaskId, field } = useLocalSearchParams<IssueEditorProps>();
+  const { id, parentId, fromTaskId, field } = useLocalSearchParams<IssueEditorParams>();
   return <IssueEditor key={id} id={id} parentId={parentId} fromTaskId={fromTaskId} field={field} />;
 }

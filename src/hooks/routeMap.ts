@@ -16,7 +16,7 @@ export const ONBOARDING_ROUTE_NAME = "onboarding";
 /** Puts the tabs below a screen that a deep link opens, so that Back has a destination. */
 export const ROOT_LAYOUT_SETTINGS = { anchor: TABS_GROUP };
 
-/** The screens that take no parameters and are not tabs. */
+/** The screens that have a fixed URL and are not tabs. */
 export type ScreenPath =
   | "/search"
   | "/settings"
@@ -24,12 +24,12 @@ export type ScreenPath =
   | "/dropped"
   | "/completed"
   | "/weekly-review"
-  | "/onboarding"
+  | "/onboarding?replay=true"
   | "/paste-list"
   | `/account/${string}`;
 
-/** With no parameter, the editor creates a root issue. */
-export type IssueEditorParams = { id?: string; parentId?: string; fromTaskId?: string };
+/** With no parameter, the editor creates a root issue. `field` is the field that takes the focus. */
+export type IssueEditorParams = { id?: string; parentId?: string; fromTaskId?: string; field?: "hypothesis" };
 
 /** With no parameter, the editor creates an unlinked task. */
 export type TaskEditorParams = { id?: string; issueId?: string; today?: "true"; field?: "note" };

@@ -1,8 +1,8 @@
 import { usePreventRemove } from "expo-router/react-navigation";
 
+import { useUnloadConfirmation } from "../../hooks/useUnloadConfirmation";
 import { useBrowserBack } from "../overlay/useBrowserBack";
 import { useToast } from "../overlay/useToast";
-import { useUnloadConfirmation } from "./useUnloadConfirmation";
 
 /** While `isEnabled`, keeps the current route open and answers each attempt to leave it with `message`. */
 export function useDismissalGuard(isEnabled: boolean, message: string): void {

@@ -11,7 +11,7 @@ import { pickBackup } from "./pickBackup";
 
 interface BackupImport {
   isBusy: boolean;
-  /** The outcome of the last attempt. Null if it was cancelled or has not ended. */
+  /** The outcome of the last attempt. Null if it was canceled or has not ended. */
   outcome: ImportOutcome | null;
   /** Opens the file picker, and then the preview of a valid file. */
   startImport: () => void;

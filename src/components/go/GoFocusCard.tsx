@@ -30,7 +30,7 @@ function FocusCardRow({ title, caption, isInFocus, onPress }: FocusCardRowProps)
   const { isLargeText } = useTheme();
   return (
     <PressableSurface
-      aria-label={t("tasks.row.titleWithCaption", { title, caption })}
+      aria-label={[title, caption].join(t("common.labelSeparator"))}
       onPress={onPress}
       style={styles.row}
     >

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import type { Issue } from "../../core/records";
 import { useAppDispatch } from "../../hooks/useAppStore";
 import { reopenIssue, restoreIssue } from "../../state/issueThunks";
+import { useCopyText } from "../overlay/useCopyText";
 import { Banner } from "../ui/Banner";
-import { useCopyText } from "./useCopyText";
 
 interface ConclusionConflictBannerProps {
   /** Undefined if the issue was deleted. */

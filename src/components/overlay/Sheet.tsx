@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { useUnloadConfirmation } from "../account/useUnloadConfirmation";
+import { useUnloadConfirmation } from "../../hooks/useUnloadConfirmation";
 import { SheetLayout, type SheetLayoutProps } from "./SheetLayout";
 import { useDiscardConfirmation } from "./useConfirmation";
 

@@ -29,7 +29,7 @@ export interface ToastEntry extends ToastOptions {
   expiresAt: number;
 }
 
-export interface OverlayState {
+interface OverlayState {
   nextId: number;
   /** In stacking order, topmost last. */
   overlays: OverlayEntry[];

@@ -2,7 +2,7 @@ import { router, useIsFocused, useNavigation, type Href } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useContext, useMemo, useRef } from "react";
 
-import { useUnloadConfirmation } from "../account/useUnloadConfirmation";
+import { useUnloadConfirmation } from "../../hooks/useUnloadConfirmation";
 import { OverlayStateContext } from "./overlayContexts";
 import { getOpenOverlays, getTopHostId } from "./overlayState";
 import { useBrowserBack } from "./useBrowserBack";

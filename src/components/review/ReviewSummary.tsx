@@ -1,31 +1,29 @@
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
 import { useDateFormats } from "../../hooks/useDateFormats";
-import { createStylesHook } from "../../hooks/useStyles";
 import { selectFocusIssueIds, selectNextFocusIssueIds } from "../../state/focusSelectors";
 import { setCurrentFocus } from "../../state/issueThunks";
 import { selectWeeklyReviews } from "../../state/recordSelectors";
 import { selectNextFocusWeekStart } from "../../state/reviewSelectors";
-import { RADII, SPACING } from "../../theme/metrics";
+import { SPACING } from "../../theme/metrics";
 import { useChangeFeedback } from "../changes/useChangeFeedback";
+import { useScreenKeys } from "../overlay/useScreenKeys";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
+import { CircledIcon } from "../ui/CircledIcon";
 import { FooterBar } from "../ui/FooterBar";
-import { Icon } from "../ui/Icon";
 import { ScreenFrame } from "../ui/ScreenFrame";
 import { ScrollBody } from "../ui/ScrollBody";
 import { FocusQuestion } from "./FocusQuestion";
-import { useReviewKeys } from "./useReviewKeys";
 import { useTextFocus } from "./useTextFocus";
 
 export function ReviewSummary({ reviewId }: { reviewId: string }): ReactElement {
-  const styles = useStyles();
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { openTab } = useAppNavigation();
@@ -45,15 +43,13 @@ export function ReviewSummary({ reviewId }: { reviewId: string }): ReactElement 
     showResult(dispatch(setCurrentFocus(nextFocusIssueIds)), { message: t("review.summary.usedThisWeek") });
   }
 
-  useReviewKeys({ onDismiss: closeSummary, onSubmit: closeSummary });
+  useScreenKeys({ onDismiss: closeSummary, onSubmit: closeSummary });
 
   return (
     <ScreenFrame>
       <ScrollBody style={styles.body}>
         <View style={styles.heading}>
-          <View style={styles.iconBackground}>
-            <Icon icon={CalendarCheck} size={44} color="accentText" strokeWidth={1.25} maxScale={1.25} />
-          </View>
+          <CircledIcon icon={CalendarCheck} />
           <AppText ref={titleRef} variant="title" align="center" headingLevel={1}>
             {t("review.summary.title")}
           </AppText>
@@ -85,19 +81,9 @@ export function ReviewSummary({ reviewId }: { reviewId: string }): ReactElement 
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const styles = StyleSheet.create({
   body: { justifyContent: "center", gap: SPACING.xxxl, paddingTop: SPACING.xxl },
   heading: { gap: SPACING.xs },
-  iconBackground: {
-    width: 96,
-    height: 96,
-    alignSelf: "center",
-    alignItems: "center",
-    justifyContent: "center",
-    marginBottom: SPACING.lg,
-    borderRadius: RADII.pill,
-    backgroundColor: colors.accentBackground,
-  },
   card: { gap: SPACING.sm },
   cardButton: { marginTop: SPACING.sm },
-}));
+});

@@ -8,6 +8,7 @@ import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
 import { reviewDraftChanged } from "../../state/reviewDraftSlice";
 import { startOrResumeReview } from "../../state/reviewThunks";
+import { useScreenKeys } from "../overlay/useScreenKeys";
 import { Button } from "../ui/Button";
 import { FooterBar } from "../ui/FooterBar";
 import { ScreenFrame } from "../ui/ScreenFrame";
@@ -16,7 +17,6 @@ import { FocusStep } from "./FocusStep";
 import { OpenIssuesStep } from "./OpenIssuesStep";
 import { UnlinkedTasksStep } from "./UnlinkedTasksStep";
 import { useFinishReview } from "./useFinishReview";
-import { useReviewKeys } from "./useReviewKeys";
 import { WizardHeader } from "./WizardHeader";
 
 const STEP_COMPONENTS: Record<ReviewStep, () => ReactElement> = {
@@ -50,7 +50,7 @@ export function ReviewWizard({ onFinished }: { onFinished: (reviewId: string) =>
   }
 
   useFocusEffect(useCallback(() => dispatch(startOrResumeReview()), [dispatch]));
-  useReviewKeys({ onDismiss: closeWizard, onSubmit: advanceStep });
+  useScreenKeys({ onDismiss: closeWizard, onSubmit: advanceStep });
 
   return (
     <ScreenFrame header={<WizardHeader step={step} onClose={closeWizard} />}>

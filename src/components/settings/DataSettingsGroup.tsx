@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import BookOpen from "lucide-react-native/icons/book-open";
 import Download from "lucide-react-native/icons/download";
@@ -46,7 +45,7 @@ export function DataSettingsGroup(): ReactElement {
       <GroupedRow
         icon={BookOpen}
         label={t("settings.replayGuide")}
-        onPress={() => router.navigate("/onboarding?replay=true")}
+        onPress={() => openScreen("/onboarding?replay=true")}
       />
       {hasExample && (
         <GroupedRow

@@ -7,9 +7,9 @@ import type { AppStore } from "../../state/store";
 import { AppLoader } from "../launch/AppLoader";
 import { RenderErrorBoundary } from "../launch/RenderErrorBoundary";
 import { OverlayHost } from "../overlay/OverlayHost";
+import { AppBannerLayout } from "./AppBannerLayout";
 import { PreferencesProvider } from "./PreferencesProvider";
 import { RootStack } from "./RootStack";
-import { SaveFailureLayout } from "./SaveFailureLayout";
 import { QuickAddProvider } from "./useQuickAdd";
 
 /** The whole app, given its store. expo-router supplies the `SafeAreaProvider`. */
@@ -23,9 +23,9 @@ export function AppRoot({ store }: { store: AppStore }): ReactElement {
               <RenderErrorBoundary>
                 <QuickAddProvider>
                   <OverlayHost>
-                    <SaveFailureLayout>
+                    <AppBannerLayout>
                       <RootStack />
-                    </SaveFailureLayout>
+                    </AppBannerLayout>
                   </OverlayHost>
                 </QuickAddProvider>
               </RenderErrorBoundary>

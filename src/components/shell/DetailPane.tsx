@@ -1,11 +1,9 @@
-import { useIsFocused } from "expo-router";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAppNavigation } from "../../hooks/useAppNavigation";
-import { useDialogKeys } from "../overlay/useDialogKeys";
-import { useIsOverlayOpen } from "../overlay/useOverlay";
+import { useScreenKeys } from "../overlay/useScreenKeys";
 import { BackBar } from "../ui/BackBar";
 import { IconButton } from "../ui/IconButton";
 import { ScreenFrame } from "../ui/ScreenFrame";
@@ -21,9 +19,7 @@ interface DetailPaneProps {
 export function DetailPane({ actions, children }: DetailPaneProps): ReactElement {
   const { t } = useTranslation();
   const { closeIssue } = useAppNavigation();
-  const isFocused = useIsFocused();
-  const isOverlayOpen = useIsOverlayOpen();
-  useDialogKeys({ isEnabled: isFocused && !isOverlayOpen, onDismiss: closeIssue });
+  useScreenKeys({ onDismiss: closeIssue });
 
   const barActions = (
     <>

@@ -15,11 +15,11 @@ import { restoreConflictCopy } from "../../state/sync/conflictCopyThunks";
 import { undoConflictCopyRestore } from "../../state/sync/conflictCopyUndoThunks";
 import { SPACING } from "../../theme/metrics";
 import { useChangeFeedback } from "../changes/useChangeFeedback";
-import { useCopyText } from "../issues/useCopyText";
 import { useConfirmation } from "../overlay/useConfirmation";
+import { useCopyText } from "../overlay/useCopyText";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
-import { Chip } from "../ui/Chip";
+import { RowChip } from "../ui/RowChip";
 
 function ConflictCopyActions({ copy, currentText }: { copy: ConflictCopy; currentText: string | null }): ReactElement {
   const { t } = useTranslation();
@@ -28,10 +28,6 @@ function ConflictCopyActions({ copy, currentText }: { copy: ConflictCopy; curren
   const copyText = useCopyText();
   const { showResult } = useChangeFeedback();
   const { requestConfirmation } = useConfirmation();
-
-  function getLabelProps(label: string): { label: string; "aria-label": string } {
-    return { label, "aria-label": t("common.labeledValue", { label, value: copy.text }) };
-  }
 
   function restoreCopy(): void {
     // Undo is offered whenever the restore overwrites text.
@@ -55,9 +51,21 @@ function ConflictCopyActions({ copy, currentText }: { copy: ConflictCopy; curren
 
   return (
     <View style={styles.actions}>
-      <Chip {...getLabelProps(t("common.restore"))} icon={RotateCcw} color="accentText" onPress={restoreCopy} />
-      <Chip {...getLabelProps(t("common.copy"))} icon={Copy} onPress={() => void copyText(copy.text)} />
-      <Chip {...getLabelProps(t("common.discard"))} variant="plain" color="danger" onPress={() => void discardCopy()} />
+      <RowChip
+        rowTitle={copy.text}
+        label={t("common.restore")}
+        icon={RotateCcw}
+        color="accentText"
+        onPress={restoreCopy}
+      />
+      <RowChip rowTitle={copy.text} label={t("common.copy")} icon={Copy} onPress={() => void copyText(copy.text)} />
+      <RowChip
+        rowTitle={copy.text}
+        label={t("common.discard")}
+        variant="plain"
+        color="danger"
+        onPress={() => void discardCopy()}
+      />
     </View>
   );
 }

@@ -85,7 +85,7 @@ export function TaskRowFrame({ row, isMuted = false, caption, badge, children }:
             <PressableSurface
               {...menuProps}
               {...mainControlProps}
-              aria-label={caption ? t("tasks.row.titleWithCaption", { title, caption: caption.text }) : title}
+              aria-label={caption ? [title, caption.text].join(t("common.labelSeparator")) : title}
               feedback="dim"
               onPress={actions.openEditor}
               style={[styles.title, !!children && styles.titleAboveControls]}

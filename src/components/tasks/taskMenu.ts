@@ -1,7 +1,5 @@
 import type { TFunction } from "i18next";
 import Archive from "lucide-react-native/icons/archive";
-import ArrowDown from "lucide-react-native/icons/arrow-down";
-import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Check from "lucide-react-native/icons/check";
 import Lightbulb from "lucide-react-native/icons/lightbulb";
 import Link from "lucide-react-native/icons/link";
@@ -12,8 +10,9 @@ import Trash from "lucide-react-native/icons/trash";
 import type { Issue, Task } from "../../core/records";
 import type { ShortcutHints } from "../keyboard/shortcutHints";
 import type { MenuItem, MenuOptions } from "../overlay/menuTypes";
+import { createMoveItems, type MoveActions } from "../overlay/moveMenuItems";
 
-export interface TaskRowActions {
+export interface TaskRowActions extends MoveActions {
   toggleDone: () => void;
   toggleToday: () => void;
   dropTask: () => void;
@@ -21,9 +20,6 @@ export interface TaskRowActions {
   openEditor: () => void;
   editFinding: () => void;
   openLinkPicker: () => void;
-  /** Null if the list has no manual order, or no row of equal rank in that direction. */
-  moveUp: (() => void) | null;
-  moveDown: (() => void) | null;
 }
 
 export interface TaskMenuContext {
@@ -43,12 +39,7 @@ function createOpenTaskItems(
     { label: t("tasks.menu.complete"), icon: Check, shortcutHint: hints.toggleDone, onSelect: actions.toggleDone },
     { label: todayLabel, icon: Sun, shortcutHint: hints.toggleToday, onSelect: actions.toggleToday },
     { label: linkLabel, icon: Link, onSelect: actions.openLinkPicker },
-    ...(actions.moveUp
-      ? [{ label: t("tasks.menu.moveUp"), icon: ArrowUp, shortcutHint: hints.moveUp, onSelect: actions.moveUp }]
-      : []),
-    ...(actions.moveDown
-      ? [{ label: t("tasks.menu.moveDown"), icon: ArrowDown, shortcutHint: hints.moveDown, onSelect: actions.moveDown }]
-      : []),
+    ...createMoveItems(t, actions, hints),
     {
       label: t(issue ? "common.drop" : "tasks.letGo"),
       icon: Archive,

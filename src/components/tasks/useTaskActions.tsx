@@ -46,7 +46,7 @@ export function useTaskActions(): TaskActions {
     const getTitle = (taskId: string): string => selectTask(store.getState(), taskId)?.title ?? "";
     const findIssueId = (taskId: string): string | undefined => selectLinkedIssue(store.getState(), taskId)?.id;
 
-    function runChange(thunk: AppThunk<CommitResult>, successToast?: ToastOptions): CommitResult {
+    function commitChange(thunk: AppThunk<CommitResult>, successToast?: ToastOptions): CommitResult {
       const result = store.dispatch(thunk);
       showResult(result, successToast);
       if (result.ok && result.changePromptIssueId) {
@@ -57,10 +57,10 @@ export function useTaskActions(): TaskActions {
 
     function setIssue(taskId: string, issueId: string | null, onLinked?: (issueId: string) => void): void {
       if (issueId === null) {
-        runChange(taskThunks.updateTask(taskId, { issueId }), { message: t("tasks.toast.unlinked") });
+        commitChange(taskThunks.updateTask(taskId, { issueId }), { message: t("tasks.toast.unlinked") });
       } else if (issueId !== findIssueId(taskId)) {
         const message = t("tasks.toast.linked", { question: selectIssue(store.getState(), issueId)?.question ?? "" });
-        if (runChange(taskThunks.linkTask(taskId, issueId), { message }).ok) {
+        if (commitChange(taskThunks.linkTask(taskId, issueId), { message }).ok) {
           onLinked?.(issueId);
         }
       }
@@ -73,7 +73,7 @@ export function useTaskActions(): TaskActions {
           // The toast can be shown above another task's editor, whose draft `openTaskEditor` would replace.
           onPress: () => router.push({ pathname: "/task-editor", params: { id: taskId, field: "note" } }),
         };
-        const result = runChange(taskThunks.completeTask(taskId), {
+        const result = commitChange(taskThunks.completeTask(taskId), {
           message: t("tasks.toast.completed", { title: getTitle(taskId) }),
           actions: findIssueId(taskId) ? [findingAction] : [],
         });
@@ -84,20 +84,22 @@ export function useTaskActions(): TaskActions {
       },
       reopenTask: (taskId, today) => {
         const message = t("tasks.toast.reopened", { title: getTitle(taskId) });
-        return runChange(taskThunks.reopenTask(taskId, today), { message });
+        return commitChange(taskThunks.reopenTask(taskId, today), { message });
       },
       toggleToday: (taskId) => {
         const today = !selectTask(store.getState(), taskId)?.today;
         const message = t(today ? "tasks.toast.addedToToday" : "tasks.toast.removedFromToday");
-        return runChange(taskThunks.updateTask(taskId, { today }), { message });
+        return commitChange(taskThunks.updateTask(taskId, { today }), { message });
       },
       dropTask: (taskId) => {
         const messageKey = findIssueId(taskId) ? "tasks.toast.dropped" : "tasks.toast.letGo";
-        return runChange(taskThunks.dropTask(taskId), { message: t(messageKey, { title: getTitle(taskId) }) });
+        return commitChange(taskThunks.dropTask(taskId), { message: t(messageKey, { title: getTitle(taskId) }) });
       },
       restoreTask: (taskId) =>
-        runChange(taskThunks.restoreTask(taskId), { message: t("tasks.toast.restored", { title: getTitle(taskId) }) }),
-      moveTask: (taskId, direction, listKind) => runChange(taskThunks.moveTask(taskId, direction, listKind)),
+        commitChange(taskThunks.restoreTask(taskId), {
+          message: t("tasks.toast.restored", { title: getTitle(taskId) }),
+        }),
+      moveTask: (taskId, direction, listKind) => commitChange(taskThunks.moveTask(taskId, direction, listKind)),
       openLinkPicker: (taskId, onLinked) =>
         openOverlay(
           <IssuePickerSheet
@@ -115,7 +117,7 @@ export function useTaskActions(): TaskActions {
           confirmLabel: t("common.delete"),
           tone: "danger",
         });
-        return isConfirmed ? runChange(taskThunks.deleteTask(taskId), { message: t("tasks.toast.deleted") }) : null;
+        return isConfirmed ? commitChange(taskThunks.deleteTask(taskId), { message: t("tasks.toast.deleted") }) : null;
       },
     };
   }, [t, store, showResult, openOverlay, requestConfirmation, openIssueEditor]);

@@ -3,10 +3,10 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { createStylesHook } from "../../hooks/useStyles";
-import { RADII, SPACING } from "../../theme/metrics";
+import { SPACING } from "../../theme/metrics";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
-import { Icon } from "./Icon";
+import { CircledIcon } from "./CircledIcon";
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -22,9 +22,7 @@ export function EmptyState({ icon, title, message, action, headingLevel = 2 }: E
   const styles = useStyles();
   return (
     <View style={styles.container}>
-      <View style={styles.iconBackground}>
-        <Icon icon={icon} size={44} color="accentText" strokeWidth={1.25} maxScale={1.25} />
-      </View>
+      <CircledIcon icon={icon} />
       <AppText variant="subheading" align="center" headingLevel={headingLevel} style={styles.text}>
         {title}
       </AppText>
@@ -38,17 +36,8 @@ export function EmptyState({ icon, title, message, action, headingLevel = 2 }: E
   );
 }
 
-const useStyles = createStylesHook(({ colors, fontScale }) => ({
+const useStyles = createStylesHook(({ fontScale }) => ({
   container: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 6, paddingVertical: SPACING.xxxl },
-  iconBackground: {
-    width: 96,
-    height: 96,
-    alignItems: "center",
-    justifyContent: "center",
-    marginBottom: SPACING.lg,
-    borderRadius: RADII.pill,
-    backgroundColor: colors.accentBackground,
-  },
   text: { maxWidth: 320 * fontScale },
   action: { marginTop: SPACING.xl },
 }));

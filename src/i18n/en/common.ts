@@ -7,6 +7,10 @@ export const common = {
   close: "Close",
   confirm: "Confirm",
   copy: "Copy",
+  copied: "Copied",
+  copyFailed: "Couldn’t copy. Select the text and copy it instead.",
+  moveUp: "Move up",
+  moveDown: "Move down",
   delete: "Delete",
   discard: "Discard",
   done: "Done",
@@ -20,6 +24,7 @@ export const common = {
   save: "Save",
   undo: "Undo",
   labeledValue: "{{label}}: {{value}}",
+  labelSeparator: ", ",
   possiblyDeleted: "It may have been deleted.",
   recordType: {
     issue: "Issue",

@@ -14,8 +14,6 @@ export const issues = {
     answer: "Mark answered",
     reopen: "Reopen",
     removeFocus: "Remove from focus",
-    moveUp: "Move up",
-    moveDown: "Move down",
     collapse: "Hide sub-issues",
     expand: "Show sub-issues",
   },
@@ -27,8 +25,6 @@ export const issues = {
     dropped: "Dropped “{{question}}”",
     restored: "Restored “{{question}}”",
     deleted: "Issue deleted",
-    copied: "Copied",
-    copyFailed: "Couldn’t copy. Select the text and copy it instead.",
   },
   deletion: {
     title: "Delete this issue?",
@@ -52,7 +48,6 @@ export const issues = {
     subIssueCount_other: "{{count}} sub-issues",
     noOpenTask: "No next move",
     underParent: "Under “{{question}}”",
-    labelSeparator: ", ",
     openEmpty: {
       title: "What’s your real question?",
       message: "Write down one whose answer would change what you do.",

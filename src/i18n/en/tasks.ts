@@ -6,7 +6,6 @@ export const tasks = {
     markDone: "Mark done: {{title}}",
     markDoneForQuestion: "Mark done: {{title}}, for question {{question}}",
     add: "Add next to: {{title}}",
-    titleWithCaption: "{{title}}, {{caption}}",
     notToday: "Not today",
   },
   menu: {
@@ -17,8 +16,6 @@ export const tasks = {
     changeQuestion: "Move to another question",
     addFinding: "Add finding",
     editFinding: "Edit finding",
-    moveUp: "Move up",
-    moveDown: "Move down",
   },
   toast: {
     completed: "Done: “{{title}}”",

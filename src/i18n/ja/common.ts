@@ -10,6 +10,10 @@ export const common: Translation<typeof english> = {
   close: "閉じる",
   confirm: "確定",
   copy: "コピー",
+  copied: "コピーしました",
+  copyFailed: "コピーできませんでした。テキストを選択してコピーしてください。",
+  moveUp: "上へ移動",
+  moveDown: "下へ移動",
   delete: "削除",
   discard: "破棄",
   done: "完了",
@@ -23,6 +27,7 @@ export const common: Translation<typeof english> = {
   save: "保存",
   undo: "元に戻す",
   labeledValue: "{{label}}：{{value}}",
+  labelSeparator: "、",
   possiblyDeleted: "削除された可能性があります。",
   recordType: {
     issue: "イシュー",

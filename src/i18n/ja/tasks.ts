@@ -9,7 +9,6 @@ export const tasks: Translation<typeof english> = {
     markDone: "完了にする：{{title}}",
     markDoneForQuestion: "完了にする：{{title}}、問い「{{question}}」",
     add: "「{{title}}」の並びに追加",
-    titleWithCaption: "{{title}}、{{caption}}",
     notToday: "今日から外す",
   },
   menu: {
@@ -20,8 +19,6 @@ export const tasks: Translation<typeof english> = {
     changeQuestion: "別の問いにつなげる",
     addFinding: "わかったことを書く",
     editFinding: "わかったことを編集",
-    moveUp: "上へ移動",
-    moveDown: "下へ移動",
   },
   toast: {
     completed: "「{{title}}」を完了しました",

@@ -6,7 +6,6 @@ import type { Issue } from "../../../core/records";
 import { useAppNavigation } from "../../../hooks/useAppNavigation";
 import { AppText } from "../../ui/AppText";
 import { Card } from "../../ui/Card";
-import type { IssueEditorProps } from "../editor/useIssueForm";
 
 /** The hypothesis and conclusion cards. A hypothesis that became the conclusion unchanged is shown once. */
 export function IssueStatements({ issue }: { issue: Issue }): ReactElement {
@@ -15,7 +14,6 @@ export function IssueStatements({ issue }: { issue: Issue }): ReactElement {
   const { hypothesis, conclusion } = issue;
   const isAnswered = isConclusionCurrent(issue);
   const isHypothesisConfirmed = isAnswered && hypothesis === conclusion;
-  const editorParams: IssueEditorProps = { id: issue.id, field: "hypothesis" };
 
   return (
     <>
@@ -33,7 +31,7 @@ export function IssueStatements({ issue }: { issue: Issue }): ReactElement {
         <Card
           stripColor="hypothesis"
           label={t("common.fieldName.hypothesis")}
-          onPress={() => openIssueEditor(editorParams)}
+          onPress={() => openIssueEditor({ id: issue.id, field: "hypothesis" })}
         >
           <AppText color="mutedText">{t("issues.detail.addHypothesis")}</AppText>
         </Card>

@@ -4,15 +4,16 @@ import { Controller, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { endsWithQuestionMark, findLengthError, getTextLength, TEXT_LIMITS } from "../../../core/text";
+import type { IssueEditorParams } from "../../../hooks/routeMap";
 import { ModalScreen } from "../../overlay/ModalScreen";
 import { Banner } from "../../ui/Banner";
 import { FormTextField } from "../../ui/FormTextField";
 import { LeverageStepper } from "../../ui/LeverageStepper";
 import { IssueNotFound } from "../IssueNotFound";
 import { ParentField } from "./ParentField";
-import { useIssueForm, type IssueEditorProps } from "./useIssueForm";
+import { useIssueForm } from "./useIssueForm";
 
-export function IssueEditor({ field: focusedField, ...params }: IssueEditorProps): ReactElement {
+export function IssueEditor({ field: focusedField, ...params }: IssueEditorParams): ReactElement {
   const { t } = useTranslation();
   const { form, isDeleted, saveIssue, closeScreen } = useIssueForm(params);
   const { control, setFocus } = form;

@@ -16,11 +16,6 @@ import type { RootState } from "../../../state/rootState";
 import { useChangeFeedback } from "../../changes/useChangeFeedback";
 import { useModalScreen } from "../../overlay/useModalScreen";
 
-export type IssueEditorProps = IssueEditorParams & {
-  /** The field that takes the focus in place of the question. */
-  field?: "hypothesis";
-};
-
 interface IssueForm {
   form: UseFormReturn<IssueInput>;
   /** True if a sync deleted the edited issue. Saving then creates a new one. */

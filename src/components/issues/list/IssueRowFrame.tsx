@@ -55,7 +55,7 @@ export function IssueRowFrame({
     <View>
       <PressableSurface
         {...controlProps}
-        aria-label={labelParts.join(t("issues.list.labelSeparator"))}
+        aria-label={labelParts.join(t("common.labelSeparator"))}
         aria-current={isDisplayed}
         feedback={isDisplayed ? "dim" : "highlight"}
         onPress={actions.openIssue}

@@ -1,7 +1,5 @@
 import type { TFunction } from "i18next";
 import Archive from "lucide-react-native/icons/archive";
-import ArrowDown from "lucide-react-native/icons/arrow-down";
-import ArrowUp from "lucide-react-native/icons/arrow-up";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Pencil from "lucide-react-native/icons/pencil";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
@@ -11,6 +9,7 @@ import Trash from "lucide-react-native/icons/trash";
 
 import type { ShortcutHints } from "../../keyboard/shortcutHints";
 import type { MenuItem, MenuOptions } from "../../overlay/menuTypes";
+import { createMoveItems } from "../../overlay/moveMenuItems";
 import type { IssueRowModel } from "./useIssueRow";
 
 function createStatusItems(t: TFunction, { issue, isInFocus, actions }: IssueRowModel): MenuItem[] {
@@ -26,27 +25,13 @@ function createStatusItems(t: TFunction, { issue, isInFocus, actions }: IssueRow
 }
 
 export function createIssueRowMenu(t: TFunction, row: IssueRowModel, hints: ShortcutHints): MenuOptions {
-  const { issue, canMoveUp, canMoveDown, actions } = row;
-  const items = [...createStatusItems(t, row), { label: t("common.edit"), icon: Pencil, onSelect: actions.openEditor }];
-  if (canMoveUp) {
-    items.push({
-      label: t("issues.actions.moveUp"),
-      icon: ArrowUp,
-      shortcutHint: hints.moveUp,
-      onSelect: () => actions.moveIssue("up"),
-    });
-  }
-  if (canMoveDown) {
-    items.push({
-      label: t("issues.actions.moveDown"),
-      icon: ArrowDown,
-      shortcutHint: hints.moveDown,
-      onSelect: () => actions.moveIssue("down"),
-    });
-  }
-  items.push(
+  const { issue, actions } = row;
+  const items: MenuItem[] = [
+    ...createStatusItems(t, row),
+    { label: t("common.edit"), icon: Pencil, onSelect: actions.openEditor },
+    ...createMoveItems(t, actions, hints),
     { label: t("common.drop"), icon: Archive, shortcutHint: hints.drop, onSelect: actions.dropIssue },
     { label: t("common.delete"), icon: Trash, tone: "danger", onSelect: actions.deleteIssue },
-  );
+  ];
   return { title: issue.question, items };
 }

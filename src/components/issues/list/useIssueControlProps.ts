@@ -9,14 +9,14 @@ import type { IssueRowModel } from "./useIssueRow";
 /** Returns the props that give an issue's button its row menu and its keys. */
 export function useIssueControlProps(row: IssueRowModel): object {
   const { t } = useTranslation();
-  const { isCollapsed, canMoveUp, canMoveDown, actions } = row;
+  const { isCollapsed, actions } = row;
   const menuProps = useRowMenu(createIssueRowMenu(t, row, useShortcutHints()));
   const mainControlProps = useRowShortcuts({
     drop: actions.dropIssue,
     collapse: isCollapsed === false ? () => actions.setCollapsed(true) : null,
     expand: isCollapsed ? () => actions.setCollapsed(false) : null,
-    moveUp: canMoveUp ? () => actions.moveIssue("up") : null,
-    moveDown: canMoveDown ? () => actions.moveIssue("down") : null,
+    moveUp: actions.moveUp,
+    moveDown: actions.moveDown,
   });
   return { ...menuProps, ...mainControlProps };
 }

@@ -1,12 +1,12 @@
 import type { GestureResponderEvent } from "react-native";
 
-import type { MoveDirection } from "../../../core/manualOrder";
 import type { Issue } from "../../../core/records";
 import { useAppNavigation } from "../../../hooks/useAppNavigation";
 import { useAppDispatch, useAppSelector } from "../../../hooks/useAppStore";
 import { selectFocusIssueIds } from "../../../state/focusSelectors";
 import { selectIssue } from "../../../state/recordSelectors";
 import { issueCollapseChanged } from "../../../state/viewSlice";
+import type { MoveActions } from "../../overlay/moveMenuItems";
 import { useIssueActions } from "../useIssueActions";
 
 /** Primitives only, so that a memoized row renders only when its own values change. */
@@ -21,14 +21,13 @@ export interface IssueRowProps {
   canMoveDown?: boolean;
 }
 
-interface IssueRowActions {
+interface IssueRowActions extends MoveActions {
   openIssue: () => void;
   openEditor: () => void;
   openAddMenu: (event?: GestureResponderEvent) => void;
   openConclusionSheet: () => void;
   setCollapsed: (isCollapsed: boolean) => void;
   toggleFocus: () => void;
-  moveIssue: (direction: MoveDirection) => void;
   reopenIssue: () => void;
   dropIssue: () => void;
   deleteIssue: () => void;
@@ -42,7 +41,7 @@ export interface IssueRowModel extends IssueRowProps {
 
 /** Subscribes to a row's issue and binds its actions. Returns null if the issue was just deleted. */
 export function useIssueRow(props: IssueRowProps): IssueRowModel | null {
-  const { issueId, isDisplayed } = props;
+  const { issueId, isDisplayed, canMoveUp, canMoveDown } = props;
   const dispatch = useAppDispatch();
   const issue = useAppSelector((state) => selectIssue(state, issueId));
   const isInFocus = useAppSelector((state) => selectFocusIssueIds(state).includes(issueId));
@@ -66,7 +65,8 @@ export function useIssueRow(props: IssueRowProps): IssueRowModel | null {
     openConclusionSheet: () => issueActions.openConclusionSheet(issueId),
     setCollapsed: (isCollapsed) => dispatch(issueCollapseChanged({ issueId, isCollapsed })),
     toggleFocus: () => issueActions.toggleFocus(issueId),
-    moveIssue: (direction) => issueActions.moveIssue(issueId, direction),
+    moveUp: canMoveUp ? () => issueActions.moveIssue(issueId, "up") : null,
+    moveDown: canMoveDown ? () => issueActions.moveIssue(issueId, "down") : null,
     reopenIssue: () => issueActions.reopenIssue(issueId),
     dropIssue: () => issueActions.dropIssue(issueId),
     deleteIssue: () => void deleteIssue(),

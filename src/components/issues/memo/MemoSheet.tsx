@@ -7,10 +7,10 @@ import { saveTextFile } from "../../../platform/files";
 import type { TextFile } from "../../../platform/textFile";
 import { RADII, SPACING } from "../../../theme/metrics";
 import { Sheet } from "../../overlay/Sheet";
+import { useCopyText } from "../../overlay/useCopyText";
 import { useCloseOverlay } from "../../overlay/useOverlay";
 import { AppText } from "../../ui/AppText";
 import { Button } from "../../ui/Button";
-import { useCopyText } from "../useCopyText";
 
 const MAX_PREVIEW_LINE_COUNT = 300;
 

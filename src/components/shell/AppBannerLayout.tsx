@@ -4,15 +4,15 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
+import { useUnloadConfirmation } from "../../hooks/useUnloadConfirmation";
 import { applyUpdate } from "../../platform/appUpdate";
 import { saveChanges } from "../../state/persistenceThunks";
-import { useUnloadConfirmation } from "../account/useUnloadConfirmation";
-import { AppBanner } from "../launch/AppBanner";
 import { useIsUpdateReady } from "../launch/useIsUpdateReady";
+import { AppBanner } from "./AppBanner";
 import { InsetOverride } from "./InsetOverride";
 
 /** Shows a banner above `children` while any change is not written to storage, or else while an update is ready. */
-export function SaveFailureLayout({ children }: { children: ReactNode }): ReactElement {
+export function AppBannerLayout({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const hasSaveFailed = useAppSelector((state) => state.persistence.hasSaveFailed);

@@ -1,7 +1,7 @@
 import { setStringAsync } from "expo-clipboard";
 import { useTranslation } from "react-i18next";
 
-import { useToast } from "../overlay/useToast";
+import { useToast } from "./useToast";
 
 /** Returns a function that copies `text` and resolves to true on success. A toast reports either result. */
 export function useCopyText(): (text: string) => Promise<boolean> {
@@ -9,7 +9,7 @@ export function useCopyText(): (text: string) => Promise<boolean> {
   const { showToast } = useToast();
   return async (text) => {
     const isCopied = await setStringAsync(text).catch(() => false);
-    showToast({ message: t(isCopied ? "issues.toast.copied" : "issues.toast.copyFailed") });
+    showToast({ message: t(isCopied ? "common.copied" : "common.copyFailed") });
     return isCopied;
   };
 }
