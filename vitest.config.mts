@@ -4,7 +4,7 @@ import { defineConfig } from "vitest/config";
 export default defineConfig({
   test: {
     projects: [
-      { test: { name: "app", include: ["{src,test}/**/*.test.ts"] } },
+      { test: { name: "app", include: ["{src,test}/**/*.test.ts"], testTimeout: 60_000 } },
       { test: { name: "server", include: ["{services,dev}/**/*.test.ts"], testTimeout: 60_000, hookTimeout: 60_000 } },
     ],
   },

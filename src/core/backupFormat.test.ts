@@ -107,11 +107,11 @@ describe("parseBackup", () => {
 });
 
 describe("findBackupError", () => {
-  it("accepts the output of serializeBackup", () => {
-    expect(findBackupError(serializeBackup({ exportedAt: TEST_NOW, records: [task] }))).toBeNull();
+  it("accepts the output of serializeBackup", async () => {
+    expect(await findBackupError(serializeBackup({ exportedAt: TEST_NOW, records: [task] }))).toBeNull();
   });
 
-  it("measures the size in UTF-8 bytes", () => {
-    expect(findBackupError("あ".repeat(MAX_BACKUP_BYTE_COUNT / 3 + 1))).toEqual({ kind: "tooLarge" });
-  }, 30_000);
+  it("measures the size in UTF-8 bytes", async () => {
+    expect(await findBackupError("あ".repeat(MAX_BACKUP_BYTE_COUNT / 3 + 1))).toEqual({ kind: "tooLarge" });
+  });
 });

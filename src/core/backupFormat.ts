@@ -123,11 +123,11 @@ export async function parseBackup(bytes: Uint8Array): Promise<ParseResult<Backup
 }
 
 /** Returns the error with which an import would refuse a file that holds `text`. */
-export function findBackupError(text: string): BackupError | null {
+export async function findBackupError(text: string): Promise<BackupError | null> {
   const bytes = new TextEncoder().encode(text);
   if (bytes.length > MAX_BACKUP_BYTE_COUNT) {
     return { kind: "tooLarge" };
   }
-  const result = parseBytes(bytes);
-  return result.ok ? addRecords(new Map(), result.backup.records) : result.error;
+  const result = await parseBackup(bytes);
+  return result.ok ? null : result.error;
 }

@@ -76,7 +76,7 @@ async function assertAfterEveryAction(assertInvariant) {
   await fc.assert(property, { seed: 20270112, numRuns: 100 });
 }
 
-describe("after any sequence of actions", { timeout: 60_000 }, () => {
+describe("after any sequence of actions", () => {
   it("every parentId chain ends within 3 levels, so there is no cycle", async () => {
     await assertAfterEveryAction(({ getState }) => {
       const getParentId = (issueId) => issueId && selectIssue(getState(), issueId).parentId;

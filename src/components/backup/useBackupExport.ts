@@ -26,7 +26,7 @@ export function useBackupExport(): () => Promise<void> {
   return async function exportBackup() {
     try {
       const file = dispatch(createBackupFile());
-      const importError = findBackupError(file.text);
+      const importError = await findBackupError(file.text);
       if (importError === null || (await confirmExport(importError))) {
         await saveTextFile({ ...file, mimeType: "application/json" });
       }
