@@ -57,7 +57,7 @@ const pricingIssue: SampleIssue = {
     {
       title: { en: "List accounts by team size", ja: "契約先を人数別に分ける" },
       note: { en: "A fifth of accounts have more than ten people.", ja: "11人以上のチームが全体の2割。" },
-      doneDaysAgo: 8,
+      doneDaysAgo: 1,
     },
   ],
   subIssues: [
@@ -94,7 +94,7 @@ const hiringIssue: SampleIssue = {
     {
       title: { en: "Tally the work that waited on design", ja: "デザイン待ちになった案件を数える" },
       note: { en: "Four features, about six days each.", ja: "4件。平均で6日止まっていた。" },
-      doneDaysAgo: 3,
+      doneDaysAgo: 1,
     },
   ],
 };

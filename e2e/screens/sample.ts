@@ -51,5 +51,5 @@ export function buildSample(language: Language): Sample {
 }
 
 export function repeatToLength(text: string, length: number): string {
-  return "".padEnd(length, text);
+  return "".padEnd(length, `${text} `).trimEnd();
 }

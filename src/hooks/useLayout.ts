@@ -11,11 +11,12 @@ interface WindowLayout {
   hasDetailPane: boolean;
   fontScale: number;
   isLargeText: boolean;
+  isExtraLargeText: boolean;
 }
 
 export function useLayout(): WindowLayout {
   const { width, height } = useWindowDimensions();
-  const { fontScale, isLargeText } = useTheme();
+  const { fontScale, isLargeText, isExtraLargeText } = useTheme();
   return {
     width,
     height,
@@ -23,5 +24,6 @@ export function useLayout(): WindowLayout {
     hasDetailPane: width >= BREAKPOINTS.detailPane,
     fontScale,
     isLargeText,
+    isExtraLargeText,
   };
 }

@@ -13,6 +13,8 @@ const CSS_TEXT_PROPERTIES = {
   // Japanese lines break between phrases, and never before a small kana.
   wordBreak: "auto-phrase",
   lineBreak: "strict",
+  // Avoids a single word on the last line.
+  textWrapStyle: "pretty",
 };
 
 export function createFontStyle(face: FontFace, metrics: TextMetrics, fontScale: number): TextStyle {

@@ -5,6 +5,7 @@ import { createFontStyle } from "./fontStyle";
 import { FONT_FACES, TYPE_SCALE, type TextVariant, type TextWeight } from "./typography";
 
 const LARGE_TEXT_FONT_SCALE = 1.5;
+const EXTRA_LARGE_TEXT_FONT_SCALE = 2.1;
 const MAX_ICON_SCALE = 2;
 
 export interface Theme {
@@ -15,6 +16,8 @@ export interface Theme {
   iconScale: number;
   /** True when the parts of a row must stack to fit. */
   isLargeText: boolean;
+  /** True when a line holds about one word, and pinned bars would leave no room for the content. */
+  isExtraLargeText: boolean;
   getTextStyle: (variant: TextVariant, weight?: TextWeight) => TextStyle;
   /** The rendered height of one line, for aligning an icon with the first line of a text. */
   getLineHeight: (variant: TextVariant) => number;
@@ -27,6 +30,7 @@ export function createTheme(scheme: ColorScheme, fontScale: number): Theme {
     fontScale,
     iconScale: Math.min((1 + fontScale) / 2, MAX_ICON_SCALE),
     isLargeText: fontScale >= LARGE_TEXT_FONT_SCALE,
+    isExtraLargeText: fontScale >= EXTRA_LARGE_TEXT_FONT_SCALE,
     getTextStyle: (variant, weight) => {
       const { faceName, ...metrics } = TYPE_SCALE[variant];
       return createFontStyle(FONT_FACES[weight ?? faceName], metrics, fontScale);

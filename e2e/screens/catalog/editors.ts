@@ -56,6 +56,17 @@ export function listEditorScenarios({ t, sample }: CatalogContext): Scenario[] {
       ],
     },
     {
+      name: "task-editor-finding",
+      path: "/",
+      states: [
+        {
+          name: "form",
+          steps: [(page) => page.getByRole("checkbox").first().click(), pressControl(t("tasks.menu.addFinding"))],
+          expectedText: t("tasks.editor.findingHint"),
+        },
+      ],
+    },
+    {
       name: "paste-list",
       path: "/paste-list",
       states: [

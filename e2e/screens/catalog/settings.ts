@@ -24,8 +24,13 @@ export function listSettingsScenarios({ t }: CatalogContext): Scenario[] {
           expectedText: t("settings.version"),
         },
         {
+          name: "shortcuts",
+          steps: [pressControl(t("desktop.shortcutList"))],
+          expectedText: t("desktop.groups.global"),
+        },
+        {
           name: "privacy",
-          steps: [pressControl(t("settings.privacy.title"))],
+          steps: [closeOverlay, pressControl(t("settings.privacy.title"))],
           expectedText: t("settings.privacy.summary"),
         },
         {

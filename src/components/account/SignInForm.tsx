@@ -98,9 +98,11 @@ export function SignInForm({ initialMode, sendRequest }: SignInFormProps): React
           />
         </GroupedList>
       )}
-      <AppText variant="caption" color="mutedText">
-        {t("account.storedData")}
-      </AppText>
+      {mode !== "resetPassword" && (
+        <AppText variant="caption" color="mutedText">
+          {t("account.storedData")}
+        </AppText>
+      )}
     </AccountFormScreen>
   );
 }

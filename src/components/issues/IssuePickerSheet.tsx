@@ -47,7 +47,7 @@ export function IssuePickerSheet({
   childIssueId,
 }: IssuePickerSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
+  const { isWide, isLargeText } = useLayout();
   const closeOverlay = useCloseOverlay();
   useEarlierToastRemoval();
   const [query, setQuery] = useState("");
@@ -95,7 +95,18 @@ export function IssuePickerSheet({
   }
 
   return (
-    <Sheet title={t(childIssueId === undefined ? "tasks.whatsTheQuestion" : "issues.parent")} isTall>
+    <Sheet
+      title={t(childIssueId === undefined ? "tasks.whatsTheQuestion" : "issues.parent")}
+      hasCompactTitle={isLargeText}
+      isTall
+    >
+      {taskTitle !== undefined && !isLargeText && (
+        <ContentColumn>
+          <AppText color="secondaryText" numberOfLines={1} style={styles.taskTitle}>
+            {taskTitle}
+          </AppText>
+        </ContentColumn>
+      )}
       {options.length > 0 && (
         <ContentColumn>
           <TextField
@@ -117,11 +128,6 @@ export function IssuePickerSheet({
         renderItem={renderOption}
         header={
           <>
-            {taskTitle !== undefined && (
-              <AppText variant="subtitle" color="secondaryText" numberOfLines={2} style={styles.taskTitle}>
-                {t("common.labeledValue", { label: t("common.recordType.task"), value: taskTitle })}
-              </AppText>
-            )}
             {onCreateIssue && (
               <Button
                 label={t("issues.picker.createIssue")}
@@ -149,6 +155,6 @@ export function IssuePickerSheet({
 }
 
 const styles = StyleSheet.create({
-  taskTitle: { marginBottom: SPACING.xs },
+  taskTitle: { marginTop: -SPACING.sm, marginBottom: SPACING.xs },
   createButton: { marginTop: SPACING.xs, marginBottom: SPACING.sm },
 });

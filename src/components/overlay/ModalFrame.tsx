@@ -17,7 +17,7 @@ const CARET_MARGIN = 56;
 
 export interface ModalFrameProps {
   header: ReactNode;
-  /** Pinned below the content and above the keyboard. */
+  /** Pinned below the content and above the keyboard. With extra large text, it and `header` scroll. */
   footer?: ReactNode;
   /** Takes the full height and neither scrolls nor pads, for content that has its own virtualized list. */
   isTall?: boolean;
@@ -41,18 +41,19 @@ function ModalFooter({ children }: { children: ReactNode }): ReactElement {
 /** Both layouts have the same element tree, so a resize keeps the state of `children`. */
 export function ModalFrame({ header, footer, isTall = false, children }: ModalFrameProps): ReactElement {
   const styles = useStyles();
-  const { isWide } = useLayout();
+  const { isWide, isExtraLargeText } = useLayout();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const dialogPadding = useDialogPadding();
   // The footer is the only view of a focused modal screen that declares a clearance.
   const { toastClearance: footerHeight } = useContext(OverlayStateContext);
   const safeAreaPadding = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
+  const areBarsPinned = isTall || !isExtraLargeText;
 
   return (
     <View style={[styles.fill, isWide && [styles.centered, dialogPadding]]}>
       {isWide && <Backdrop isDimmed onPress={leaveModalRoute} />}
       <View style={[styles.surface, isWide ? [styles.dialog, isTall && styles.tall] : [styles.fill, safeAreaPadding]]}>
-        {header}
+        {areBarsPinned && header}
         {isTall ? (
           <View style={styles.fill}>{children}</View>
         ) : (
@@ -62,10 +63,12 @@ export function ModalFrame({ header, footer, isTall = false, children }: ModalFr
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
+            {!areBarsPinned && <View style={styles.scrollingHeader}>{header}</View>}
             {children}
+            {!areBarsPinned && footer}
           </KeyboardAwareScrollView>
         )}
-        {footer ? <ModalFooter>{footer}</ModalFooter> : null}
+        {areBarsPinned && footer ? <ModalFooter>{footer}</ModalFooter> : null}
       </View>
     </View>
   );
@@ -84,6 +87,7 @@ const useStyles = createStylesHook(({ colors, iconScale }) => ({
   },
   tall: { height: 760 },
   content: { gap: SPACING.xl, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.md, paddingBottom: SPACING.xxl },
+  scrollingHeader: { marginHorizontal: -SCREEN_MARGIN, marginVertical: -SPACING.md },
   footer: {
     gap: 10,
     paddingHorizontal: SCREEN_MARGIN,

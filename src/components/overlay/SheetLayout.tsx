@@ -14,9 +14,6 @@ import { SheetScrollView } from "./SheetScrollView";
 import { useKeyboardHeight } from "./softKeyboard";
 import { useCloseOverlay } from "./useOverlay";
 
-/** Above this scale, pinned buttons would leave no room for the content, so they scroll with it. */
-const MAX_PINNED_FOOTER_FONT_SCALE = 2;
-
 export interface SheetLayoutProps extends SheetHeading {
   /** Takes the full height and does not scroll, for content that has its own virtualized list. */
   isTall?: boolean;
@@ -46,11 +43,11 @@ export function SheetLayout({
   children,
   ...heading
 }: SheetLayoutProps): ReactElement {
-  const { isWide, isLargeText, fontScale } = useLayout();
+  const { isWide, isLargeText, isExtraLargeText } = useLayout();
   const isKeyboardVisible = useKeyboardHeight() > 0;
   const closeOverlay = useCloseOverlay();
   const hasFooter = Boolean(primaryAction ?? cancelLabel ?? footer);
-  const isFooterTooTall = isKeyboardVisible ? isLargeText : fontScale > MAX_PINNED_FOOTER_FONT_SCALE;
+  const isFooterTooTall = isKeyboardVisible ? isLargeText : isExtraLargeText;
   const isFooterPinned = isTall || !isFooterTooTall;
 
   function cancelSheet(): void {

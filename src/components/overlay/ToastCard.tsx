@@ -89,7 +89,8 @@ const useStyles = createStylesHook(({ colors, fontScale }) => ({
     flexShrink: 1,
     flexBasis: 160 * fontScale,
     paddingHorizontal: SPACING.sm,
-    paddingVertical: 13,
+    // A browser draws the lines past `numberOfLines` into padding.
+    marginVertical: 13,
   },
   actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", maxWidth: "100%" },
   action: {

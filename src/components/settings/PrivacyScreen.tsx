@@ -4,7 +4,7 @@ import Smartphone from "lucide-react-native/icons/smartphone";
 import Trash from "lucide-react-native/icons/trash-2";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
 import { useTheme } from "../../hooks/useTheme";
 import { SPACING } from "../../theme/metrics";
@@ -21,30 +21,35 @@ const TOPICS = [
   { name: "deletion", icon: Trash },
 ] as const;
 
+/** The text contains no control, and Safari scrolls by keyboard only from a focused element. */
+const ARTICLE_TAB_INDEX = Platform.OS === "web" ? 0 : undefined;
+
 export function PrivacyScreen(): ReactElement {
   const { t } = useTranslation();
-  const { isLargeText } = useTheme();
+  const { colors, isLargeText } = useTheme();
 
   return (
     <SubScreen title={t("settings.privacy.title")}>
-      <Card stripColor="accent" label={t("settings.privacy.summaryLabel")}>
-        <AppText weight="medium" style={TEXT_WRAP_STYLES.filled}>
-          {t("settings.privacy.summary")}
-        </AppText>
-      </Card>
-      {TOPICS.map(({ name, icon }) => (
-        <View key={name} style={styles.topic}>
-          <View style={styles.heading}>
-            {!isLargeText && <Icon icon={icon} size={20} color="accentText" alignWith="body" />}
-            <AppText weight="semibold" headingLevel={2} style={styles.title}>
-              {t(`settings.privacy.${name}.title`)}
+      <View role="article" tabIndex={ARTICLE_TAB_INDEX} style={{ outlineColor: colors.accentText }}>
+        <Card stripColor="accent" label={t("settings.privacy.summaryLabel")}>
+          <AppText weight="medium" style={TEXT_WRAP_STYLES.filled}>
+            {t("settings.privacy.summary")}
+          </AppText>
+        </Card>
+        {TOPICS.map(({ name, icon }) => (
+          <View key={name} style={styles.topic}>
+            <View style={styles.heading}>
+              {!isLargeText && <Icon icon={icon} size={20} color="accentText" alignWith="body" />}
+              <AppText weight="semibold" headingLevel={2} style={styles.title}>
+                {t(`settings.privacy.${name}.title`)}
+              </AppText>
+            </View>
+            <AppText color="secondaryText" style={TEXT_WRAP_STYLES.filled}>
+              {t(`settings.privacy.${name}.text`)}
             </AppText>
           </View>
-          <AppText color="secondaryText" style={TEXT_WRAP_STYLES.filled}>
-            {t(`settings.privacy.${name}.text`)}
-          </AppText>
-        </View>
-      ))}
+        ))}
+      </View>
     </SubScreen>
   );
 }

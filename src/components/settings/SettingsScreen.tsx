@@ -23,9 +23,9 @@ export function SettingsScreen(): ReactElement {
     <SubScreen title={t("navigation.settings")}>
       <View style={styles.groups}>
         <GeneralSettingsGroup />
-        <KeyboardSettingsGroup />
         <SyncSettingsGroup />
         <DataSettingsGroup />
+        <KeyboardSettingsGroup />
         <GroupedList label={t("settings.about")}>
           <GroupedRow
             icon={ShieldCheck}

@@ -32,14 +32,17 @@ export function GroupedRow({
   ...surfaceProps
 }: GroupedRowProps): ReactElement {
   const { t } = useTranslation();
-  const { isLargeText } = useTheme();
+  const { isLargeText, isExtraLargeText } = useTheme();
   const labeledValue = value ? t("common.labeledValue", { label, value }) : undefined;
   const content = (
     <>
       {icon && !isLargeText && <Icon icon={icon} size={20} color={isDanger ? "danger" : "mutedText"} />}
       <View style={styles.body}>
         <View style={styles.labels}>
-          <AppText color={isDanger ? "danger" : "text"}>{label}</AppText>
+          {/* At 310%, "Appearance" in body text is wider than the row in a 320 pt window. */}
+          <AppText variant={isExtraLargeText ? "caption" : "body"} color={isDanger ? "danger" : "text"}>
+            {label}
+          </AppText>
           {!!caption && (
             <AppText variant="caption" color="mutedText">
               {caption}
@@ -47,7 +50,7 @@ export function GroupedRow({
           )}
         </View>
         {!!value && (
-          <AppText variant="subtitle" color="mutedText" style={styles.value}>
+          <AppText variant={isExtraLargeText ? "caption" : "subtitle"} color="mutedText" style={styles.value}>
             {value}
           </AppText>
         )}

@@ -50,13 +50,14 @@ export function PressableSurface({
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, scheme }) => ({
   // `outlineColor` also tints the browser's own ring, which a key press shows on a control that was clicked.
   surface: { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE, outlineColor: colors.accentText },
   focusRing: { outlineStyle: "solid", outlineWidth: 2 },
   highlightHovered: { backgroundColor: `${colors.controlBackground}99` },
   highlightPressed: { backgroundColor: colors.controlBackground },
-  dimHovered: { opacity: 0.92 },
+  // A lower opacity would take the contrast of a label below 4.5.
+  dimHovered: { filter: `brightness(${scheme === "dark" ? 1.12 : 0.97})` },
   dimPressed: { opacity: 0.7 },
   disabled: { opacity: 0.45 },
 }));

@@ -66,7 +66,7 @@ export const issues = {
     addSubIssue: "Add a sub-issue",
     dropped: {
       title: "You dropped this question",
-      message: "Until you restore it, any open tasks it has wait in Inbox.",
+      message: "Its open tasks wait in Inbox until you restore it.",
     },
     notFound: { title: "This issue isn’t here", action: "Go back" },
   },
@@ -77,11 +77,8 @@ export const issues = {
     questionHint: "Try it as a question, ending in “?”",
     hypothesisPlaceholder: "Your best guess so far",
     noParent: "None",
-    deleted: {
-      title: "This issue was deleted on another device",
-      message: "Your text is still here. You can save it as a new issue.",
-    },
-    saveAsNew: "Save as new",
+    deletedElsewhere: "This issue was deleted on another device. Your text is still here.",
+    saveAsNew: "Save as a new issue",
   },
   picker: {
     filter: "Filter questions",

@@ -56,10 +56,10 @@ export const sync = {
   },
   rejected: {
     title: "Rejected changes",
-    subtitle: "These stay on this device. Everything else keeps syncing.",
+    subtitle: "These stay here while the rest keeps syncing",
     emptyTitle: "No rejected changes",
     emptyMessage: "If the server turns down a change, it’s listed here with the reason.",
-    reason: "The server said: {{message}}",
+    reason: "The server said “{{message}}”",
     deleted: "Deleted item",
   },
 } as const;

@@ -77,11 +77,8 @@ export const issues: Translation<typeof english> = {
     questionHint: "「？」で終わる問いの形にしてみましょう",
     hypothesisPlaceholder: "いまの見立て",
     noParent: "なし",
-    deleted: {
-      title: "このイシューはほかの端末で削除されました",
-      message: "入力した内容は残っています。新しいイシューとして保存できます。",
-    },
-    saveAsNew: "新規保存",
+    deletedElsewhere: "このイシューはほかの端末で削除されました。入力した内容は残っています。",
+    saveAsNew: "新しいイシューとして保存",
   },
   picker: {
     filter: "問いを探す",

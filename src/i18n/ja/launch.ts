@@ -30,8 +30,8 @@ export const launch: Translation<typeof english> = {
     refused: "別のウィンドウに未保存の変更があります。空き容量を増やして、もう一度お試しください。",
   },
   update: {
-    title: "新しいバージョンがあります",
-    message: "きりのよいところで再読み込みしてください。",
-    reload: "再読み込み",
+    title: "更新があります",
+    message: "きりのよいところで更新してください。",
+    reload: "更新",
   },
 };

@@ -3,7 +3,7 @@ import type { Translation } from "../translation";
 
 export const review: Translation<typeof english> = {
   subtitle: "1週間を見直して、次の問いを選ぶ",
-  stepCounter: "ステップ {{number}} / {{total}}",
+  stepCounter: "ステップ {{number}}/{{total}}",
   thisWeek: "今週",
   nextWeek: "来週・{{dates}}",
   counts: "つなげたタスク {{linkedCount}}件・見送り {{droppedCount}}件",
@@ -14,7 +14,7 @@ export const review: Translation<typeof english> = {
     unlinkedTaskCount_other: "問いのないタスク {{count}}件",
     openIssueCount_one: "検証中の問い {{count}}件",
     openIssueCount_other: "検証中の問い {{count}}件",
-    progress: "ステップ {{number}} / {{total}}（{{date}}に開始）",
+    progress: "ステップ {{number}}/{{total}}（{{date}}に開始）",
     label: { notStarted: "週の振り返り", inProgress: "振り返りの途中", finished: "今週は振り返り済み" },
     action: { notStarted: "振り返りをはじめる", inProgress: "続きから再開", finished: "もう一度振り返る" },
   },

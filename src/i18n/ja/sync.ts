@@ -59,7 +59,7 @@ export const sync: Translation<typeof english> = {
   },
   rejected: {
     title: "同期できない変更",
-    subtitle: "これらはこの端末に残ります。ほかの変更は同期されます。",
+    subtitle: "この端末に残ります。ほかは同期されます",
     emptyTitle: "同期できない変更はありません",
     emptyMessage: "サーバーが受け付けなかった変更は、理由とともにここに表示されます。",
     reason: "サーバーの応答：{{message}}",

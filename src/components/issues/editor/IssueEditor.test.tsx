@@ -133,7 +133,7 @@ describe("an existing issue", () => {
     await enterText("Question", "Mine?");
     await receiveRecords(store, buildTombstone({ type: "issue", id: issue.id }));
 
-    await pressControl("Save as new");
+    await pressControl("Save as a new issue");
 
     expect(getIssues()).toMatchObject([{ question: "Mine?", hypothesis: "The price." }]);
     expect(getIssues()[0].id).not.toBe(issue.id);

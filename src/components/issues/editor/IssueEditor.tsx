@@ -39,14 +39,14 @@ export function IssueEditor({ field: focusedField, ...params }: IssueEditorParam
     <ModalScreen
       title={title}
       onCancel={closeScreen}
-      primaryAction={{
-        label: t(isDeleted ? "issues.editor.saveAsNew" : "common.save"),
-        disabled: isTooLong,
-        onPress: saveIssue,
-      }}
+      primaryAction={{ label: t("common.save"), disabled: isTooLong, onPress: saveIssue }}
     >
       {isDeleted && (
-        <Banner tone="warning" title={t("issues.editor.deleted.title")} message={t("issues.editor.deleted.message")} />
+        <Banner
+          tone="warning"
+          message={t("issues.editor.deletedElsewhere")}
+          action={{ label: t("issues.editor.saveAsNew"), onPress: saveIssue }}
+        />
       )}
       <FormTextField
         control={control}
