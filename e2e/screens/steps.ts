@@ -12,12 +12,16 @@ function findControl(page: Page, name: string): Locator {
     .last();
 }
 
-export function pressControl(name: string): Step {
+export function pressElement(findElement: (page: Page) => Locator): Step {
   return async (page) => {
-    await findControl(page, name).click();
+    await findElement(page).first().click();
     // Whatever appears under the pointer would show its hover state.
     await page.mouse.move(0, 0);
   };
+}
+
+export function pressControl(name: string): Step {
+  return pressElement((page) => findControl(page, name));
 }
 
 export function openContextMenu(name: string): Step {

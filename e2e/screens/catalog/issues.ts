@@ -1,5 +1,5 @@
 import type { CatalogContext, Scenario } from "../scenario";
-import { closeOverlay, openPath, pressControl } from "../steps";
+import { closeOverlay, openPath, pressControl, pressElement } from "../steps";
 
 export function listIssueScenarios({ t, sample }: CatalogContext): Scenario[] {
   const { focusIssue, subIssue, subIssueTask } = sample;
@@ -19,11 +19,7 @@ export function listIssueScenarios({ t, sample }: CatalogContext): Scenario[] {
           name: "collapsed",
           steps: [
             closeOverlay,
-            (page) =>
-              page
-                .getByRole("button", { name: t("issues.actions.collapse") })
-                .first()
-                .click(),
+            pressElement((page) => page.getByRole("button", { name: t("issues.actions.collapse") })),
           ],
           expectedText: focusIssue.question,
         },
@@ -40,7 +36,7 @@ export function listIssueScenarios({ t, sample }: CatalogContext): Scenario[] {
       states: [
         {
           name: "open",
-          steps: [(page) => page.getByText(focusIssue.question).first().click()],
+          steps: [pressElement((page) => page.getByText(focusIssue.question))],
           expectedText: focusIssue.hypothesis,
         },
         { name: "menu", steps: [openMoreMenu], expectedText: t("memo.share") },

@@ -1,6 +1,15 @@
 import { repeatToLength } from "../sample";
 import type { CatalogContext, Scenario } from "../scenario";
-import { closeOverlay, fillField, holdToast, openContextMenu, openPath, pressControl, pressKey } from "../steps";
+import {
+  closeOverlay,
+  fillField,
+  holdToast,
+  openContextMenu,
+  openPath,
+  pressControl,
+  pressElement,
+  pressKey,
+} from "../steps";
 
 export function listTaskScenarios({ t, sample }: CatalogContext): Scenario[] {
   const { title } = sample.unlinkedTask;
@@ -18,7 +27,7 @@ export function listTaskScenarios({ t, sample }: CatalogContext): Scenario[] {
         },
         {
           name: "collapsed",
-          steps: [closeOverlay, (page) => page.getByText(t("go.otherTasks")).click()],
+          steps: [closeOverlay, pressElement((page) => page.getByText(t("go.otherTasks")))],
           expectedText: t("go.otherTasks"),
         },
       ],

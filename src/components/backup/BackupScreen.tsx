@@ -32,7 +32,7 @@ export function BackupScreen(): ReactElement {
   const exportBackup = useBackupExport();
   const [isExporting, setIsExporting] = useState(false);
   const { isBusy: isImporting, outcome, startImport } = useBackupImport();
-  const buttonStyle = useLayout().isWide && styles.wideButton;
+  const buttonStyle = useLayout().isWide ? styles.wideButton : styles.narrowButton;
 
   function startExport(): void {
     setIsExporting(true);
@@ -76,5 +76,6 @@ const styles = StyleSheet.create({
   operation: { gap: SPACING.lg },
   importOperation: { marginTop: SPACING.sm },
   description: { gap: SPACING.xs },
+  narrowButton: { paddingHorizontal: SPACING.md },
   wideButton: { alignSelf: "flex-start" },
 });

@@ -45,5 +45,13 @@ export const InboxTaskRow = memo(function InboxTaskRow(props: TaskRowProps): Rea
 
 const useStyles = createStylesHook(({ colors }) => ({
   row: { paddingVertical: SPACING.xs, borderBottomWidth: 1, borderColor: colors.separator },
-  actions: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm, paddingTop: 2, paddingBottom: 5 },
+  // The negative margin cancels the padding of the plain chip, so that both chips fit one line at 320 pt.
+  actions: {
+    marginRight: -SPACING.md,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: SPACING.sm,
+    paddingTop: 2,
+    paddingBottom: 5,
+  },
 }));

@@ -23,7 +23,7 @@ export function createRaisedStyle(colors: ThemeColors): ViewStyle {
 }
 
 /** Keeps a dialog in the safe area and above the keyboard, which leaves a phone in landscape no height for margins. */
-export function useDialogPadding(): ViewStyle {
+export function useDialogPadding(): Record<"paddingHorizontal" | "paddingTop" | "paddingBottom", number> {
   const { top, bottom } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   const verticalMargin = keyboardHeight > 0 ? SPACING.xs : DIALOG_MARGIN;

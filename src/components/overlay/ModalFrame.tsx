@@ -15,6 +15,9 @@ import { useToastClearance } from "./useToast";
 /** Leaves room below the caret for the field's hint or error. */
 const CARET_MARGIN = 56;
 
+/** A dialog of this height is centered. Others have the same top, so that a new hint or error moves no field above it. */
+const CENTERED_DIALOG_HEIGHT = 660;
+
 export interface ModalFrameProps {
   header: ReactNode;
   /** Pinned below the content and above the keyboard. With extra large text, it and `header` scroll. */
@@ -41,21 +44,23 @@ function ModalFooter({ children }: { children: ReactNode }): ReactElement {
 /** Both layouts have the same element tree, so a resize keeps the state of `children`. */
 export function ModalFrame({ header, footer, isTall = false, children }: ModalFrameProps): ReactElement {
   const styles = useStyles();
-  const { isWide, isExtraLargeText } = useLayout();
+  const { height, isWide, isExtraLargeText } = useLayout();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const dialogPadding = useDialogPadding();
   // The footer is the only view of a focused modal screen that declares a clearance.
   const { toastClearance: footerHeight } = useContext(OverlayStateContext);
   const safeAreaPadding = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
+  const freeHeight = height - dialogPadding.paddingTop - dialogPadding.paddingBottom - CENTERED_DIALOG_HEIGHT;
+  const paddingTop = dialogPadding.paddingTop + Math.max(freeHeight / 2, 0);
   const areBarsPinned = isTall || !isExtraLargeText;
 
   return (
-    <View style={[styles.fill, isWide && [styles.centered, dialogPadding]]}>
+    <View style={[styles.fill, isWide && [styles.centered, dialogPadding, { paddingTop }]]}>
       {isWide && <Backdrop isDimmed onPress={leaveModalRoute} />}
       <View style={[styles.surface, isWide ? [styles.dialog, isTall && styles.tall] : [styles.fill, safeAreaPadding]]}>
         {areBarsPinned && header}
         {isTall ? (
-          <View style={styles.fill}>{children}</View>
+          <View style={[styles.fill, isWide && styles.tallDialogContent]}>{children}</View>
         ) : (
           <KeyboardAwareScrollView
             enabled={!isWide}
@@ -76,7 +81,7 @@ export function ModalFrame({ header, footer, isTall = false, children }: ModalFr
 
 const useStyles = createStylesHook(({ colors, iconScale }) => ({
   fill: { flex: 1 },
-  centered: { alignItems: "center", justifyContent: "center" },
+  centered: { alignItems: "center" },
   surface: { backgroundColor: colors.background },
   dialog: {
     ...createRaisedStyle(colors),
@@ -86,6 +91,8 @@ const useStyles = createStylesHook(({ colors, iconScale }) => ({
     padding: SPACING.xs,
   },
   tall: { height: 760 },
+  // Reduces the list's margin for wide windows to that of the header.
+  tallDialogContent: { marginHorizontal: SCREEN_MARGIN - SPACING.xxxl },
   content: { gap: SPACING.xl, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.md, paddingBottom: SPACING.xxl },
   scrollingHeader: { marginHorizontal: -SCREEN_MARGIN, marginVertical: -SPACING.md },
   footer: {

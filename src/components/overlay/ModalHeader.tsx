@@ -20,7 +20,6 @@ export function ModalHeader({ title, onCancel, primaryAction }: ModalHeaderProps
   const { t } = useTranslation();
   const styles = useStyles();
   const { isLargeText } = useTheme();
-  const sideStyle = isLargeText ? styles.wrappingSide : styles.side;
   const heading = (
     <AppText
       headingLevel={1}
@@ -34,13 +33,13 @@ export function ModalHeader({ title, onCancel, primaryAction }: ModalHeaderProps
 
   return (
     <View style={[styles.header, isLargeText && styles.wrappingHeader]}>
-      <View style={sideStyle}>
+      <View style={isLargeText ? styles.wrappingSide : [styles.side, styles.cancelSide]}>
         <PressableSurface onPress={() => onCancel()} style={styles.button}>
           <AppText color="secondaryText">{t("common.cancel")}</AppText>
         </PressableSurface>
       </View>
       {!isLargeText && heading}
-      <View style={sideStyle}>
+      <View style={isLargeText ? styles.wrappingSide : [styles.side, primaryAction && styles.actionSide]}>
         {primaryAction && (
           <PressableSurface
             disabled={primaryAction.disabled}
@@ -66,8 +65,10 @@ const useStyles = createStylesHook(({ fontScale }) => ({
     paddingVertical: SPACING.sm,
   },
   wrappingHeader: { flexWrap: "wrap", justifyContent: "space-between" },
-  // Equal sides center the title. `minWidth` fits the longest Cancel label, the Japanese one.
-  side: { flex: 1, minWidth: 112 * fontScale },
+  // Equal sides center the title while it fits between them. `minWidth` fits a side's longest label in either language.
+  side: { flex: 1 },
+  cancelSide: { minWidth: 112 * fontScale },
+  actionSide: { minWidth: 66 * fontScale },
   wrappingSide: { maxWidth: "100%" },
   title: { flexShrink: 1 },
   stackedTitle: { width: "100%", paddingHorizontal: SPACING.md },

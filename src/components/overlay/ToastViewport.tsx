@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 
 import { useLayout } from "../../hooks/useLayout";
+import { useTheme } from "../../hooks/useTheme";
 import { SCREEN_MARGIN, SPACING } from "../../theme/metrics";
 import type { ToastEntry } from "./overlayState";
 import { useKeyboardHeight } from "./softKeyboard";
@@ -36,10 +37,13 @@ export function ToastViewport({
   const position = hasOpenOverlay && !isWide ? "top" : "bottom";
   // The footer of a modal screen rises with the keyboard, whereas the tab bar stays behind it.
   const occupiedHeight = isInModalScreen ? keyboardHeight + clearance : Math.max(keyboardHeight, clearance);
+  const { sidebarWidth } = useTheme();
+  // A dialog is centered in the window, and a screen beside the sidebar.
+  const isBesideSidebar = isWide && !hasOpenOverlay && !isInModalScreen;
   const bounds = {
     top: insets.top,
     bottom: Math.max(occupiedHeight, insets.bottom),
-    left: insets.left + SCREEN_MARGIN,
+    left: insets.left + SCREEN_MARGIN + (isBesideSidebar ? sidebarWidth : 0),
     right: insets.right + SCREEN_MARGIN,
   };
   const actions = toast.actions?.filter((action) => !(action.pushesScreen && isInModalScreen));

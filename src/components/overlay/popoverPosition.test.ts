@@ -30,3 +30,13 @@ it("stays below the status bar", () => {
 
   expect(position.top).toBe(32);
 });
+
+it("aligns with the right edge of an anchor that is wider than the popover", () => {
+  const position = getPopoverPosition(
+    { x: 100, y: 100, width: 700, height: 40 },
+    { width: 200, height: 300 },
+    SAFE_AREA,
+  );
+
+  expect(position.left).toBe(600);
+});

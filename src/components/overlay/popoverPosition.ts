@@ -19,8 +19,10 @@ export function getPopoverPosition(
   size: Size,
   safeArea: LayoutRectangle,
 ): { left: number; top: number } {
+  const rightAlignedX = anchor.x + anchor.width - size.width;
   return {
-    left: chooseOffset(anchor.x, anchor.x + anchor.width - size.width, safeArea.x, safeArea.width - size.width),
+    // An anchor that is wider than the popover is a row, which has its value at the right edge.
+    left: chooseOffset(Math.max(anchor.x, rightAlignedX), rightAlignedX, safeArea.x, safeArea.width - size.width),
     top: chooseOffset(
       anchor.y + anchor.height + ANCHOR_GAP,
       anchor.y - ANCHOR_GAP - size.height,

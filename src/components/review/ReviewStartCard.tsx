@@ -11,6 +11,7 @@ import { getStepNumber, REVIEW_STEPS } from "../../core/review";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
 import { useDateFormats } from "../../hooks/useDateFormats";
+import { useLayout } from "../../hooks/useLayout";
 import { selectOpenIssues } from "../../state/issueSelectors";
 import { selectNextWeekStart, selectReviewStatus, selectUnsavedIssueIds } from "../../state/reviewSelectors";
 import { startNewReview } from "../../state/reviewThunks";
@@ -79,6 +80,7 @@ export function ReviewStartCard(): ReactElement {
   const { openScreen } = useAppNavigation();
   const { requestConfirmation } = useConfirmation();
   const { formatWeekRange } = useDateFormats();
+  const { isWide } = useLayout();
   const status = useAppSelector(selectReviewStatus);
   const dates = formatWeekRange(useAppSelector(selectNextWeekStart));
 
@@ -105,14 +107,14 @@ export function ReviewStartCard(): ReactElement {
           label={t(`review.start.action.${status}`)}
           variant={status === "finished" ? "secondary" : "primary"}
           onPress={() => openScreen("/weekly-review")}
-          style={styles.mainButton}
+          style={!isWide && styles.mainButton}
         />
         {status === "inProgress" && (
           <Button
             label={t("review.restart.action")}
             variant="secondary"
             onPress={() => void restartReview()}
-            style={styles.restartButton}
+            style={!isWide && styles.restartButton}
           />
         )}
       </View>

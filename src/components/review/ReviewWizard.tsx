@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native";
 import { REVIEW_STEPS, type ReviewStep } from "../../core/review";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
+import { useLayout } from "../../hooks/useLayout";
 import { reviewDraftChanged } from "../../state/reviewDraftSlice";
 import { startOrResumeReview } from "../../state/reviewThunks";
 import { useScreenKeys } from "../overlay/useScreenKeys";
@@ -31,6 +32,7 @@ export function ReviewWizard({ onFinished }: { onFinished: (reviewId: string) =>
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { openTab } = useAppNavigation();
+  const { isWide } = useLayout();
   const finishReview = useFinishReview(onFinished);
   const step = useAppSelector((state) => state.reviewDraft?.step ?? REVIEW_STEPS[0]);
   const previousStep = REVIEW_STEPS[REVIEW_STEPS.indexOf(step) - 1];
@@ -63,10 +65,17 @@ export function ReviewWizard({ onFinished }: { onFinished: (reviewId: string) =>
             onPress={() => dispatch(reviewDraftChanged({ step: previousStep }))}
           />
         )}
-        <Button label={t(nextStep ? "common.next" : "review.finish")} onPress={advanceStep} style={styles.mainButton} />
+        <Button
+          label={t(nextStep ? "common.next" : "review.finish")}
+          onPress={advanceStep}
+          style={isWide ? styles.wideMainButton : styles.mainButton}
+        />
       </FooterBar>
     </ScreenFrame>
   );
 }
 
-const styles = StyleSheet.create({ mainButton: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  mainButton: { flexGrow: 1 },
+  wideMainButton: { marginLeft: "auto", minWidth: 180 },
+});

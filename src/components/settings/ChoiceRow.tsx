@@ -34,7 +34,7 @@ export function ChoiceRow<Value>({
       icon={icon}
       label={label}
       value={formatOption(value)}
-      onPress={() => openMenu({ title: label, items })}
+      onPress={(event) => openMenu({ title: label, items }, event)}
     />
   );
 }

@@ -18,9 +18,6 @@ import { SidebarItem } from "./SidebarItem";
 import { TAB_ICONS } from "./tabIcons";
 import { useQuickAdd } from "./useQuickAdd";
 
-const SIDEBAR_WIDTH = 220;
-const MAX_WIDTH_SCALE = 1.6;
-
 interface SidebarProps {
   selectedName: ScreenName | undefined;
   /** True while a modal screen is open. */
@@ -95,9 +92,9 @@ export function Sidebar({ selectedName, isCovered }: SidebarProps): ReactElement
   );
 }
 
-const useStyles = createStylesHook(({ colors, iconScale }) => ({
+const useStyles = createStylesHook(({ colors, sidebarWidth }) => ({
   sidebar: { borderRightWidth: 1, borderRightColor: colors.separator, backgroundColor: colors.navigationBackground },
-  scrollView: { width: SIDEBAR_WIDTH * Math.min(iconScale, MAX_WIDTH_SCALE) },
+  scrollView: { width: sidebarWidth },
   content: { flexGrow: 1, gap: 2, padding: SPACING.md },
   brand: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
   backdrop: { backgroundColor: colors.backdrop },

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { useLayout } from "../../hooks/useLayout";
-import { MIN_TARGET_SIZE, SPACING } from "../../theme/metrics";
+import { SPACING } from "../../theme/metrics";
 import { AppText } from "./AppText";
 import { HeaderActions } from "./HeaderActions";
 
@@ -36,6 +36,7 @@ const styles = StyleSheet.create({
   header: { paddingTop: SPACING.md, paddingBottom: SPACING.lg },
   wideHeader: { paddingTop: SPACING.xxxl },
   // When both do not fit on one line, the actions move above the title, which stays next to its subtitle.
-  titleRow: { flexDirection: "row", flexWrap: "wrap-reverse", alignItems: "center", minHeight: MIN_TARGET_SIZE },
-  title: { flexShrink: 1 },
+  titleRow: { flexDirection: "row", flexWrap: "wrap-reverse", alignItems: "center" },
+  // The padding gives the title the height of an action, and separates full-height Japanese glyphs from the subtitle.
+  title: { flexShrink: 1, paddingVertical: 3 },
 });

@@ -56,7 +56,7 @@ export const account: Translation<typeof english> = {
   resetPassword: {
     title: "パスワード再設定",
     intro: "保存しておいた復旧コードを使います。ほかの端末はサインアウトされます。",
-    link: "パスワードをお忘れの方",
+    link: "パスワードを忘れた方",
     backLink: "サインインに戻る",
   },
   recoveryCode: {

@@ -38,7 +38,7 @@ export const sync: Translation<typeof english> = {
   notice: {
     pausedTitle: "同期を一時停止しています",
     sessionExpired: "サインインが無効になりました。変更はこの端末に残っています。",
-    turnOff: "同期をオフにする",
+    turnOff: "同期をオフ",
     replacedTextTitle: "テキストが上書きされました",
     replacedText: "同じ項目がほかの端末でも変更されました。上書き前の内容は残してあります。",
     compare: "見比べる",
