@@ -1,3 +1,4 @@
+import { millisecondsInDay } from "date-fns/constants";
 import * as z from "zod/mini";
 
 import { syncRecordSchema, timestampSchema } from "./recordSchemas";
@@ -6,7 +7,7 @@ export const MAX_PUSH_RECORD_COUNT = 500;
 export const MAX_PUSH_BYTE_COUNT = 8 * 1024 * 1024;
 export const MAX_PULL_RECORD_COUNT = 1000;
 export const MAX_LIVE_RECORD_COUNT = 100_000;
-export const TOMBSTONE_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
+export const TOMBSTONE_RETENTION_MS = 30 * millisecondsInDay;
 
 /** The HTTP status of each error code. */
 export const API_ERROR_STATUSES = {

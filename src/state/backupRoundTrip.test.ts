@@ -1,8 +1,9 @@
+import { millisecondsInDay } from "date-fns/constants";
 import * as fc from "fast-check";
 import { expect, it, vi } from "vitest";
 
 import { buildDropLogEntry, buildFocusWeek, buildIssue, buildTask, buildWeeklyReview } from "../../test/builders";
-import { createDevicePair, createSyncFixture, DAY_MS, restartDevice, syncDevices } from "../../test/syncDevices";
+import { createDevicePair, createSyncFixture, restartDevice, syncDevices } from "../../test/syncDevices";
 import { parseBackup } from "../core/backupFormat";
 import { normalizeText } from "../core/text";
 import { createBackupFile, importBackup, previewBackupImport } from "./backupThunks";
@@ -87,7 +88,7 @@ it("export, Delete all data and import give the same content while signed out", 
 });
 
 it("export, Delete all data and import give the same content on both synced devices", async () => {
-  const delayArbitrary = fc.constantFrom(0, DAY_MS, 40 * DAY_MS);
+  const delayArbitrary = fc.constantFrom(0, millisecondsInDay, 40 * millisecondsInDay);
   const property = fc.asyncProperty(
     recordsArbitrary,
     delayArbitrary,

@@ -1,16 +1,8 @@
+import { millisecondsInDay } from "date-fns/constants";
 import { describe, expect, it } from "vitest";
 
 import { buildTask, buildTombstone, TEST_NOW } from "../../test/builders";
-import {
-  createDevicePair,
-  createSyncFixture,
-  DAY_MS,
-  listServerTaskTitles,
-  listTaskTitles,
-  restartDevice,
-  signInAndSync,
-  syncDevices,
-} from "../../test/syncDevices";
+import { createDevicePair, createSyncFixture, listServerTaskTitles, listTaskTitles, restartDevice, signInAndSync, syncDevices } from "../../test/syncDevices";
 import { getBucketKey } from "../storage/storageFormat";
 import { createBackupFile, importBackup, previewBackupImport } from "./backupThunks";
 import { selectTask } from "./recordSelectors";
@@ -103,7 +95,7 @@ describe("import while signed out", () => {
   ])("does not overwrite a newer %s after a later sign-in", async (_description, serverRecord, expectedTitles) => {
     const fixture = createSyncFixture([serverRecord]);
     const device = await fixture.createDevice();
-    fixture.advanceClock(DAY_MS);
+    fixture.advanceClock(millisecondsInDay);
     await importRecords(device, [task]);
 
     await signInAndSync(device);
@@ -138,7 +130,7 @@ describe("import while signed in", () => {
     const { deviceA, deviceB, server, advanceClock } = await createDevicePair();
     await importRecords(deviceB, [{ ...task, title: "Newer" }]);
     await syncDevices(deviceB);
-    advanceClock(DAY_MS);
+    advanceClock(millisecondsInDay);
 
     await importRecords(deviceA, [task]);
     await syncDevices(deviceA);
@@ -157,7 +149,7 @@ describe("import while signed in", () => {
 
   it("restores a record whose tombstone the server has purged", async () => {
     const fixture = createSyncFixture([buildTombstone({ id: task.id, updatedAt: TEST_NOW })]);
-    fixture.advanceClock(31 * DAY_MS);
+    fixture.advanceClock(31 * millisecondsInDay);
     const device = await signInAndSync(await fixture.createDevice());
 
     await importRecords(device, [task]);

@@ -1,8 +1,8 @@
+import { millisecondsInMinute } from "date-fns/constants";
 import { formatCalendarDate } from "../core/weeks";
 import type { AppThunk } from "./rootState";
 import { todayChanged } from "./todaySlice";
 
-const MINUTE_MS = 60_000;
 
 /**
  * Keeps `state.today` current, and returns a function that stops. It checks at every full minute: a single timer until
@@ -19,7 +19,7 @@ export function startDateRefresh(): AppThunk<() => void> {
         dispatch(todayChanged(today));
       }
       clearTimeout(timer);
-      timer = setTimeout(refreshDate, MINUTE_MS - (now.getTime() % MINUTE_MS));
+      timer = setTimeout(refreshDate, millisecondsInMinute - (now.getTime() % millisecondsInMinute));
     }
 
     refreshDate();

@@ -1,8 +1,8 @@
+import { millisecondsInDay } from "date-fns/constants";
 import { expect, it } from "vitest";
 
 import { buildTask, buildTombstone, TEST_NOW } from "../builders";
 import { describeContract } from "./contractTargets";
-import { DAY_MS } from "../server/serverClock";
 
 const buildTasks = (length: number) => Array.from({ length }, () => buildTask());
 
@@ -39,7 +39,7 @@ describeContract("pull", (startContractServer) => {
     const { cursor } = await account.pullPage();
     const task = buildTask();
 
-    server.advanceTime(-DAY_MS);
+    server.advanceTime(-millisecondsInDay);
     await account.pushChanges([task]);
 
     expect((await account.pullPage(cursor)).records).toEqual([task]);
@@ -94,19 +94,19 @@ describeContract("tombstone purge", (startContractServer) => {
   }
 
   it("keeps a tombstone for 30 days after its push, whatever its updatedAt", async () => {
-    const { account, liveTask, tombstone } = await purgeAfter(30 * DAY_MS - 1);
+    const { account, liveTask, tombstone } = await purgeAfter(30 * millisecondsInDay - 1);
 
     expect(await account.pullAllRecords()).toEqual([tombstone, liveTask]);
   });
 
   it("removes only the tombstone from pulls after 30 days", async () => {
-    const { account, liveTask } = await purgeAfter(30 * DAY_MS);
+    const { account, liveTask } = await purgeAfter(30 * millisecondsInDay);
 
     expect(await account.pullAllRecords()).toEqual([liveTask]);
   });
 
   it("answers a stale push of a purged record with its tombstone", async () => {
-    const { account, liveTask, tombstone } = await purgeAfter(31 * DAY_MS);
+    const { account, liveTask, tombstone } = await purgeAfter(31 * millisecondsInDay);
 
     const response = await account.pushChanges([
       buildTask({ id: tombstone.id, updatedAt: "2020-01-01T00:00:00.000Z" }),
@@ -117,7 +117,7 @@ describeContract("tombstone purge", (startContractServer) => {
   });
 
   it("accepts an edit that is newer than the purged tombstone", async () => {
-    const { account, liveTask, tombstone } = await purgeAfter(31 * DAY_MS);
+    const { account, liveTask, tombstone } = await purgeAfter(31 * millisecondsInDay);
     const newerEdit = buildTask({ id: tombstone.id });
 
     await account.pushChanges([newerEdit]);
@@ -126,11 +126,11 @@ describeContract("tombstone purge", (startContractServer) => {
   });
 
   it("keeps the latest tombstone of a record that is purged twice", async () => {
-    const { server, account, tombstone } = await purgeAfter(31 * DAY_MS);
+    const { server, account, tombstone } = await purgeAfter(31 * millisecondsInDay);
     const secondTombstone = buildTombstone({ id: tombstone.id, updatedAt: TEST_NOW });
     await account.pushChanges([secondTombstone]);
 
-    server.advanceTime(31 * DAY_MS);
+    server.advanceTime(31 * millisecondsInDay);
     await server.purgeTombstones();
 
     expect((await account.pushChanges([buildTask({ id: tombstone.id })])).conflicts).toEqual([secondTombstone]);

@@ -1,7 +1,5 @@
 import { TEST_NOW } from "../builders";
 
-export const MINUTE_MS = 60_000;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
 
 export interface ServerClock {
   getNow: () => Date;

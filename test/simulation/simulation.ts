@@ -1,13 +1,6 @@
+import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 import { saveChanges } from "../../src/state/persistenceThunks";
-import {
-  createSyncFixture,
-  DAY_MS,
-  MINUTE_MS,
-  restartDevice,
-  signInAndSync,
-  syncDevices,
-  type SyncFixture,
-} from "../syncDevices";
+import { createSyncFixture, restartDevice, signInAndSync, syncDevices, type SyncFixture } from "../syncDevices";
 import { FAKE_CREDENTIALS } from "../syncEnvironment";
 import { createUserHistory, trackConflictCopies } from "./history";
 import { findDivergence, findLostTexts, findRevivedRecords } from "./oracles";
@@ -42,7 +35,7 @@ async function createDevices(fixture: SyncFixture): Promise<SimulatedDevice[]> {
 
 /** Usually 0 to 2 minutes, so that equal timestamps occur. One step in 80 takes 31 to 61 days. */
 function pickStepDurationMs(random: Random): number {
-  return random.getInteger(80) === 0 ? (31 + random.getInteger(31)) * DAY_MS : random.getInteger(3) * MINUTE_MS;
+  return random.getInteger(80) === 0 ? (31 + random.getInteger(31)) * millisecondsInDay : random.getInteger(3) * millisecondsInMinute;
 }
 
 /** Runs three real stores against one fake server. The result depends only on `seed`, a positive integer. */

@@ -1,16 +1,17 @@
+import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 import type { SyncRecord } from "../../src/core/records";
 import { saveChanges } from "../../src/state/persistenceThunks";
 import { conflictCopyDiscarded } from "../../src/state/sync/conflictCopiesSlice";
 import { signOut } from "../../src/state/sync/sessionThunks";
 import { signIn } from "../../src/state/sync/signInThunks";
 import { setSyncEnabled, syncNow } from "../../src/state/sync/syncThunks";
-import { DAY_MS, interruptSync, MINUTE_MS, restartDevice, syncDevices, type TestDevice } from "../syncDevices";
+import { interruptSync, restartDevice, syncDevices, type TestDevice } from "../syncDevices";
 import { FAKE_CREDENTIALS } from "../syncEnvironment";
 import { pickEdit } from "./edits";
 import { trackEdit, type UserHistory } from "./history";
 import type { Random } from "./random";
 
-const CLOCK_OFFSETS_MS = [0, 10 * MINUTE_MS, 40 * DAY_MS, 3 * 365 * DAY_MS].flatMap((offset) => [offset, -offset]);
+const CLOCK_OFFSETS_MS = [0, 10 * millisecondsInMinute, 40 * millisecondsInDay, 3 * 365 * millisecondsInDay].flatMap((offset) => [offset, -offset]);
 const FAULTS = ["networkError", "lostResponse", "duplicatedRequest", "serverError", "htmlResponse"] as const;
 
 export interface SimulatedDevice {

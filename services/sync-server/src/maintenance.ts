@@ -1,9 +1,10 @@
+import { millisecondsInHour } from "date-fns/constants";
 import { deleteExpiredPasswordAttempts } from "./accounts/passwordAttempts";
 import { deleteExpiredSessions } from "./accounts/sessions";
 import type { ServerContext } from "./context";
 import { purgeTombstones } from "./sync/purge";
 
-const MAINTENANCE_INTERVAL_MS = 60 * 60 * 1000;
+const MAINTENANCE_INTERVAL_MS = millisecondsInHour;
 
 export async function runMaintenance({ pool, getNow }: ServerContext): Promise<void> {
   const now = getNow();

@@ -1,7 +1,7 @@
+import { millisecondsInMinute } from "date-fns/constants";
 import { expect, it, onTestFinished } from "vitest";
 
 import { buildTask } from "../../../test/builders";
-import { MINUTE_MS } from "../../../test/server/serverClock";
 import { buildCredentials } from "../../../test/server/testApi";
 import { createTestDatabase } from "../../../test/database";
 import { migrateDatabase } from "../src/database/migrate";
@@ -13,7 +13,7 @@ const database = setUpTestDatabase();
 /** The second instance's clock is a minute ahead. */
 async function startTwoInstances() {
   const servers = await Promise.all([1, 2].map(() => startTestServer({ DATABASE_URL: database.url })));
-  servers[1].advanceTime(MINUTE_MS);
+  servers[1].advanceTime(millisecondsInMinute);
   const account = await servers[0].createAccount();
   const pushThrough = (index: number, changes: unknown[]) =>
     servers[index % 2].sendRequest("POST /sync/push", { changes }, account.token);

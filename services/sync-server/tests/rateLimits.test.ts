@@ -1,8 +1,8 @@
+import { millisecondsInMinute } from "date-fns/constants";
 import { describe, expect, it } from "vitest";
 
 import { MAX_LIVE_RECORD_COUNT, MAX_PULL_RECORD_COUNT, MAX_PUSH_RECORD_COUNT } from "../../../src/core/syncProtocol";
 import { createSyncClient } from "../../../src/network/syncClient";
-import { MINUTE_MS } from "../../../test/server/serverClock";
 import { buildCredentials } from "../../../test/server/testApi";
 import { parseServerConfig } from "../src/config";
 import { setUpTestDatabase, startTestServer } from "../../../test/server/testServer";
@@ -27,11 +27,11 @@ describe("failed sign-ins for one username", () => {
 
   it("block the correct password and report when to retry", async () => {
     const { server, account } = await failSignIns(10);
-    server.advanceTime(5 * MINUTE_MS);
+    server.advanceTime(5 * millisecondsInMinute);
 
     const result = await createSyncClient(fetch, server.url).signIn(account);
 
-    expect(result).toEqual({ ok: false, error: { kind: "rateLimited", retryAfterMs: 10 * MINUTE_MS } });
+    expect(result).toEqual({ ok: false, error: { kind: "rateLimited", retryAfterMs: 10 * millisecondsInMinute } });
   });
 
   it("block sign-in through another instance", async () => {
@@ -44,7 +44,7 @@ describe("failed sign-ins for one username", () => {
   it("expire after 15 minutes", async () => {
     const { server, account, signIn } = await failSignIns(10);
 
-    server.advanceTime(15 * MINUTE_MS);
+    server.advanceTime(15 * millisecondsInMinute);
 
     expect(await signIn(account.password)).toBe(200);
   });

@@ -1,8 +1,8 @@
+import { millisecondsInDay } from "date-fns/constants";
 import { describe, expect, it } from "vitest";
 
 import { MAX_LIVE_RECORD_COUNT } from "../../../src/core/syncProtocol";
 import { buildTask, buildTombstone, TEST_NOW } from "../../../test/builders";
-import { DAY_MS } from "../../../test/server/serverClock";
 import { runMaintenance } from "../src/maintenance";
 import { setUpTestDatabase, startTestServer } from "../../../test/server/testServer";
 
@@ -22,17 +22,17 @@ describe("token expiry", () => {
   it("refuses a token after 180 days without use", async () => {
     const { server, account } = await startWithOnlyAccount();
 
-    server.advanceTime(180 * DAY_MS);
+    server.advanceTime(180 * millisecondsInDay);
 
     expect((await account.sendRequest("GET /sync/pull")).status).toBe(401);
   });
 
   it("restarts the 180 days when the token is used", async () => {
     const { server, account } = await startWithOnlyAccount();
-    server.advanceTime(179 * DAY_MS);
+    server.advanceTime(179 * millisecondsInDay);
     await account.pullPage();
 
-    server.advanceTime(179 * DAY_MS);
+    server.advanceTime(179 * millisecondsInDay);
     await runMaintenance(server.context);
 
     expect((await account.sendRequest("GET /sync/pull")).status).toBe(200);
@@ -44,7 +44,7 @@ describe("maintenance", () => {
     const { server, account, selectRows } = await startWithOnlyAccount();
     await server.sendRequest("POST /auth/session", { username: account.username, password: "wrong" });
 
-    server.advanceTime(180 * DAY_MS);
+    server.advanceTime(180 * millisecondsInDay);
     await runMaintenance(server.context);
 
     expect(await selectRows(tableName)).toEqual([]);
@@ -56,7 +56,7 @@ describe("maintenance", () => {
       await account.pushChanges(Array.from({ length }, () => buildTombstone()));
     }
 
-    server.advanceTime(31 * DAY_MS);
+    server.advanceTime(31 * millisecondsInDay);
     await runMaintenance(server.context);
 
     expect(await selectRows("purged_records")).toHaveLength(1001);
@@ -78,7 +78,7 @@ describe("stored data", () => {
   it("has no row of a deleted account", async () => {
     const { server, account, selectRows } = await startWithOnlyAccount();
     await account.pushChanges([buildTask(), buildTombstone()]);
-    server.advanceTime(31 * DAY_MS);
+    server.advanceTime(31 * millisecondsInDay);
     await runMaintenance(server.context);
     await server.sendRequest("POST /auth/session", { username: account.username, password: "wrong" });
 

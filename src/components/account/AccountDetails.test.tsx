@@ -1,11 +1,12 @@
 import { screen } from "@testing-library/react-native";
+import { millisecondsInMinute } from "date-fns/constants";
 
 import { buildTask } from "../../../test/builders";
 import { submitForm, submitSignIn } from "../../../test/jest/accountForms";
 import { advanceTime, finishAnimations, pressControl } from "../../../test/jest/interactions";
 import { createMemoryKeyValueStore } from "../../../test/memoryKeyValueStore";
 import { renderApp } from "../../../test/renderApp";
-import { listServerTaskTitles, listTaskTitles, MINUTE_MS } from "../../../test/syncDevices";
+import { listServerTaskTitles, listTaskTitles } from "../../../test/syncDevices";
 import { createSignedInEnvironment, createSyncEnvironment, FAKE_CREDENTIALS } from "../../../test/syncEnvironment";
 
 const { username, password } = FAKE_CREDENTIALS;
@@ -61,7 +62,7 @@ describe("signing in to another account with 2 changes queued", () => {
   it("uploads nothing before the user chooses", async () => {
     const { server } = await signInToOtherAccount();
 
-    await advanceTime(2 * MINUTE_MS);
+    await advanceTime(2 * millisecondsInMinute);
 
     expect(screen.getByText("What about the data on this device?")).toBeOnTheScreen();
     expect(listServerTaskTitles(server, "ren")).toEqual(["Task of ren"]);
@@ -195,7 +196,7 @@ describe("signed out", () => {
     await pressControl("Settings");
     await pressControl("Sign in");
     await pressControl("Cancel");
-    await advanceTime(2 * MINUTE_MS);
+    await advanceTime(2 * millisecondsInMinute);
 
     expect(connection.requests).toEqual([]);
   });
@@ -204,7 +205,7 @@ describe("signed out", () => {
     const { options, connection } = createSignedInEnvironment();
 
     const { store } = await renderApp({ ...options, keyValueStore: createMemoryKeyValueStore() });
-    await advanceTime(MINUTE_MS);
+    await advanceTime(millisecondsInMinute);
 
     expect(store.getState().sync.sessionStatus).toBe("signedOut");
     expect(await options.tokenStore.readToken()).toBeNull();

@@ -1,18 +1,9 @@
+import { millisecondsInMinute } from "date-fns/constants";
 import { describe, expect, it, onTestFinished, vi } from "vitest";
 
 import { buildTask } from "../../../test/builders";
 import { FAKE_SERVER_URL } from "../../../test/fakeSyncServer";
-import {
-  createDevicePair,
-  createSyncFixture,
-  listRequestPaths,
-  listServerTaskTitles,
-  listTaskTitles,
-  MINUTE_MS,
-  restartDevice,
-  signInAndSync,
-  syncDevices,
-} from "../../../test/syncDevices";
+import { createDevicePair, createSyncFixture, listRequestPaths, listServerTaskTitles, listTaskTitles, restartDevice, signInAndSync, syncDevices } from "../../../test/syncDevices";
 import { FAKE_CREDENTIALS } from "../../../test/syncEnvironment";
 import { createTask } from "../taskThunks";
 import { changePassword, deleteAccount } from "./accountThunks";
@@ -83,7 +74,7 @@ describe("signIn", () => {
     ["networkError", { error: "unreachable" }],
     ["serverError", { error: "serverError" }],
     ["htmlResponse", { error: "notSyncServer" }],
-    ["rateLimited", { error: "rateLimited", retryAfterMs: MINUTE_MS }],
+    ["rateLimited", { error: "rateLimited", retryAfterMs: millisecondsInMinute }],
   ])("with the fault %s returns %j", async (fault, expectedFailure) => {
     const device = await createSyncFixture().createDevice();
     device.connection.setFault(fault);

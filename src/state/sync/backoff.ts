@@ -1,10 +1,11 @@
+import { millisecondsInHour } from "date-fns/constants";
 import type { SyncFailure } from "./syncActivitySlice";
 
 const INITIAL_BACKOFF_MS = 2000;
 const MAX_BACKOFF_MS = 60_000;
 
 /** Bounds a wrong `Retry-After` header. `setTimeout` fires at once if its delay overflows 32 bits. */
-const MAX_RETRY_AFTER_MS = 60 * 60 * 1000;
+const MAX_RETRY_AFTER_MS = millisecondsInHour;
 
 /**
  * Returns the delay after `failureCount` consecutive failures: 50% to 100% of an exponential backoff, by

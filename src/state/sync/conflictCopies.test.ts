@@ -1,16 +1,8 @@
+import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 import { describe, expect, it, vi } from "vitest";
 
 import { buildIssue } from "../../../test/builders";
-import {
-  createDevicePair,
-  DAY_MS,
-  interruptSync,
-  listTaskTitles,
-  MINUTE_MS,
-  restartDevice,
-  signInAndSync,
-  syncDevices,
-} from "../../../test/syncDevices";
+import { createDevicePair, interruptSync, listTaskTitles, restartDevice, signInAndSync, syncDevices } from "../../../test/syncDevices";
 import { FAKE_CREDENTIALS } from "../../../test/syncEnvironment";
 import { getBucketKey } from "../../storage/storageFormat";
 import { deleteAllData } from "../dataDeletionThunks";
@@ -31,7 +23,7 @@ async function createConflict(laterChange = updateIssue(issue.id, { leverage: 5 
   const pair = await createDevicePair([issue]);
   pair.deviceA.dispatch(updateIssue(issue.id, { hypothesis: "Rewritten" }));
   await syncDevices(pair.deviceA);
-  pair.advanceClock(MINUTE_MS);
+  pair.advanceClock(millisecondsInMinute);
   pair.deviceB.dispatch(laterChange);
   await syncDevices(pair.deviceB);
   return pair;
@@ -90,7 +82,7 @@ describe("a conflict", () => {
     await syncDevices(restoredDevice);
     await signInAndSync(restoredDevice);
     deviceA.dispatch(updateIssue(issue.id, { hypothesis: "Rewritten" }));
-    advanceClock(MINUTE_MS);
+    advanceClock(millisecondsInMinute);
     restoredDevice.dispatch(updateIssue(issue.id, { leverage: 5 }));
 
     await syncDevices(restoredDevice, deviceA);
@@ -105,7 +97,7 @@ describe("a conflict", () => {
     await signInAndSync(deviceA);
     await signInAndSync(restoredDevice);
     deviceA.dispatch(updateIssue(issue.id, { hypothesis: "Rewritten" }));
-    advanceClock(MINUTE_MS);
+    advanceClock(millisecondsInMinute);
     restoredDevice.dispatch(updateIssue(issue.id, { leverage: 5 }));
 
     await syncDevices(restoredDevice, deviceA);
@@ -171,7 +163,7 @@ describe("a conflict copy", () => {
   it("outlasts the retention of the tombstone that caused it", async () => {
     const { deviceA, advanceClock } = await createConflictCopy(deleteIssue(issue.id));
     await deviceA.dispatch(syncNow());
-    advanceClock(31 * DAY_MS);
+    advanceClock(31 * millisecondsInDay);
 
     await deviceA.dispatch(syncNow());
 

@@ -1,15 +1,8 @@
+import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 import { describe, expect, it } from "vitest";
 
 import { buildFocusWeek, buildIssue, buildTask } from "../../../test/builders";
-import {
-  createDevicePair,
-  DAY_MS,
-  listServerTaskTitles,
-  listTaskTitles,
-  MINUTE_MS,
-  signInAndSync,
-  syncDevices,
-} from "../../../test/syncDevices";
+import { createDevicePair, listServerTaskTitles, listTaskTitles, signInAndSync, syncDevices } from "../../../test/syncDevices";
 import { deleteAllData } from "../dataDeletionThunks";
 import { selectFocusIssueIds } from "../focusSelectors";
 import { selectIssueTree } from "../issueSelectors";
@@ -23,10 +16,10 @@ describe("edits on two devices", () => {
   it("delivers an offline edit that is pushed after the other device's last pull", async () => {
     const { deviceA, deviceB, advanceClock } = await createDevicePair([task]);
     deviceA.dispatch(updateTask(task.id, { title: "Edited offline" }));
-    advanceClock(5 * MINUTE_MS);
+    advanceClock(5 * millisecondsInMinute);
     deviceB.dispatch(createTask({ title: "Later task" }));
     await syncDevices(deviceB);
-    advanceClock(5 * MINUTE_MS);
+    advanceClock(5 * millisecondsInMinute);
 
     await syncDevices(deviceA, deviceB);
 
@@ -35,7 +28,7 @@ describe("edits on two devices", () => {
 
   it("lets a later edit replace one from a clock that is a year fast", async () => {
     const { deviceB, createDevice, getNow } = await createDevicePair([task]);
-    const fastDevice = await createDevice({ getNow: () => new Date(getNow().getTime() + 365 * DAY_MS) });
+    const fastDevice = await createDevice({ getNow: () => new Date(getNow().getTime() + 365 * millisecondsInDay) });
     await signInAndSync(fastDevice);
     fastDevice.dispatch(updateTask(task.id, { title: "First rename" }));
     await syncDevices(fastDevice, deviceB);
@@ -76,7 +69,7 @@ describe("a device that syncs 31 days after a deletion", () => {
     deviceA.dispatch(deleteTask(task.id));
     await syncDevices(deviceA);
     deviceB.dispatch(createTask({ title: "New task" }));
-    advanceClock(31 * DAY_MS);
+    advanceClock(31 * millisecondsInDay);
 
     await syncDevices(deviceB, deviceA);
 
@@ -113,7 +106,7 @@ describe("a server that was restored from an older backup", () => {
 
   it("receives the missing versions automatically after 7 days", async () => {
     const { deviceB, server, advanceClock } = await restoreOlderBackup();
-    advanceClock(7 * DAY_MS + 1);
+    advanceClock(7 * millisecondsInDay + 1);
 
     await syncDevices(deviceB);
 
@@ -125,7 +118,7 @@ it("syncs a new focus for a deleted week, also from a clock that is behind the d
   const { deviceA, deviceB, advanceClock } = await createDevicePair([buildFocusWeek()]);
   await deviceA.dispatch(deleteAllData());
   await syncDevices(deviceA, deviceB);
-  advanceClock(-MINUTE_MS);
+  advanceClock(-millisecondsInMinute);
   const { createdId } = deviceB.dispatch(createIssue({ question: "A new start?" }));
 
   deviceB.dispatch(toggleFocus(createdId));

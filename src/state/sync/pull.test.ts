@@ -1,17 +1,8 @@
+import { millisecondsInDay } from "date-fns/constants";
 import { describe, expect, it, vi } from "vitest";
 
 import { buildFocusWeek, buildTask, buildTombstone } from "../../../test/builders";
-import {
-  createDevicePair,
-  createSyncFixture,
-  DAY_MS,
-  interruptSync,
-  listRequestPaths,
-  listTaskTitles,
-  restartDevice,
-  signInAndSync,
-  syncDevices,
-} from "../../../test/syncDevices";
+import { createDevicePair, createSyncFixture, interruptSync, listRequestPaths, listTaskTitles, restartDevice, signInAndSync, syncDevices } from "../../../test/syncDevices";
 import { FAKE_CREDENTIALS } from "../../../test/syncEnvironment";
 import { getBucketKey } from "../../storage/storageFormat";
 import { selectTasks } from "../recordSelectors";
@@ -76,7 +67,7 @@ describe("the periodic full pull", () => {
     const getDeviceNow = vi.fn(getNow);
     const device = await signInAndSync(await createDevice({ getNow: getDeviceNow }));
     getDeviceNow.mockReturnValue(new Date("2030-01-01"));
-    advanceClock(6 * DAY_MS);
+    advanceClock(6 * millisecondsInDay);
 
     await syncDevices(device);
 

@@ -1,16 +1,8 @@
+import { millisecondsInMinute } from "date-fns/constants";
 import { afterEach, beforeEach, describe, expect, it, vi } from "vitest";
 
 import { buildTask } from "../../../test/builders";
-import {
-  createDevicePair,
-  createSyncFixture,
-  interruptSync,
-  listServerTaskTitles,
-  MINUTE_MS,
-  restartDevice,
-  signInAndSync,
-  syncDevices,
-} from "../../../test/syncDevices";
+import { createDevicePair, createSyncFixture, interruptSync, listServerTaskTitles, restartDevice, signInAndSync, syncDevices } from "../../../test/syncDevices";
 import { FAKE_CREDENTIALS } from "../../../test/syncEnvironment";
 import { MAX_LIVE_RECORD_COUNT } from "../../core/syncProtocol";
 import { REQUEST_TIMEOUT_MS } from "../../network/httpRequest";
@@ -39,7 +31,7 @@ describe("a push", () => {
   it("empties the queue and sets lastSyncAt", async () => {
     const { deviceA, advanceClock, getNow } = await createDevicePair();
     deviceA.dispatch(createTask({ title: "Call supplier" }));
-    advanceClock(MINUTE_MS);
+    advanceClock(millisecondsInMinute);
 
     await syncDevices(deviceA);
 

@@ -1,8 +1,9 @@
+import { millisecondsInMinute } from "date-fns/constants";
 import { afterEach, beforeEach, describe, expect, it, vi } from "vitest";
 
 import { createTestStore } from "../../../test/createTestStore";
 import { createMemoryKeyValueStore } from "../../../test/memoryKeyValueStore";
-import { listRequestPaths, listServerTaskTitles, MINUTE_MS } from "../../../test/syncDevices";
+import { listRequestPaths, listServerTaskTitles } from "../../../test/syncDevices";
 import { createSignedInEnvironment, createSyncEnvironment, FAKE_CREDENTIALS } from "../../../test/syncEnvironment";
 import { startBackgroundJobs } from "../backgroundJobs";
 import { createTask } from "../taskThunks";
@@ -75,7 +76,7 @@ describe("a run starts", () => {
   it("every 15 seconds in the foreground", async () => {
     const app = await launchApp();
 
-    await vi.advanceTimersByTimeAsync(MINUTE_MS);
+    await vi.advanceTimersByTimeAsync(millisecondsInMinute);
 
     expect(listRequestPaths(app)).toEqual(Array(4).fill("/sync/pull"));
   });
@@ -83,7 +84,7 @@ describe("a run starts", () => {
   it("on return to the foreground, and not in the background", async () => {
     const app = await launchApp();
     app.setForeground(false);
-    await vi.advanceTimersByTimeAsync(MINUTE_MS);
+    await vi.advanceTimersByTimeAsync(millisecondsInMinute);
 
     app.setForeground(true);
     await vi.advanceTimersByTimeAsync(0);
@@ -110,7 +111,7 @@ describe.each([
     const app = await launchApp();
     setSyncPossible(app, false);
     ["A", "B", "C"].forEach((title) => app.dispatch(createTask({ title })));
-    await vi.advanceTimersByTimeAsync(2 * MINUTE_MS);
+    await vi.advanceTimersByTimeAsync(2 * millisecondsInMinute);
     return app;
   }
 
@@ -166,7 +167,7 @@ describe("after a failure", () => {
 
     app.dispatch(createTask({ title: "Call supplier" }));
     app.setForeground(true);
-    await vi.advanceTimersByTimeAsync(MINUTE_MS - 1);
+    await vi.advanceTimersByTimeAsync(millisecondsInMinute - 1);
     const requestCount = app.connection.requests.length;
     await vi.advanceTimersByTimeAsync(1);
 
@@ -194,7 +195,7 @@ describe("no request is made", () => {
     app.dispatch(createTask({ title: "Call supplier" }));
     app.setForeground(true);
     await app.dispatch(syncNow());
-    await vi.advanceTimersByTimeAsync(2 * MINUTE_MS);
+    await vi.advanceTimersByTimeAsync(2 * millisecondsInMinute);
 
     expect([...app.launchRequests, ...app.connection.requests]).toEqual([]);
   });
@@ -213,7 +214,7 @@ describe("no request is made", () => {
     const app = await launchApp();
     app.server.revokeTokens(FAKE_CREDENTIALS.username);
 
-    await vi.advanceTimersByTimeAsync(2 * MINUTE_MS);
+    await vi.advanceTimersByTimeAsync(2 * millisecondsInMinute);
 
     expect(app.connection.requests).toHaveLength(1);
   });
@@ -223,7 +224,7 @@ describe("no request is made", () => {
     app.dispatch(createTask({ title: "Call supplier" }));
 
     app.stopJobs();
-    await vi.advanceTimersByTimeAsync(2 * MINUTE_MS);
+    await vi.advanceTimersByTimeAsync(2 * millisecondsInMinute);
 
     expect(listRequestPaths(app)).toEqual([]);
   });

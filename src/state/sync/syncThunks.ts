@@ -1,3 +1,4 @@
+import { millisecondsInDay } from "date-fns/constants";
 import type { AppThunk } from "../rootState";
 import { settingsChanged } from "../settingsSlice";
 import { pullAllRecords } from "./fullPull";
@@ -8,7 +9,7 @@ import { manualSyncStarted } from "./syncActivitySlice";
 import type { SyncRun } from "./syncRun";
 
 /** Shorter than the tombstone retention, so a device that missed a purged tombstone always makes a full pull. */
-const FULL_PULL_INTERVAL_MS = 7 * 24 * 60 * 60 * 1000;
+const FULL_PULL_INTERVAL_MS = 7 * millisecondsInDay;
 
 async function syncAllRecords(run: SyncRun): Promise<void> {
   await pullAllRecords(run);

@@ -1,15 +1,8 @@
+import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 import { describe, expect, it, onTestFinished } from "vitest";
 
 import { buildTask } from "../../../test/builders";
-import {
-  createDevicePair,
-  createSyncFixture,
-  DAY_MS,
-  listServerTaskTitles,
-  MINUTE_MS,
-  signInAndSync,
-  syncDevices,
-} from "../../../test/syncDevices";
+import { createDevicePair, createSyncFixture, listServerTaskTitles, signInAndSync, syncDevices } from "../../../test/syncDevices";
 import { FAKE_CREDENTIALS } from "../../../test/syncEnvironment";
 import { startBackgroundJobs } from "../backgroundJobs";
 import { readRawData } from "../persistenceThunks";
@@ -23,7 +16,7 @@ describe("a drop log entry that the deleting device did not have", () => {
   async function dropAndDeleteConcurrently() {
     const pair = await createDevicePair([task]);
     pair.deviceA.dispatch(dropTask(task.id));
-    pair.advanceClock(MINUTE_MS);
+    pair.advanceClock(millisecondsInMinute);
     pair.deviceB.dispatch(deleteTask(task.id));
     return pair;
   }
@@ -61,7 +54,7 @@ describe("a tombstone", () => {
     const { deviceA, advanceClock } = await createDevicePair([task]);
     deviceA.dispatch(deleteTask(task.id));
     await syncDevices(deviceA);
-    advanceClock(dayCount * DAY_MS);
+    advanceClock(dayCount * millisecondsInDay);
 
     await deviceA.dispatch(completeFullPull());
 
@@ -76,7 +69,7 @@ describe("a tombstone", () => {
     const device = await createDevice({ records: [task] });
     onTestFinished(device.dispatch(startBackgroundJobs()));
     device.dispatch(deleteTask(task.id));
-    advanceClock(dayCount * DAY_MS);
+    advanceClock(dayCount * millisecondsInDay);
 
     device.setForeground(true);
 
@@ -87,7 +80,7 @@ describe("a tombstone", () => {
     const { deviceA, server, advanceClock } = await createDevicePair([task]);
     await deviceA.dispatch(signOut());
     deviceA.dispatch(deleteTask(task.id));
-    advanceClock(31 * DAY_MS);
+    advanceClock(31 * millisecondsInDay);
     onTestFinished(deviceA.dispatch(startBackgroundJobs()));
 
     await signInAndSync(deviceA);

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from "date-fns/constants";
 import type { QueryClient } from "../database/pool";
 import { ApiError } from "../http/apiError";
 import { computeSha256 } from "./secrets";
@@ -16,7 +17,7 @@ export async function recordPasswordAttempt(client: QueryClient, key: string, no
        attempt_count = CASE WHEN stored.expires_at > $2 THEN stored.attempt_count + 1 ELSE 1 END,
        expires_at = CASE WHEN stored.expires_at > $2 THEN stored.expires_at ELSE $3 END
      RETURNING attempt_count AS "attemptCount", expires_at AS "expiresAt"`,
-    [computeSha256(key), now, new Date(now.getTime() + WINDOW_MINUTES * 60_000)],
+    [computeSha256(key), now, new Date(now.getTime() + WINDOW_MINUTES * millisecondsInMinute)],
   );
   const [attempts] = rows;
   if (attempts && attempts.attemptCount > MAX_ATTEMPT_COUNT) {

@@ -1,8 +1,8 @@
+import { millisecondsInDay } from "date-fns/constants";
 import type { QueryClient } from "../database/pool";
 import { computeSha256, generateToken } from "./secrets";
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-const IDLE_TIMEOUT_MS = 180 * DAY_MS;
+const IDLE_TIMEOUT_MS = 180 * millisecondsInDay;
 
 export interface AuthenticatedSession {
   userId: string;
@@ -35,7 +35,7 @@ export async function verifyToken(client: QueryClient, token: string, now: Date)
   if (idleMs >= IDLE_TIMEOUT_MS) {
     return null;
   }
-  if (idleMs >= DAY_MS) {
+  if (idleMs >= millisecondsInDay) {
     await client.query("UPDATE sessions SET last_used_at = $2 WHERE token_hash = $1", [tokenHash, now]);
   }
   return { userId: session.userId, tokenHash };

@@ -1,5 +1,6 @@
 import cors from "@fastify/cors";
 import rateLimit from "@fastify/rate-limit";
+import { millisecondsInMinute } from "date-fns/constants";
 import type { FastifyPluginAsync } from "fastify";
 
 import { accountRoutes } from "../accounts/accountRoutes";
@@ -24,7 +25,7 @@ export const apiRoutes: FastifyPluginAsync<{ context: ServerContext }> = async (
   });
   await app.register(rateLimit, {
     global: false,
-    timeWindow: 60_000,
+    timeWindow: millisecondsInMinute,
     errorResponseBuilder: (_request, { max }) =>
       new ApiError("rateLimited", `Exceeded the limit of ${max} requests per minute`),
   });
