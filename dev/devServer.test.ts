@@ -1,21 +1,20 @@
-import { randomBytes } from "node:crypto";
-
 import { expect, it, onTestFinished } from "vitest";
 
 import { startDatabaseProxy } from "../test/server/databaseFaults";
 import { createSyncClient } from "../src/network/syncClient";
+import { reserveTestDatabase } from "../test/database";
 import { startDevServer } from "./devServer";
 import { loadDevEnvironment } from "./environment";
-import { PostgresUnavailableError, replaceDatabaseName, runAdminQueries } from "./postgres";
+import { PostgresUnavailableError } from "./postgres";
 import { TEST_LOGINS } from "./testLogins";
 
 const { DATABASE_URL } = loadDevEnvironment();
 
 /** Returns the URL of a database that does not exist yet, and drops that database after the test. */
 function reserveDatabaseUrl() {
-  const name = `toido_test_${randomBytes(8).toString("hex")}`;
-  onTestFinished(() => runAdminQueries(DATABASE_URL, (client) => client.query(`DROP DATABASE ${name} WITH (FORCE)`)));
-  return replaceDatabaseName(DATABASE_URL, name);
+  const { url, drop } = reserveTestDatabase();
+  onTestFinished(drop);
+  return url;
 }
 
 async function startOnFreePort(databaseUrl: string) {

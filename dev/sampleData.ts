@@ -11,13 +11,8 @@ import {
   getStartTimeOfDate,
   getWeekStart,
 } from "../src/core/weeks";
-import {
-  CLOSED_SAMPLE_ISSUES,
-  type SampleIssue,
-  type SampleLanguage,
-  type SampleTask,
-  UNLINKED_SAMPLE_TASKS,
-} from "./sampleContent";
+import { CLOSED_SAMPLE_ISSUES } from "./sampleClosedIssues";
+import { type SampleIssue, type SampleLanguage, type SampleTask, UNLINKED_SAMPLE_TASKS } from "./sampleContent";
 import { OPEN_SAMPLE_ISSUES } from "./sampleOpenIssues";
 
 const ISSUE_AGE_DAYS = 21;

@@ -9,7 +9,7 @@ import { createFakeAccount, type FakeAccount, type FakeServerState, routeFakeReq
 /** A base URL for clients of the fake, which answers for any origin and opens no socket. */
 export const FAKE_SERVER_URL = "https://sync.toido.test";
 
-export type FakeServerSnapshot = readonly FakeAccount[];
+type FakeServerSnapshot = readonly FakeAccount[];
 
 /** An in-memory sync server, with the members of its default connection. */
 export interface FakeSyncServer extends FakeConnection {

@@ -17,7 +17,7 @@ export interface FakeReply {
 }
 
 /** The server applies the request once for `lostResponse`, twice for `duplicatedRequest`, and otherwise not at all. */
-export type FakeFault =
+type FakeFault =
   | "networkError"
   | "timeout"
   | "serverError"
@@ -27,7 +27,7 @@ export type FakeFault =
   | "lostResponse"
   | "duplicatedRequest";
 
-export interface HeldRequest {
+interface HeldRequest {
   /** Resolves when a matching request is being held. */
   received: Promise<void>;
   release: () => void;

@@ -8,7 +8,7 @@ export function buildIssuesById(issues: readonly Issue[]): IssuesById {
   return new Map(issues.map((issue) => [issue.id, issue]));
 }
 
-export function buildRecordSet(records: readonly LiveRecord[]): RecordSet {
+function buildRecordSet(records: readonly LiveRecord[]): RecordSet {
   return {
     issuesById: buildIssuesById(records.filter((record) => record.type === "issue")),
     tasks: records.filter((record) => record.type === "task"),

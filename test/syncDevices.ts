@@ -9,7 +9,6 @@ import { createMemoryKeyValueStore, type MemoryKeyValueStore } from "./memoryKey
 import { buildStoredValues, type SeedData } from "./storedValues";
 import { createSyncEnvironment, FAKE_CREDENTIALS, type SyncEnvironment } from "./syncEnvironment";
 
-
 /** A real store without background jobs: it syncs only when the test says so. */
 export interface TestDevice extends SyncEnvironment, Pick<AppStore, "dispatch" | "getState"> {
   keyValueStore: MemoryKeyValueStore;

@@ -1,12 +1,9 @@
-import { randomUUID } from "node:crypto";
-
 import { expect, type Locator, type Page } from "@playwright/test";
 
 import type { SignInRequest } from "../../src/core/accountProtocol";
+import { generateCredentials } from "../../test/server/testApi";
 
-export function generateCredentials(): SignInRequest {
-  return { username: `user-${randomUUID().slice(0, 8)}`, password: randomUUID() };
-}
+export { generateCredentials };
 
 export function getSyncBadge(page: Page): Locator {
   return page.getByRole("button", { name: /^Sync status/ });

@@ -1,9 +1,12 @@
 import { planDeletion } from "./deletion";
 import { createIssueContent, type NewIssueInput } from "./issues";
 import { getNextSortOrder } from "./ordering";
-import type { Issue, RecordSet, Task } from "./records";
+import type { Issue, RecordReference, RecordSet, Task } from "./records";
 import { createEdit, type RuleContext, type RuleResult } from "./rules";
 import { createTaskContent, type NewTaskInput } from "./tasks";
+
+/** An issue, its two tasks and its sub-issue. */
+const EXAMPLE_RECORD_COUNT = 4;
 
 export interface ExampleContent {
   issue: NewIssueInput;
@@ -32,4 +35,26 @@ export function planExampleCreation(context: RuleContext, content: ExampleConten
 /** The user's own sub-issues and tasks under the example are re-parented, as in any deletion. */
 export function planExampleDeletion(context: RuleContext): RuleResult {
   return planDeletion(context, listExampleRecords(context.records));
+}
+
+/**
+ * Returns the records of an example that exists only on this device, was never edited and has none of the user's
+ * records under it, and the focus weeks that name only that example. Returns none if the account is empty.
+ */
+export function listRedundantExampleRecords(records: RecordSet, serverIds: ReadonlySet<string>): RecordReference[] {
+  const issuesAndTasks = [...records.issuesById.values(), ...records.tasks];
+  const exampleRecords = issuesAndTasks.filter((record) => record.isExample && !serverIds.has(record.id));
+  const exampleIds = new Set<string | null>(exampleRecords.map((record) => record.id));
+  // One commit creates the example, so its records share one `updatedAt` until one of them is edited.
+  const isUnedited =
+    exampleRecords.length === EXAMPLE_RECORD_COUNT &&
+    new Set(exampleRecords.map((record) => record.updatedAt)).size === 1;
+  const hasUserRecords = issuesAndTasks.some(
+    (record) =>
+      !exampleIds.has(record.id) && exampleIds.has(record.type === "issue" ? record.parentId : record.issueId),
+  );
+  const focusWeeks = records.focusWeeks.filter(
+    ({ issueIds }) => issueIds.length > 0 && issueIds.every((id) => exampleIds.has(id)),
+  );
+  return serverIds.size > 0 && isUnedited && !hasUserRecords ? [...exampleRecords, ...focusWeeks] : [];
 }

@@ -7,7 +7,7 @@ import { listVisibleSubIssues, type IssuesByParentId } from "./subIssues";
 /** 50 code points stay below the 255 bytes that file systems allow in a name. */
 const MAX_FILE_NAME_LENGTH = 50;
 
-export interface MemoSource {
+interface MemoSource {
   issue: Issue;
   tasks: readonly Task[];
   issuesByParentId: IssuesByParentId;

@@ -40,7 +40,7 @@ export function createReviewDraft({ records, now, today }: RuleContext): ReviewD
   };
 }
 
-/** Returns the position of `step`, starting at 1. */
+/** 1-based. */
 export function getStepNumber(step: ReviewStep): number {
   return REVIEW_STEPS.indexOf(step) + 1;
 }

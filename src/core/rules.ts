@@ -35,7 +35,7 @@ export interface RuleSuccess {
   ok: true;
   changes: Change[];
   undoAction?: UndoAction;
-  /** The id of the issue or task that the rule created. */
+  /** The id of the record that the rule created. */
   createdId?: string;
   /** The issue for which the change prompt opens. */
   changePromptIssueId?: string;

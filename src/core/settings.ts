@@ -28,11 +28,3 @@ export const DEFAULT_SETTINGS: Settings = {
   lastSyncAt: null,
   singleKeyShortcutsEnabled: true,
 };
-
-export const viewStateSchema = z.object({
-  collapsedIssueIds: z.array(z.string()),
-  isOtherTasksCollapsed: z.boolean(),
-});
-
-/** Which parts of the lists are collapsed on this device. */
-export type ViewState = z.infer<typeof viewStateSchema>;

@@ -14,7 +14,7 @@ export const TEXT_LIMITS = {
 /** A record field that holds text typed by the user. */
 export type TextFieldName = keyof typeof TEXT_LIMITS;
 
-export type TextLengthError = "tooShort" | "tooLong";
+type TextLengthError = "tooShort" | "tooLong";
 
 const SURROGATE_PAIR = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 

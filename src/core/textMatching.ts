@@ -8,7 +8,7 @@ const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
 const FOLDED_CHARACTER = /[ς‘’“”\u30a1-\u30f6\u0300-\u036f]/g;
 const REPLACEMENTS: Readonly<Record<string, string>> = { ς: "σ", "‘": "'", "’": "'", "“": '"', "”": '"' };
 
-function foldCharacter(character: string): string {
+function getReplacement(character: string): string {
   const isKatakana = character >= "\u30a1";
   return isKatakana
     ? String.fromCharCode(character.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET)
@@ -20,7 +20,7 @@ export function foldText(text: string): string {
   if (!NON_ASCII.test(text)) {
     return text.toLowerCase();
   }
-  return text.normalize("NFKD").toLowerCase().replace(FOLDED_CHARACTER, foldCharacter).normalize("NFC");
+  return text.normalize("NFKD").toLowerCase().replace(FOLDED_CHARACTER, getReplacement).normalize("NFC");
 }
 
 /** Splits `query` at white space into folded terms. */

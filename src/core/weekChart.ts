@@ -15,7 +15,7 @@ export interface LeverageCounts extends CompletionCounts {
   leverage: number | null;
 }
 
-export interface WeekChartData extends CompletionCounts {
+interface WeekChartData extends CompletionCounts {
   /** Highest leverage first, unlinked tasks last. */
   bars: LeverageCounts[];
 }

@@ -1,5 +1,5 @@
 export type ServerAddressError = "invalidAddress" | "insecureAddress";
-export type ServerAddressResult = { ok: true; value: string } | { ok: false; error: ServerAddressError };
+type ServerAddressResult = { ok: true; value: string } | { ok: false; error: ServerAddressError };
 
 /** Matched against `URL.hostname`, in which an IP address is already in canonical form. */
 const PRIVATE_HOSTNAME_PATTERNS = [

@@ -2,7 +2,15 @@ import { millisecondsInDay } from "date-fns/constants";
 import { describe, expect, it } from "vitest";
 
 import { buildTask, buildTombstone, TEST_NOW } from "../../test/builders";
-import { createDevicePair, createSyncFixture, listServerTaskTitles, listTaskTitles, restartDevice, signInAndSync, syncDevices } from "../../test/syncDevices";
+import {
+  createDevicePair,
+  createSyncFixture,
+  listServerTaskTitles,
+  listTaskTitles,
+  restartDevice,
+  signInAndSync,
+  syncDevices,
+} from "../../test/syncDevices";
 import { getBucketKey } from "../storage/storageFormat";
 import { createBackupFile, importBackup, previewBackupImport } from "./backupThunks";
 import { selectTask } from "./recordSelectors";

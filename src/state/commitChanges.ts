@@ -6,7 +6,7 @@ import type { AppThunk } from "./rootState";
 import { entriesStored } from "./sharedActions";
 import { undoEntryAdded } from "./undoSlice";
 
-export interface CommitSuccess extends RuleSuccess {
+interface CommitSuccess extends RuleSuccess {
   /** The argument for `undoChange`, if the action can be undone. */
   undoId?: string;
 }

@@ -11,11 +11,9 @@ import {
   syncDevices,
 } from "../../test/syncDevices";
 import { FAKE_CREDENTIALS } from "../../test/syncEnvironment";
-import { createReviewDraft } from "../core/review";
-import { getRuleContext } from "./commitChanges";
 import { deleteAllData } from "./dataDeletionThunks";
 import { readRawData } from "./persistenceThunks";
-import { reviewStarted } from "./reviewDraftSlice";
+import { startNewReview } from "./reviewThunks";
 import { settingsChanged } from "./settingsSlice";
 import { expireSession } from "./sync/runControl";
 import { signOut } from "./sync/sessionThunks";
@@ -116,18 +114,30 @@ describe.each([
   ["signed out", () => signOut()],
   ["after a 401", () => expireSession()],
 ])("deleteAllData %s", (_status, enterStatus) => {
-  it("erases record text and the review draft, and keeps the settings", async () => {
+  async function deleteDataDuringReview() {
     const { deviceA } = await createDevicePair([task]);
     deviceA.dispatch(settingsChanged({ language: "ja" }));
-    deviceA.dispatch(reviewStarted(createReviewDraft(deviceA.dispatch(getRuleContext()))));
+    deviceA.dispatch(startNewReview());
     await deviceA.dispatch(enterStatus());
-
     await deviceA.dispatch(deleteAllData());
+    return deviceA;
+  }
 
-    expect(await deviceA.dispatch(readRawData())).not.toContain(task.title);
-    expect((await restartDevice(deviceA)).getState()).toMatchObject({
-      reviewDraft: null,
-      settings: { language: "ja" },
-    });
+  it("erases record text", async () => {
+    const device = await deleteDataDuringReview();
+
+    expect(await device.dispatch(readRawData())).not.toContain(task.title);
+  });
+
+  it("erases the review draft", async () => {
+    const device = await restartDevice(await deleteDataDuringReview());
+
+    expect(device.getState().reviewDraft).toBeNull();
+  });
+
+  it("keeps the settings", async () => {
+    const device = await restartDevice(await deleteDataDuringReview());
+
+    expect(device.getState().settings.language).toBe("ja");
   });
 });

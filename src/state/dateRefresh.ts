@@ -3,7 +3,6 @@ import { formatCalendarDate } from "../core/weeks";
 import type { AppThunk } from "./rootState";
 import { todayChanged } from "./todaySlice";
 
-
 /**
  * Keeps `state.today` current, and returns a function that stops. It checks at every full minute: a single timer until
  * midnight would fire late after system sleep or a change of time zone.

@@ -2,7 +2,7 @@ import { describe, expect, it } from "vitest";
 
 import { TEST_NOW } from "../../test/builders";
 import { createTestStore, type TestStoreOptions } from "../../test/createTestStore";
-import { listRedundantExampleRecords } from "../core/reconciliation";
+import { listRedundantExampleRecords } from "../core/example";
 import { createExample, deleteExample } from "./exampleThunks";
 import { createIssue, deleteIssue, dropIssue, toggleFocus, updateIssue } from "./issueThunks";
 import { selectDropLogEntries, selectFocusWeeks, selectIssues, selectRecordSet, selectTasks } from "./recordSelectors";

@@ -4,9 +4,11 @@ import { describe, expect, it } from "vitest";
 import { buildIssue, buildTask } from "../../test/builders";
 import { createTestStore } from "../../test/createTestStore";
 import { findCurrentFocusWeek } from "../core/focus";
+import { EMPTY_ISSUE_INPUT } from "../core/issues";
 import { flattenIssueNodes } from "../core/issueTree";
 import { getImpactRanks, sortTasksByImpact } from "../core/ordering";
 import { selectFocusIssueIds } from "./focusSelectors";
+import { saveIssueDraft } from "./issueDraftThunks";
 import { selectIssueTree } from "./issueSelectors";
 import * as issueThunks from "./issueThunks";
 import {
@@ -25,7 +27,11 @@ const ACTIONS = {
   createRootIssue: () => issueThunks.createIssue({ question: "Why?" }),
   createSubIssue: ({ issueId }) => issueThunks.createIssue({ question: "Why?", parentId: issueId }),
   createIssueFromTask: ({ taskId, issueId }) =>
-    issueThunks.createIssueFromTask(taskId, { question: "Why?", parentId: issueId }),
+    saveIssueDraft({
+      fromTaskId: taskId,
+      initialValues: EMPTY_ISSUE_INPUT,
+      values: { ...EMPTY_ISSUE_INPUT, question: "Why?", parentId: issueId },
+    }),
   setParent: ({ issueId, otherIssueId }) => issueThunks.updateIssue(issueId, { parentId: otherIssueId }),
   toggleFocus: ({ issueId }) => issueThunks.toggleFocus(issueId),
   toggleOtherFocus: ({ otherIssueId }) => issueThunks.toggleFocus(otherIssueId),

@@ -1,18 +1,11 @@
 import { planIssueDeletion } from "../core/deletion";
 import { planIssueDrop, planIssueRestore } from "../core/drops";
 import { planCurrentFocus, planFocusToggle } from "../core/focus";
-import {
-  planIssueAnswer,
-  planIssueCreation,
-  planIssueCreationFromTask,
-  planIssueReopening,
-  planIssueUpdate,
-} from "../core/issues";
+import { planIssueAnswer, planIssueCreation, planIssueReopening, planIssueUpdate } from "../core/issues";
 import { planIssueMove } from "../core/manualOrder";
 import { createRuleThunk } from "./commitChanges";
 
 export const createIssue = createRuleThunk(planIssueCreation);
-export const createIssueFromTask = createRuleThunk(planIssueCreationFromTask);
 export const updateIssue = createRuleThunk(planIssueUpdate);
 export const moveIssue = createRuleThunk(planIssueMove);
 export const answerIssue = createRuleThunk(planIssueAnswer);

@@ -134,12 +134,20 @@ describe("a full disk", () => {
   });
 
   it("saves the change on the first retry after writes work again", async () => {
-    const { keyValueStore, store } = await captureOnFullDisk();
+    const { keyValueStore } = await captureOnFullDisk();
 
     keyValueStore.isFull = false;
     await vi.advanceTimersByTimeAsync(SAVE_RETRY_DELAY_MS);
 
     expect(await readStoredTitles(keyValueStore)).toEqual(["Newer task", "Older task"]);
+  });
+
+  it("clears hasSaveFailed after a successful retry", async () => {
+    const { keyValueStore, store } = await captureOnFullDisk();
+
+    keyValueStore.isFull = false;
+    await vi.advanceTimersByTimeAsync(SAVE_RETRY_DELAY_MS);
+
     expect(store.getState().persistence.hasSaveFailed).toBe(false);
   });
 });

@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { RecordEntry } from "../core/records";
 import { dataLoaded, entriesStored } from "./sharedActions";
 
-export type LoadFailure = "unreadable" | "newerFormat";
+type LoadFailure = "unreadable" | "newerFormat";
 
 interface PersistenceState {
   /** "otherWindow" while another desktop window owns the data. Changes are saved only while it is "loaded". */

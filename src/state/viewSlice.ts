@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-import type { ViewState } from "../core/settings";
+import type { ViewState } from "../core/viewState";
 import { allDataDeleted, dataLoaded } from "./sharedActions";
 
 const initialState: ViewState = { collapsedIssueIds: [], isOtherTasksCollapsed: false };

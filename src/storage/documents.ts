@@ -3,8 +3,9 @@ import * as z from "zod/mini";
 import { answeredFocusSchema } from "../core/answeredFocus";
 import { uuidSchema } from "../core/recordSchemas";
 import { reviewDraftSchema } from "../core/review";
-import { settingsSchema, viewStateSchema } from "../core/settings";
+import { settingsSchema } from "../core/settings";
 import { syncStateSchema } from "../core/syncState";
+import { viewStateSchema } from "../core/viewState";
 
 /** The device-local values that are not records. Each has its own storage key. */
 export const documentsSchema = z.object({

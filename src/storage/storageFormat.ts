@@ -25,7 +25,7 @@ export interface StoredEntry extends RecordEntry {
   conflictCopies?: ConflictCopy[];
 }
 
-export interface ParsedStorage {
+interface ParsedStorage {
   documents: Partial<Documents>;
   entriesByBucketKey: Map<string, StoredEntry[]>;
 }

@@ -1,7 +1,7 @@
 import type { KeyValueStore } from "../core/keyValueStore";
 import { serializeValue } from "./storageFormat";
 
-export interface WriteQueue {
+interface WriteQueue {
   /** Replaces the unwritten data of `key`. `data` must not be mutated afterwards. */
   enqueueValue: (key: string, data: unknown) => void;
   /** Writes all queued values in one call, after any earlier write. If it rejects, the values stay queued. */

@@ -2,7 +2,7 @@ import { expect, it } from "vitest";
 
 import { buildTask } from "../builders";
 import { describeContract } from "./contractTargets";
-import { buildCredentials } from "../server/testApi";
+import { generateCredentials } from "../server/testApi";
 
 const newPassword = "a different password";
 
@@ -14,7 +14,7 @@ describeContract("account creation", (startContractServer) => {
   it("returns a token, a user id and a recovery code", async () => {
     const server = await startContractServer();
 
-    const response = await server.sendRequest("POST /auth/account", buildCredentials());
+    const response = await server.sendRequest("POST /auth/account", generateCredentials());
 
     const recoveryCode = expect.stringMatching(/^\w{4}(-\w{4}){5}$/);
     expect(response).toEqual({
@@ -35,7 +35,10 @@ describeContract("account creation", (startContractServer) => {
   it("refuses a 9-character password and names the limit", async () => {
     const server = await startContractServer();
 
-    const response = await server.sendRequest("POST /auth/account", { ...buildCredentials(), password: "123456789" });
+    const response = await server.sendRequest("POST /auth/account", {
+      ...generateCredentials(),
+      password: "123456789",
+    });
 
     expect(response).toEqual(buildError(400, "invalidRequest", "password: Expected at least 10"));
   });
@@ -43,7 +46,7 @@ describeContract("account creation", (startContractServer) => {
   it("is refused when sign-up is disabled", async () => {
     const server = await startContractServer({ allowSignUp: false });
 
-    const response = await server.sendRequest("POST /auth/account", buildCredentials());
+    const response = await server.sendRequest("POST /auth/account", generateCredentials());
 
     expect(response).toEqual(buildError(403, "signUpDisabled"));
   });
@@ -67,7 +70,7 @@ describeContract("sessions", (startContractServer) => {
     const { username } = await server.createAccount();
 
     const wrongPasswordResponse = await server.sendRequest("POST /auth/session", { username, password: "wrong" });
-    const unknownUserResponse = await server.sendRequest("POST /auth/session", buildCredentials());
+    const unknownUserResponse = await server.sendRequest("POST /auth/session", generateCredentials());
 
     expect(wrongPasswordResponse).toEqual(buildError(401, "invalidCredentials"));
     expect(unknownUserResponse).toEqual(wrongPasswordResponse);

@@ -7,14 +7,14 @@ import { onTestFinished, vi } from "vitest";
 
 const BLOCKED_QUERY_TIMEOUT_MS = 15_000;
 
-export interface DatabaseProxy {
+interface DatabaseProxy {
   url: string;
   /** Closes the open connections and refuses new ones. */
   disconnect: () => void;
   reconnect: () => void;
 }
 
-export interface HeldLock {
+interface HeldLock {
   waitForBlockedQueries: (queryCount: number) => Promise<unknown>;
   release: () => Promise<unknown>;
 }

@@ -1,6 +1,5 @@
 import { TEST_NOW } from "../builders";
 
-
 export interface ServerClock {
   getNow: () => Date;
   advanceTime: (durationMs: number) => void;

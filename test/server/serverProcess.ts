@@ -6,7 +6,7 @@ import { createTestApi, type TestApi } from "./testApi";
 
 const START_TIMEOUT_MS = 50_000;
 
-export interface ServerProcess {
+interface ServerProcess {
   /** Resolves with the exit code, or with null if a signal ended the process. */
   exitCode: Promise<number | null>;
   getOutput: () => string;

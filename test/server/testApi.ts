@@ -14,12 +14,12 @@ import {
 } from "../../src/core/syncProtocol";
 import type { FetchFunction } from "../../src/network/httpRequest";
 
-export interface TestResponse {
+interface TestResponse {
   status: number;
   body: unknown;
 }
 
-export interface TestAccount extends CreateAccountRequest, RecoverySessionResponse {
+interface TestAccount extends CreateAccountRequest, RecoverySessionResponse {
   sendRequest: (route: string, body?: unknown) => Promise<TestResponse>;
   pushChanges: (changes: readonly unknown[]) => Promise<PushResponse>;
   pullPage: (since?: string | null) => Promise<PullResponse>;
@@ -32,7 +32,7 @@ export interface TestApi {
   createAccount: () => Promise<TestAccount>;
 }
 
-export function buildCredentials(): CreateAccountRequest {
+export function generateCredentials(): CreateAccountRequest {
   return { username: `user-${randomUUID().slice(0, 8)}`, password: randomUUID() };
 }
 
@@ -49,7 +49,7 @@ export function createTestApi(fetch: FetchFunction, baseUrl: string): TestApi {
   }
 
   async function createAccount(): Promise<TestAccount> {
-    const credentials = buildCredentials();
+    const credentials = generateCredentials();
     const session = recoverySessionResponseSchema.parse((await sendRequest("POST /auth/account", credentials)).body);
     const account: TestAccount = {
       ...credentials,

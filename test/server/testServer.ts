@@ -9,7 +9,7 @@ import { startSyncServer } from "../../services/sync-server/src/server";
 
 const HOOK_TIMEOUT_MS = 60_000;
 
-export interface TestServer extends TestApi, ServerClock {
+interface TestServer extends TestApi, ServerClock {
   url: string;
   context: ServerContext;
 }

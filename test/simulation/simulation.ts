@@ -35,7 +35,9 @@ async function createDevices(fixture: SyncFixture): Promise<SimulatedDevice[]> {
 
 /** Usually 0 to 2 minutes, so that equal timestamps occur. One step in 80 takes 31 to 61 days. */
 function pickStepDurationMs(random: Random): number {
-  return random.getInteger(80) === 0 ? (31 + random.getInteger(31)) * millisecondsInDay : random.getInteger(3) * millisecondsInMinute;
+  return random.getInteger(80) === 0
+    ? (31 + random.getInteger(31)) * millisecondsInDay
+    : random.getInteger(3) * millisecondsInMinute;
 }
 
 /** Runs three real stores against one fake server. The result depends only on `seed`, a positive integer. */

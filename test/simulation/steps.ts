@@ -11,7 +11,9 @@ import { pickEdit } from "./edits";
 import { trackEdit, type UserHistory } from "./history";
 import type { Random } from "./random";
 
-const CLOCK_OFFSETS_MS = [0, 10 * millisecondsInMinute, 40 * millisecondsInDay, 3 * 365 * millisecondsInDay].flatMap((offset) => [offset, -offset]);
+const CLOCK_OFFSETS_MS = [0, 10 * millisecondsInMinute, 40 * millisecondsInDay, 3 * 365 * millisecondsInDay].flatMap(
+  (offset) => [offset, -offset],
+);
 const FAULTS = ["networkError", "lostResponse", "duplicatedRequest", "serverError", "htmlResponse"] as const;
 
 export interface SimulatedDevice {

@@ -1,6 +1,5 @@
 import * as z from "zod/mini";
-
-import { formatValidationError } from "./http/apiError";
+import { formatValidationError } from "./errorMessage";
 
 function createIntegerSchema(min: number, max: number): z.ZodMiniType<number> {
   const message = `Expected an integer from ${min} to ${max}`;

@@ -19,7 +19,7 @@ const REQUEST_TIMEOUT_MS = 60_000;
 // Without a locale, every default message of zod/mini is "Invalid input".
 z.config(z.locales.en());
 
-export interface SyncServerOptions {
+interface SyncServerOptions {
   config: ServerConfig;
   /** The absolute path of the desktop app's build. Without it, only the API is served. */
   webDirectory?: string;

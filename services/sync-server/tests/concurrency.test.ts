@@ -2,7 +2,7 @@ import { millisecondsInMinute } from "date-fns/constants";
 import { expect, it, onTestFinished } from "vitest";
 
 import { buildTask } from "../../../test/builders";
-import { buildCredentials } from "../../../test/server/testApi";
+import { generateCredentials } from "../../../test/server/testApi";
 import { createTestDatabase } from "../../../test/database";
 import { migrateDatabase } from "../src/database/migrate";
 import { blockRecordWrite } from "../../../test/server/databaseFaults";
@@ -84,7 +84,7 @@ it("keeps the newest of concurrently pushed versions", async () => {
 
 it("gives a username to only one of two concurrent requests", async () => {
   const { servers } = await startTwoInstances();
-  const credentials = buildCredentials();
+  const credentials = generateCredentials();
 
   const responses = await Promise.all(servers.map((server) => server.sendRequest("POST /auth/account", credentials)));
 

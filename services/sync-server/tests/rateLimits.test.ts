@@ -3,7 +3,7 @@ import { describe, expect, it } from "vitest";
 
 import { MAX_LIVE_RECORD_COUNT, MAX_PULL_RECORD_COUNT, MAX_PUSH_RECORD_COUNT } from "../../../src/core/syncProtocol";
 import { createSyncClient } from "../../../src/network/syncClient";
-import { buildCredentials } from "../../../test/server/testApi";
+import { generateCredentials } from "../../../test/server/testApi";
 import { parseServerConfig } from "../src/config";
 import { setUpTestDatabase, startTestServer } from "../../../test/server/testServer";
 
@@ -82,9 +82,9 @@ describe("limits by address", () => {
   it("counts all account routes and usernames together", async () => {
     const server = await startTestServer({ DATABASE_URL: database.url, AUTH_RATE_LIMIT_PER_MINUTE: "2" });
     await server.createAccount();
-    await server.sendRequest("POST /auth/session", buildCredentials());
+    await server.sendRequest("POST /auth/session", generateCredentials());
 
-    const response = await server.sendRequest("POST /auth/session", buildCredentials());
+    const response = await server.sendRequest("POST /auth/session", generateCredentials());
 
     expect(response).toEqual({
       status: 429,

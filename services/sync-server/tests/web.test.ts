@@ -22,7 +22,7 @@ beforeAll(() => {
     "private.txt": "private",
     "web/index.html": INDEX_HTML,
     "web/index.html.br": brotliCompressSync(INDEX_HTML),
-    "web/sw.js": SCRIPT,
+    "web/service-worker.js": SCRIPT,
     [`web${FONT_PATH}`]: "font",
     [`web${SCRIPT_PATH}`]: SCRIPT,
     [`web${SCRIPT_PATH}.br`]: brotliCompressSync(SCRIPT),
@@ -58,7 +58,7 @@ it.each([
   [SCRIPT_PATH, "public, max-age=31536000, immutable"],
   [FONT_PATH, "public, max-age=31536000, immutable"],
   ["/", "no-cache"],
-  ["/sw.js", "no-cache"],
+  ["/service-worker.js", "no-cache"],
   ["/health", "no-store"],
 ])("serves %s with Cache-Control %j", async (urlPath, expectedValue) => {
   expect(await fetchPath(urlPath)).toMatchObject({ status: 200, headers: { "cache-control": expectedValue } });
@@ -86,11 +86,16 @@ it.each(["/..%2fprivate.txt", "/%252e%252e/private.txt", "/index.html%00.js", "/
   },
 );
 
-it("sends a policy that allows only the app's own scripts and works over plain http", async () => {
-  const directives = (await fetchPath("/")).headers["content-security-policy"].split(";");
+it("sends a policy that allows only the app's own scripts", async () => {
+  const { headers } = await fetchPath("/");
 
-  expect(directives).toContain("script-src 'self'");
-  expect(directives).not.toContain("upgrade-insecure-requests");
+  expect(headers["content-security-policy"].split(";")).toContain("script-src 'self'");
+});
+
+it("sends a policy that works over plain http", async () => {
+  const { headers } = await fetchPath("/");
+
+  expect(headers["content-security-policy"].split(";")).not.toContain("upgrade-insecure-requests");
 });
 
 it.each([

@@ -3,7 +3,16 @@ import { describe, expect, it, onTestFinished, vi } from "vitest";
 
 import { buildTask } from "../../../test/builders";
 import { FAKE_SERVER_URL } from "../../../test/fakeSyncServer";
-import { createDevicePair, createSyncFixture, listRequestPaths, listServerTaskTitles, listTaskTitles, restartDevice, signInAndSync, syncDevices } from "../../../test/syncDevices";
+import {
+  createDevicePair,
+  createSyncFixture,
+  listRequestPaths,
+  listServerTaskTitles,
+  listTaskTitles,
+  restartDevice,
+  signInAndSync,
+  syncDevices,
+} from "../../../test/syncDevices";
 import { FAKE_CREDENTIALS } from "../../../test/syncEnvironment";
 import { createTask } from "../taskThunks";
 import { changePassword, deleteAccount } from "./accountThunks";
@@ -18,12 +27,19 @@ const NEW_CREDENTIALS = { username: "ren", password: NEW_PASSWORD };
 const task = buildTask({ title: "On the server" });
 
 describe("createAccount", () => {
-  it("signs in under the canonical username and returns the recovery code", async () => {
+  it("returns the recovery code", async () => {
     const device = await createSyncFixture().createDevice();
 
-    const result = await device.dispatch(createAccount({ ...NEW_CREDENTIALS, username: " Ｒｅｎ " }));
+    const result = await device.dispatch(createAccount(NEW_CREDENTIALS));
 
     expect(result).toEqual({ ok: true, isAccountSwitchPending: false, recoveryCode: expect.any(String) });
+  });
+
+  it("signs in under the canonical username", async () => {
+    const device = await createSyncFixture().createDevice();
+
+    await device.dispatch(createAccount({ ...NEW_CREDENTIALS, username: " Ｒｅｎ " }));
+
     expect(selectAccount(device.getState())).toMatchObject({ username: "ren", serverUrl: FAKE_SERVER_URL });
   });
 

@@ -2,7 +2,14 @@ import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 import { describe, expect, it, vi } from "vitest";
 
 import { buildIssue } from "../../../test/builders";
-import { createDevicePair, interruptSync, listTaskTitles, restartDevice, signInAndSync, syncDevices } from "../../../test/syncDevices";
+import {
+  createDevicePair,
+  interruptSync,
+  listTaskTitles,
+  restartDevice,
+  signInAndSync,
+  syncDevices,
+} from "../../../test/syncDevices";
 import { FAKE_CREDENTIALS } from "../../../test/syncEnvironment";
 import { getBucketKey } from "../../storage/storageFormat";
 import { deleteAllData } from "../dataDeletionThunks";
@@ -33,6 +40,14 @@ async function createConflictCopy(laterChange) {
   const pair = await createConflict(laterChange);
   await syncDevices(pair.deviceA);
   return { ...pair, copy: selectConflictCopies(pair.deviceA.getState())[0] };
+}
+
+/** `device` rewrites the hypothesis, and `laterDevice` changes the leverage a minute later. Then both sync. */
+async function syncConcurrentEdits(device, laterDevice, advanceClock) {
+  device.dispatch(updateIssue(issue.id, { hypothesis: "Rewritten" }));
+  advanceClock(millisecondsInMinute);
+  laterDevice.dispatch(updateIssue(issue.id, { leverage: 5 }));
+  await syncDevices(laterDevice, device);
 }
 
 function listCopyTexts(device) {
@@ -81,11 +96,8 @@ describe("a conflict", () => {
     const restoredDevice = await restartDevice({ ...(await createDevice()), keyValueStore: deviceA.keyValueStore });
     await syncDevices(restoredDevice);
     await signInAndSync(restoredDevice);
-    deviceA.dispatch(updateIssue(issue.id, { hypothesis: "Rewritten" }));
-    advanceClock(millisecondsInMinute);
-    restoredDevice.dispatch(updateIssue(issue.id, { leverage: 5 }));
 
-    await syncDevices(restoredDevice, deviceA);
+    await syncConcurrentEdits(deviceA, restoredDevice, advanceClock);
 
     expect(listCopyTexts(deviceA)).toEqual(["Rewritten"]);
   });
@@ -96,11 +108,8 @@ describe("a conflict", () => {
     const restoredDevice = await restartDevice({ ...(await createDevice()), keyValueStore: deviceA.keyValueStore });
     await signInAndSync(deviceA);
     await signInAndSync(restoredDevice);
-    deviceA.dispatch(updateIssue(issue.id, { hypothesis: "Rewritten" }));
-    advanceClock(millisecondsInMinute);
-    restoredDevice.dispatch(updateIssue(issue.id, { leverage: 5 }));
 
-    await syncDevices(restoredDevice, deviceA);
+    await syncConcurrentEdits(deviceA, restoredDevice, advanceClock);
 
     expect(listCopyTexts(deviceA)).toEqual(["Rewritten"]);
   });

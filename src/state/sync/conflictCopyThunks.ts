@@ -43,6 +43,17 @@ export function restoreConflictCopy(copyId: string): AppThunk<CommitResult> {
   };
 }
 
+/** Writes `previousText` back and lists `copy` again. Fails if the field has changed since the restore. */
+export function undoConflictCopyRestore(copy: ConflictCopy, previousText: string): AppThunk<CommitResult> {
+  return (dispatch, getState) => {
+    if (selectCurrentText(getState(), copy) !== copy.text) {
+      return createFailure("invalidStatus");
+    }
+    dispatch(conflictCopiesAdded([copy]));
+    return dispatch(commitRestore({ ...copy, text: previousText }));
+  };
+}
+
 /**
  * Copies the text of `replacedRecord` that an editor has just overwritten without having shown it, because it was pulled
  * while the editor was open. The device that typed it makes no copy, since the new version descends from its edit.

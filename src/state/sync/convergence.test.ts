@@ -2,7 +2,13 @@ import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 import { describe, expect, it } from "vitest";
 
 import { buildFocusWeek, buildIssue, buildTask } from "../../../test/builders";
-import { createDevicePair, listServerTaskTitles, listTaskTitles, signInAndSync, syncDevices } from "../../../test/syncDevices";
+import {
+  createDevicePair,
+  listServerTaskTitles,
+  listTaskTitles,
+  signInAndSync,
+  syncDevices,
+} from "../../../test/syncDevices";
 import { deleteAllData } from "../dataDeletionThunks";
 import { selectFocusIssueIds } from "../focusSelectors";
 import { selectIssueTree } from "../issueSelectors";

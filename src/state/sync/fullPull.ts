@@ -1,4 +1,5 @@
-import { listRedundantExampleRecords, reconcileEntries } from "../../core/reconciliation";
+import { listRedundantExampleRecords } from "../../core/example";
+import { reconcileEntries } from "../../core/reconciliation";
 import { selectRecordSet } from "../recordSelectors";
 import type { AppThunk } from "../rootState";
 import { entriesRemoved, entriesStored } from "../sharedActions";

@@ -2,15 +2,22 @@ import { millisecondsInDay } from "date-fns/constants";
 import { describe, expect, it, vi } from "vitest";
 
 import { buildFocusWeek, buildTask, buildTombstone } from "../../../test/builders";
-import { createDevicePair, createSyncFixture, interruptSync, listRequestPaths, listTaskTitles, restartDevice, signInAndSync, syncDevices } from "../../../test/syncDevices";
+import {
+  createDevicePair,
+  createSyncFixture,
+  interruptSync,
+  listTaskTitles,
+  restartDevice,
+  signInAndSync,
+  syncDevices,
+} from "../../../test/syncDevices";
 import { FAKE_CREDENTIALS } from "../../../test/syncEnvironment";
 import { getBucketKey } from "../../storage/storageFormat";
 import { selectTasks } from "../recordSelectors";
 import { createTask } from "../taskThunks";
-import { signOut } from "./sessionThunks";
 import { signIn } from "./signInThunks";
 import { selectIsFirstSyncInProgress } from "./syncSelectors";
-import { completeFullPull, setSyncEnabled, syncChanges, syncNow } from "./syncThunks";
+import { completeFullPull, syncChanges, syncNow } from "./syncThunks";
 
 const task = buildTask({ title: "Original" });
 
@@ -123,40 +130,5 @@ describe("completeFullPull", () => {
     deviceA.setConnected(false);
 
     expect(await deviceA.dispatch(completeFullPull())).toBe(false);
-  });
-});
-
-describe("concurrent runs", () => {
-  it("execute one after the other", async () => {
-    const { deviceA } = await createDevicePair();
-    deviceA.dispatch(createTask({ title: "Call supplier" }));
-
-    await Promise.all([syncDevices(deviceA), syncDevices(deviceA), syncDevices(deviceA)]);
-
-    expect(listRequestPaths(deviceA)).toEqual(["/sync/push", "/sync/pull", "/sync/pull", "/sync/pull"]);
-  });
-});
-
-describe.each([
-  ["signOut", () => signOut()],
-  ["switching sync off", () => setSyncEnabled(false)],
-])("a response that arrives after %s", (_name, stopSync) => {
-  it("is discarded", async () => {
-    const { deviceA, server } = await createDevicePair();
-    server.addRecords(FAKE_CREDENTIALS.username, [task]);
-
-    await interruptSync(deviceA, "/sync/pull", () => deviceA.dispatch(stopSync()));
-
-    expect(listTaskTitles(deviceA)).toEqual([]);
-    expect(deviceA.getState().sync.cursor).toBeNull();
-  });
-
-  it("causes no further sync request", async () => {
-    const { deviceA } = await createDevicePair();
-    deviceA.dispatch(createTask({ title: "Call supplier" }));
-
-    await interruptSync(deviceA, "/sync/push", () => deviceA.dispatch(stopSync()));
-
-    expect(listRequestPaths(deviceA)).not.toContain("/sync/pull");
   });
 });

@@ -2,7 +2,15 @@ import { millisecondsInMinute } from "date-fns/constants";
 import { afterEach, beforeEach, describe, expect, it, vi } from "vitest";
 
 import { buildTask } from "../../../test/builders";
-import { createDevicePair, createSyncFixture, interruptSync, listServerTaskTitles, restartDevice, signInAndSync, syncDevices } from "../../../test/syncDevices";
+import {
+  createDevicePair,
+  createSyncFixture,
+  interruptSync,
+  listServerTaskTitles,
+  restartDevice,
+  signInAndSync,
+  syncDevices,
+} from "../../../test/syncDevices";
 import { FAKE_CREDENTIALS } from "../../../test/syncEnvironment";
 import { MAX_LIVE_RECORD_COUNT } from "../../core/syncProtocol";
 import { REQUEST_TIMEOUT_MS } from "../../network/httpRequest";
@@ -28,14 +36,22 @@ afterEach(() => {
 });
 
 describe("a push", () => {
-  it("empties the queue and sets lastSyncAt", async () => {
+  it("empties the queue", async () => {
+    const { deviceA } = await createDevicePair();
+    deviceA.dispatch(createTask({ title: "Call supplier" }));
+
+    await syncDevices(deviceA);
+
+    expect(selectPendingCount(deviceA.getState())).toBe(0);
+  });
+
+  it("sets lastSyncAt", async () => {
     const { deviceA, advanceClock, getNow } = await createDevicePair();
     deviceA.dispatch(createTask({ title: "Call supplier" }));
     advanceClock(millisecondsInMinute);
 
     await syncDevices(deviceA);
 
-    expect(selectPendingCount(deviceA.getState())).toBe(0);
     expect(deviceA.getState().settings.lastSyncAt).toBe(getNow().toISOString());
   });
 

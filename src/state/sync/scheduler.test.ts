@@ -81,7 +81,7 @@ describe("a run starts", () => {
     expect(listRequestPaths(app)).toEqual(Array(4).fill("/sync/pull"));
   });
 
-  it("on return to the foreground, and not in the background", async () => {
+  it("on return to the foreground", async () => {
     const app = await launchApp();
     app.setForeground(false);
     await vi.advanceTimersByTimeAsync(millisecondsInMinute);
@@ -208,6 +208,15 @@ describe("no request is made", () => {
     expect(app.launchRequests).toEqual([]);
     expect(selectSyncStatus(app.getState())).toBe("signedOut");
     expect(await environment.options.tokenStore.readToken()).toBeNull();
+  });
+
+  it("in the background with an empty queue", async () => {
+    const app = await launchApp();
+
+    app.setForeground(false);
+    await vi.advanceTimersByTimeAsync(2 * millisecondsInMinute);
+
+    expect(listRequestPaths(app)).toEqual([]);
   });
 
   it("after a 401", async () => {

@@ -2,7 +2,13 @@ import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 import { describe, expect, it, onTestFinished } from "vitest";
 
 import { buildTask } from "../../../test/builders";
-import { createDevicePair, createSyncFixture, listServerTaskTitles, signInAndSync, syncDevices } from "../../../test/syncDevices";
+import {
+  createDevicePair,
+  createSyncFixture,
+  listServerTaskTitles,
+  signInAndSync,
+  syncDevices,
+} from "../../../test/syncDevices";
 import { FAKE_CREDENTIALS } from "../../../test/syncEnvironment";
 import { startBackgroundJobs } from "../backgroundJobs";
 import { readRawData } from "../persistenceThunks";

@@ -1,6 +1,7 @@
 import type * as z from "zod/mini";
 
 import { API_ERROR_STATUSES, type ApiErrorCode } from "../../../../src/core/syncProtocol";
+import { formatValidationError } from "../errorMessage";
 
 /** An error that is sent to the client as `{ code, message }`. */
 export class ApiError extends Error {
@@ -18,11 +19,6 @@ export class ApiError extends Error {
 
 export function createInvalidTokenError(): ApiError {
   return new ApiError("invalidToken", "The bearer token is missing, expired or revoked");
-}
-
-/** Formats the first issue as `<field path>: <message>`. `rootName` is the path of the value itself. */
-export function formatValidationError({ issues: [issue] }: z.core.$ZodError, rootName: string): string {
-  return `${issue?.path.join(".") || rootName}: ${issue?.message}`;
 }
 
 /** Returns the parsed body or query. Throws an `invalidRequest` error that names the invalid field. */

@@ -4,7 +4,7 @@ import type { SyncRecord } from "../../../../src/core/records";
 import { syncRecordSchema } from "../../../../src/core/recordSchemas";
 import { MAX_LIVE_RECORD_COUNT, type PushResponse, type RejectedRecord } from "../../../../src/core/syncProtocol";
 import { compareVersions } from "../../../../src/core/versions";
-import { formatValidationError } from "../http/apiError";
+import { formatValidationError } from "../errorMessage";
 
 /** Bounds the size of a stored record and the time to validate one. A version vector has one entry per device. */
 const MAX_COLLECTION_SIZE = 200;
@@ -12,7 +12,7 @@ const COLLECTION_FIELD_NAMES = ["versionVector", "issueIds"];
 
 const compiledRecordSchema = z.compile(syncRecordSchema);
 
-export interface ValidatedChanges {
+interface ValidatedChanges {
   /** The newest valid version of each id. */
   records: SyncRecord[];
   rejected: RejectedRecord[];
