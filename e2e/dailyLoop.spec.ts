@@ -1,9 +1,9 @@
 import { buildIssue, buildTask } from "../test/builders";
 import { expect, PHONE_VIEWPORT, test } from "./fixtures";
+import { getButton } from "./support/locators";
 
 test.use({ viewport: PHONE_VIEWPORT });
 
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
 const openTab = (page, name) => page.getByRole("tab", { name, exact: true }).click();
 
 async function createIssue(page, { question, hypothesis = "", leverageButton }) {

@@ -1,12 +1,11 @@
 import { buildTask, TEST_NOW } from "../test/builders";
 import { expect, PHONE_VIEWPORT, test } from "./fixtures";
+import { getCaptureField } from "./support/inbox";
 
 /** The key code of every key that an IME handles. */
 const IME_KEY_CODE = 229;
 
 test.use({ viewport: PHONE_VIEWPORT });
-
-const getCaptureField = (page) => page.getByRole("textbox", { name: "Capture a thought" });
 
 test("the Enter that confirms an IME composition saves nothing, and the next one saves", async ({ page, openApp }) => {
   await openApp({ path: "/inbox" });

@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises";
 
 import { buildIssue, buildTask, TEST_NOW } from "../test/builders";
 import { expect, PHONE_VIEWPORT, test } from "./fixtures";
+import { getDetailPane } from "./support/locators";
 
 const issue = buildIssue({ question: "Why do they leave?", hypothesis: "The *price*." });
 const subIssue = buildIssue({ question: "Which step is hard?", parentId: issue.id });
@@ -89,7 +90,7 @@ test("a composition that passes the question's limit survives a store update", a
 
 test("the detail pane and the highlighted row follow a sub-issue link", async ({ page, openApp }) => {
   await openApp({ records, path: "/issues" });
-  const pane = page.getByRole("region", { name: "Issue detail" });
+  const pane = getDetailPane(page);
   await page.getByRole("button", { name: /^Why do they leave\?/ }).click();
 
   await pane.getByRole("button", { name: /^Which step is hard\?/ }).click();

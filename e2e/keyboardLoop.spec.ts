@@ -3,7 +3,7 @@ import { getRow, pressKeys } from "./support/keyboard";
 
 const MAX_TAB_COUNT = 8;
 
-async function typeInto(field, text) {
+async function typeInFocusedField(field, text) {
   await expect(field).toBeFocused();
   await field.page().keyboard.type(text);
 }
@@ -25,16 +25,16 @@ test("the daily loop works by keyboard alone", async ({ page, openApp }) => {
 
   await test.step("write a question with a hypothesis", async () => {
     await pressKeys(page, "2", "n");
-    await typeInto(page.getByRole("textbox", { name: "Question" }), "Why churn?");
+    await typeInFocusedField(page.getByRole("textbox", { name: "Question" }), "Why churn?");
     await pressKeys(page, "Tab");
-    await typeInto(page.getByRole("textbox", { name: "Hypothesis" }), "No import.");
+    await typeInFocusedField(page.getByRole("textbox", { name: "Hypothesis" }), "No import.");
     await pressKeys(page, "ControlOrMeta+Enter");
     await expect(dialog).toHaveCount(0);
   });
 
   await test.step("capture a thought and link it", async () => {
     await pressKeys(page, "3", "n");
-    await typeInto(page.getByRole("textbox"), "Interview users");
+    await typeInFocusedField(page.getByRole("textbox"), "Interview users");
     await pressKeys(page, "Enter", "ArrowDown", "Tab", "Enter");
     await activateControl(dialog.getByRole("button", { name: "Why churn?" }));
     await expect(page.getByRole("heading", { name: "Inbox clear" })).toBeVisible();

@@ -1,6 +1,7 @@
 import { buildIssue, buildTask } from "../test/builders";
 import { expect, test } from "./fixtures";
 import { getRow, holdKey, pressKeys } from "./support/keyboard";
+import { getDetailPane } from "./support/locators";
 
 const issue = buildIssue({ question: "Why churn?" });
 const records = [
@@ -10,7 +11,6 @@ const records = [
   buildTask({ title: "Gamma" }),
 ];
 
-const getPane = (page) => page.getByRole("region", { name: "Issue detail" });
 const buildTasks = (length) => Array.from({ length }, (_, index) => buildTask({ title: `Task ${index}` }));
 
 test("the arrow keys select rows and skip headings", async ({ page, openApp }) => {
@@ -99,10 +99,10 @@ test("the next row is selected after the row menu drops a row", async ({ page, o
 test("ArrowRight enters the pane, and Escape returns to the selected row", async ({ page, openApp }) => {
   await openApp({ records, path: "/issues" });
   await getRow(page, "Why churn").press("Enter");
-  await getRow(getPane(page), "Alpha").waitFor();
+  await getRow(getDetailPane(page), "Alpha").waitFor();
 
   await pressKeys(page, "ArrowRight");
-  await expect(getRow(getPane(page), "Alpha")).toBeFocused();
+  await expect(getRow(getDetailPane(page), "Alpha")).toBeFocused();
 
   await pressKeys(page, "Escape");
   await expect(getRow(page, "Why churn")).toBeFocused();
@@ -124,5 +124,5 @@ test("Tab leaves a long list for the pane after the selected row's controls", as
 
   await pressKeys(page, "Tab", "Tab", "Tab");
 
-  await expect(getPane(page).getByRole("button").first()).toBeFocused();
+  await expect(getDetailPane(page).getByRole("button").first()).toBeFocused();
 });

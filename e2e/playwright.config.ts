@@ -1,4 +1,5 @@
 import { defineConfig } from "@playwright/test";
+import { DESKTOP_VIEWPORT } from "./screens/viewports";
 
 import { findChromium } from "./support/chromium";
 
@@ -12,7 +13,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   use: {
     launchOptions: { executablePath: findChromium() },
-    viewport: { width: 1280, height: 800 },
+    viewport: DESKTOP_VIEWPORT,
     locale: "en-US",
     // Requests that pass through a service worker bypass `page.route`. A file that needs the worker allows it.
     serviceWorkers: "block",

@@ -1,20 +1,14 @@
 import { buildIssue, buildTask, TEST_NOW } from "../test/builders";
 import { expect, PHONE_VIEWPORT, test } from "./fixtures";
+import { pressKeys } from "./support/keyboard";
+import { getButton, getTitle } from "./support/locators";
 
 const issue = buildIssue({ question: "Should we charge per seat?", leverage: 4 });
 const otherIssue = buildIssue({ question: "Is the importer hard to find?" });
 const tasks = ["Call supplier", "Tidy the wiki", "Renew passport"].map((title) => buildTask({ title }));
 const records = [issue, otherIssue, ...tasks];
 
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
-const getTitle = (page, name) => page.getByRole("heading", { name, level: 1, exact: true });
 const getHypothesisField = (page) => page.getByRole("textbox", { name: `Hypothesis: ${issue.question}` });
-
-async function pressKeys(page, ...keys) {
-  for (const key of keys) {
-    await page.keyboard.press(key);
-  }
-}
 
 test("a whole review survives a reload in the middle", async ({ page, openApp }) => {
   await page.setViewportSize(PHONE_VIEWPORT);

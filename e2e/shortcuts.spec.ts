@@ -3,11 +3,9 @@ import { AxeBuilder } from "@axe-core/playwright";
 import { buildTask } from "../test/builders";
 import { expect, test } from "./fixtures";
 import { getRow, pressKeys } from "./support/keyboard";
+import { getSidebarItem, getTitle } from "./support/locators";
 
 const records = [buildTask({ title: "Call supplier" })];
-
-const getTitle = (page, name) => page.getByRole("heading", { name, level: 1, exact: true });
-const getSidebarItem = (page, name) => page.getByRole("navigation").getByRole("button", { name });
 
 for (const [index, name] of ["GO", "Issues", "Inbox", "Review"].entries()) {
   for (const key of [`ControlOrMeta+${index + 1}`, `${index + 1}`]) {

@@ -1,6 +1,9 @@
 import { buildIssue } from "../test/builders";
 import { expect, PHONE_VIEWPORT, test } from "./fixtures";
+import { DESKTOP_VIEWPORT } from "./screens/viewports";
 import { createAccount, getSyncBadge, submitSignIn, waitUntilSynced } from "./support/accounts";
+import { getCaptureField } from "./support/inbox";
+import { getButton } from "./support/locators";
 
 /** Longer than the 15 s between two polls. */
 const POLL_TIMEOUT = { timeout: 30_000 };
@@ -8,16 +11,16 @@ const POLL_TIMEOUT = { timeout: 30_000 };
 test.use({ expectedErrorPattern: /ERR_INTERNET_DISCONNECTED/ });
 
 async function openSignedInDevice(openSecondDevice, credentials) {
-  const page = await openSecondDevice({}, { viewport: { width: 1280, height: 800 } });
+  const page = await openSecondDevice({}, { viewport: DESKTOP_VIEWPORT });
   await submitSignIn(page, credentials);
   await waitUntilSynced(page);
   return page;
 }
 
 async function rewriteHypothesis(page, issue, hypothesis) {
-  await page.getByRole("button", { name: "Issues", exact: true }).click();
+  await getButton(page, "Issues").click();
   await page.getByText(issue.question).click();
-  await page.getByRole("button", { name: "Edit", exact: true }).click();
+  await getButton(page, "Edit").click();
   await page.getByRole("textbox", { name: "Hypothesis" }).fill(hypothesis);
   await page.getByRole("button", { name: "Save" }).click();
   await expect(page.getByRole("dialog")).toBeHidden();
@@ -36,7 +39,7 @@ test("acceptance check 10: offline tasks reach a second device", async ({
   await page.getByRole("tab", { name: "Inbox" }).click();
   await context.setOffline(true);
   for (const title of titles) {
-    await page.getByLabel("Capture a thought").fill(title);
+    await getCaptureField(page).fill(title);
     await page.keyboard.press("Enter");
   }
   await expect(getSyncBadge(page)).toHaveText("3");

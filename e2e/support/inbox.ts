@@ -1,7 +1,7 @@
 import type { Locator, Page } from "@playwright/test";
 
 export function getCaptureField(page: Page): Locator {
-  return page.getByRole("textbox", { name: "Capture" });
+  return page.getByRole("textbox", { name: "Capture a thought" });
 }
 
 /** Adds a task through the open Inbox, and waits for its row. */
