@@ -1,11 +1,9 @@
 import { defineConfig } from "vitest/config";
 
+/** Some tests create a database, start a server or process 10,000 records. */
+const TIMEOUT_MS = 60_000;
+
 // Vitest runs `*.test.ts`. Jest runs `*.test.tsx`, which needs React Native.
 export default defineConfig({
-  test: {
-    projects: [
-      { test: { name: "app", include: ["{src,test}/**/*.test.ts"], testTimeout: 60_000 } },
-      { test: { name: "server", include: ["{services,dev}/**/*.test.ts"], testTimeout: 60_000, hookTimeout: 60_000 } },
-    ],
-  },
+  test: { include: ["{src,test,services,dev}/**/*.test.ts"], testTimeout: TIMEOUT_MS, hookTimeout: TIMEOUT_MS },
 });

@@ -1,6 +1,6 @@
 import { millisecondsInDay } from "date-fns/constants";
 import * as fc from "fast-check";
-import { expect, it, vi } from "vitest";
+import { expect, it } from "vitest";
 
 import { buildDropLogEntry, buildFocusWeek, buildIssue, buildTask, buildWeeklyReview } from "../../test/builders";
 import { createDevicePair, createSyncFixture, restartDevice, syncDevices } from "../../test/syncDevices";
@@ -9,8 +9,6 @@ import { normalizeText } from "../core/text";
 import { createBackupFile, importBackup, previewBackupImport } from "./backupThunks";
 import { deleteAllData } from "./dataDeletionThunks";
 import { listRecords } from "./sync/queueSelectors";
-
-vi.setConfig({ testTimeout: 60_000 });
 
 const RUN_OPTIONS = { seed: 6, numRuns: 40 };
 

@@ -6,8 +6,6 @@ import { createFakeSyncServer, FAKE_SERVER_URL } from "../fakeSyncServer";
 import { createServerClock, type ServerClock } from "../server/serverClock";
 import { createTestApi, type TestApi } from "../server/testApi";
 
-const TEST_TIMEOUT_MS = 60_000;
-
 interface ContractServer extends TestApi, ServerClock {
   purgeTombstones: () => Promise<void> | void;
 }
@@ -16,7 +14,7 @@ type StartContractServer = (options?: { allowSignUp?: boolean }) => Promise<Cont
 
 /** Defines the same tests for the in-memory fake and for the real server on PostgreSQL. */
 export function describeContract(name: string, defineTests: (startContractServer: StartContractServer) => void): void {
-  describe(`${name} (fake server)`, { timeout: TEST_TIMEOUT_MS }, () => {
+  describe(`${name} (fake server)`, () => {
     defineTests(({ allowSignUp } = {}) => {
       const clock = createServerClock();
       const server = createFakeSyncServer({ getNow: () => clock.getNow().toISOString(), allowSignUp });
@@ -25,7 +23,7 @@ export function describeContract(name: string, defineTests: (startContractServer
     });
   });
 
-  describe(`${name} (real server)`, { timeout: TEST_TIMEOUT_MS }, () => {
+  describe(`${name} (real server)`, () => {
     const database = setUpTestDatabase();
     defineTests(async ({ allowSignUp = true } = {}) => {
       const server = await startTestServer({ DATABASE_URL: database.url, ALLOW_SIGN_UP: String(allowSignUp) });

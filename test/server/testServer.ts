@@ -1,13 +1,10 @@
 import { beforeAll, onTestFinished } from "vitest";
-
-import { createServerClock, type ServerClock } from "./serverClock";
-import { createTestApi, type TestApi } from "./testApi";
-import { createTestDatabase } from "../database";
 import { parseServerConfig } from "../../services/sync-server/src/config";
 import type { ServerContext } from "../../services/sync-server/src/context";
 import { startSyncServer } from "../../services/sync-server/src/server";
-
-const HOOK_TIMEOUT_MS = 60_000;
+import { createTestDatabase } from "../database";
+import { createServerClock, type ServerClock } from "./serverClock";
+import { createTestApi, type TestApi } from "./testApi";
 
 interface TestServer extends TestApi, ServerClock {
   url: string;
@@ -21,7 +18,7 @@ export function setUpTestDatabase(): { url: string } {
     const { url, drop } = await createTestDatabase();
     database.url = url;
     return drop;
-  }, HOOK_TIMEOUT_MS);
+  });
   return database;
 }
 
@@ -35,6 +32,6 @@ export async function startTestServer(environment: Record<string, string>, webDi
     getNow: clock.getNow,
     logLevel: "silent",
   });
-  onTestFinished(close, HOOK_TIMEOUT_MS);
+  onTestFinished(close);
   return { url, context, ...clock, ...createTestApi(fetch, url) };
 }

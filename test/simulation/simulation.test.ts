@@ -4,7 +4,7 @@ import { runSimulation } from "./simulation";
 
 const SEEDS = Array.from({ length: 30 }, (_, index) => index + 1);
 
-describe("three simulated devices", { timeout: 30_000 }, () => {
+describe("three simulated devices", () => {
   it.each(SEEDS)("converge without a revived record or lost text, seed=%i", async (seed) => {
     const { violations } = await runSimulation(seed);
 

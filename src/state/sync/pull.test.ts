@@ -114,7 +114,7 @@ describe("a first sync of 10,000 records", () => {
     expect(writtenKeys).toEqual([...new Set(writtenKeys)]);
     expect(listTaskTitles(await restartDevice(device))).toHaveLength(10_000);
   });
-}, 30_000);
+});
 
 describe("completeFullPull", () => {
   it("pulls, pushes nothing and resolves with true", async () => {
