@@ -3,6 +3,7 @@ import { describe, expect, it } from "vitest";
 import { buildIssue, buildTask, TEST_NOW } from "../../test/builders";
 import { applyRule, buildRuleContext } from "../../test/ruleContext";
 import {
+  planConclusionUpdate,
   planIssueAnswer,
   planIssueCreation,
   planIssueCreationFromTask,
@@ -83,6 +84,22 @@ describe("planIssueAnswer", () => {
 
   it("refuses an empty conclusion", () => {
     expect(planIssueAnswer(context, issue.id, "\u3000").error).toBe("invalidInput");
+  });
+});
+
+describe("planConclusionUpdate", () => {
+  const answeredContext = applyRule(context, planIssueAnswer, issue.id, "Yes");
+
+  it("changes nothing for the same text", () => {
+    expect(planConclusionUpdate(answeredContext, issue.id, " Yes ")).toEqual({ ok: true, changes: [] });
+  });
+
+  it("refuses an empty conclusion", () => {
+    expect(planConclusionUpdate(answeredContext, issue.id, " ")).toEqual({ ok: false, error: "invalidInput" });
+  });
+
+  it("refuses an issue without a conclusion", () => {
+    expect(planConclusionUpdate(context, issue.id, "Yes")).toEqual({ ok: false, error: "invalidStatus" });
   });
 });
 

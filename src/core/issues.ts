@@ -97,6 +97,20 @@ export function planIssueAnswer(context: RuleContext, issueId: string, conclusio
   };
 }
 
+/** Replaces the text of an existing conclusion. `status` and `answeredAt` are kept. */
+export function planConclusionUpdate({ records }: RuleContext, issueId: string, conclusion: string): RuleResult {
+  const issue = records.issuesById.get(issueId);
+  if (!issue?.conclusion) {
+    return createFailure(issue ? "invalidStatus" : "notFound");
+  }
+  const parsed = conclusionSchema.safeParse(conclusion);
+  if (!parsed.success) {
+    return createFailure("invalidInput");
+  }
+  const isChanged = parsed.data !== issue.conclusion;
+  return { ok: true, changes: isChanged ? [createEdit({ ...issue, conclusion: parsed.data })] : [] };
+}
+
 /** The conclusion is kept. */
 export function planIssueReopening({ records }: RuleContext, issueId: string): RuleResult {
   const issue = records.issuesById.get(issueId);

@@ -1,5 +1,6 @@
 import { getAncestorIds } from "../core/hierarchy";
 import { planIssueDraftSave, type IssueDraft } from "../core/issueDraft";
+import { planConclusionUpdate } from "../core/issues";
 import { createRuleThunk, type CommitResult } from "./commitChanges";
 import { selectHierarchy } from "./issueSelectors";
 import { selectIssue } from "./recordSelectors";
@@ -8,6 +9,7 @@ import { copyUnseenText } from "./sync/conflictCopyThunks";
 import { issueCollapseChanged } from "./viewSlice";
 
 const commitIssueDraft = createRuleThunk(planIssueDraftSave);
+const commitConclusion = createRuleThunk(planConclusionUpdate);
 
 /** Also expands the saved issue's ancestors, so that the Issues tab shows its row. */
 export function saveIssueDraft(draft: IssueDraft): AppThunk<CommitResult> {
@@ -22,6 +24,20 @@ export function saveIssueDraft(draft: IssueDraft): AppThunk<CommitResult> {
         .filter((issueId) => state.view.collapsedIssueIds.includes(issueId))
         .forEach((issueId) => dispatch(issueCollapseChanged({ issueId, isCollapsed: false })));
     }
+    return result;
+  };
+}
+
+/** `initialConclusion` is the text with which the sheet opened. */
+export function updateConclusion(
+  issueId: string,
+  conclusion: string,
+  initialConclusion: string,
+): AppThunk<CommitResult> {
+  return (dispatch, getState) => {
+    const replacedIssue = selectIssue(getState(), issueId);
+    const result = dispatch(commitConclusion(issueId, conclusion));
+    dispatch(copyUnseenText(replacedIssue, { conclusion: initialConclusion }));
     return result;
   };
 }

@@ -161,3 +161,40 @@ it("scrolls its buttons with the content at 310% text size", async () => {
   const scrollView = within(screen.getByLabelText("What’s the answer?")).UNSAFE_getByType(ScrollView);
   expect(within(scrollView).getByRole("button", { name: "Confirm" })).toBeOnTheScreen();
 });
+
+describe("editing a conclusion", () => {
+  const answeredAt = "2026-12-16T09:00:00.000Z";
+  const answeredIssue = { ...issue, status: "answered", conclusion: "The prise.", answeredAt };
+
+  async function openEditSheet() {
+    const app = await renderApp({ records: [answeredIssue], initialUrl: `/issue/${issue.id}` });
+    await pressControl("Edit conclusion");
+    return app;
+  }
+
+  it("starts from the conclusion", async () => {
+    await openEditSheet();
+
+    expect(screen.getByLabelText("Conclusion")).toHaveDisplayValue("The prise.");
+  });
+
+  it("keeps the answered date", async () => {
+    const { store } = await openEditSheet();
+    enterConclusion("The price.");
+
+    await pressControl("Confirm");
+
+    const expected = { status: "answered", conclusion: "The price.", answeredAt };
+    expect(selectIssue(store.getState(), issue.id)).toMatchObject(expected);
+  });
+
+  it("keeps a conclusion that was pulled meanwhile as a conflict copy", async () => {
+    const { store } = await openEditSheet();
+    enterConclusion("The price.");
+    await receiveRecords(store, { ...answeredIssue, conclusion: "The setup." });
+
+    await pressControl("Confirm");
+
+    expect(store.getState().conflictCopies).toMatchObject([{ fieldName: "conclusion", text: "The setup." }]);
+  });
+});

@@ -7,6 +7,7 @@ import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
 import { useLayout } from "../../hooks/useLayout";
 import { useTheme } from "../../hooks/useTheme";
 import { playHaptic } from "../../platform/haptics";
+import { updateConclusion } from "../../state/issueDraftThunks";
 import { answerIssue } from "../../state/issueThunks";
 import { selectIssue } from "../../state/recordSelectors";
 import { useChangeFeedback } from "../changes/useChangeFeedback";
@@ -33,7 +34,13 @@ function useVisibleLineCount(): number {
   return Math.max(1, Math.floor(freeHeight / useTheme().getLineHeight("body")));
 }
 
-export function ConclusionSheet({ issueId }: { issueId: string }): ReactElement {
+interface ConclusionSheetProps {
+  issueId: string;
+  /** Edits the conclusion of an answered issue instead of answering an open one. */
+  isEditing?: boolean;
+}
+
+export function ConclusionSheet({ issueId, isEditing = false }: ConclusionSheetProps): ReactElement {
   const { t } = useTranslation();
   const { isWide } = useLayout();
   const dispatch = useAppDispatch();
@@ -45,38 +52,39 @@ export function ConclusionSheet({ issueId }: { issueId: string }): ReactElement 
   // The closing sheet shows the issue as it was before Confirm, so that its own answer is not reported as a conflict.
   const [confirmedIssue, setConfirmedIssue] = useState<Issue>();
   const issue = confirmedIssue ?? storedIssue;
-  const [initialDraft] = useState(issue?.hypothesis ?? "");
+  const [initialDraft] = useState((isEditing ? issue?.conclusion : issue?.hypothesis) ?? "");
   const [draft, setDraft] = useState(initialDraft);
   const isDirty = draft !== initialDraft;
   const lengthMessage = getLengthMessage(t, draft, TEXT_LIMITS.conclusion);
-  const previousConclusion = issue?.conclusion;
+  const previousConclusion = isEditing ? null : issue?.conclusion;
+  const hasConflict = isEditing ? !issue : issue?.status !== "open";
 
   function confirmConclusion(): void {
     if (!issue || confirmedIssue) {
       return;
     }
-    const result = dispatch(answerIssue(issueId, draft));
+    const result = dispatch(isEditing ? updateConclusion(issueId, draft, initialDraft) : answerIssue(issueId, draft));
     if (result.ok) {
       setConfirmedIssue(issue);
       closeOverlay();
       playHaptic("success");
     }
-    showResult(result, { message: t("issues.toast.answered", { question: issue.question }) });
+    showResult(result, isEditing ? undefined : { message: t("issues.toast.answered", { question: issue.question }) });
   }
 
   return (
     <Sheet
-      title={t("issues.conclusionSheet.title")}
+      title={t(isEditing ? "issues.conclusionSheet.edit" : "issues.conclusionSheet.title")}
       isDirty={isDirty}
       primaryAction={{
         label: t("common.confirm"),
-        disabled: issue?.status !== "open" || lengthMessage !== undefined,
+        disabled: hasConflict || lengthMessage !== undefined,
         onPress: confirmConclusion,
       }}
       cancelLabel={t("common.cancel")}
     >
       {issue && <AppText color="secondaryText">{issue.question}</AppText>}
-      <ConclusionConflictBanner issue={issue} draft={draft} />
+      {hasConflict && <ConclusionConflictBanner issue={issue} draft={draft} />}
       <TextField
         label={t("common.fieldName.conclusion")}
         placeholder={t("issues.conclusionSheet.placeholder")}
@@ -87,7 +95,7 @@ export function ConclusionSheet({ issueId }: { issueId: string }): ReactElement 
         limits={TEXT_LIMITS.conclusion}
         value={draft}
         onChangeText={setDraft}
-        hint={!isDirty && draft !== "" ? t("issues.conclusionSheet.prefillHint") : undefined}
+        hint={!isEditing && !isDirty && draft !== "" ? t("issues.conclusionSheet.prefillHint") : undefined}
         error={isDirty ? lengthMessage : undefined}
       />
       {!!previousConclusion && previousConclusion !== draft && (

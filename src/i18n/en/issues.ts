@@ -82,6 +82,8 @@ export const issues = {
   },
   picker: {
     filter: "Filter questions",
+    filterOrCreate: "Find a question, or write one",
+    createFromQuery: "Add as a new question",
     createIssue: "New issue from this",
     empty: { title: "No open questions", message: "Questions appear here while you’re working on them." },
     noMatch: { title: "No question matches", message: "Try fewer or different words." },
@@ -90,6 +92,7 @@ export const issues = {
     title: "What’s the answer?",
     placeholder: "What you know now",
     prefillHint: "This is your hypothesis. Edit it to match what you found.",
+    edit: "Edit conclusion",
     usePrevious: "Use this text",
     olderFindingCount_one: "1 earlier finding is under this issue’s moves.",
     olderFindingCount_other: "{{count}} earlier findings are under this issue’s moves.",

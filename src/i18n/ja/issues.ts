@@ -82,6 +82,8 @@ export const issues: Translation<typeof english> = {
   },
   picker: {
     filter: "問いを探す",
+    filterOrCreate: "問いを探す、または書く",
+    createFromQuery: "入力した問いを追加",
     createIssue: "ここからイシューを立てる",
     empty: { title: "検証中の問いはありません", message: "問いを立てると、ここから選べます。" },
     noMatch: { title: "一致する問いがありません", message: "別の言葉で試してみてください。" },
@@ -90,6 +92,7 @@ export const issues: Translation<typeof english> = {
     title: "答えは何でしたか？",
     placeholder: "いま言えること",
     prefillHint: "仮説を下書きにしました。わかったことに合わせて書き直しましょう。",
+    edit: "結論を書き直す",
     usePrevious: "この結論を使う",
     olderFindingCount_one: "それより前の1件は、イシューのタスク欄にあります。",
     olderFindingCount_other: "それより前の{{count}}件は、イシューのタスク欄にあります。",

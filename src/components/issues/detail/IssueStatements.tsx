@@ -1,16 +1,21 @@
+import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { isConclusionCurrent } from "../../../core/conclusions";
 import type { Issue } from "../../../core/records";
 import { useAppNavigation } from "../../../hooks/useAppNavigation";
+import { useOverlay } from "../../overlay/useOverlay";
 import { AppText } from "../../ui/AppText";
 import { Card } from "../../ui/Card";
+import { Chip } from "../../ui/Chip";
+import { ConclusionSheet } from "../ConclusionSheet";
 
 /** The hypothesis and conclusion cards. A hypothesis that became the conclusion unchanged is shown once. */
 export function IssueStatements({ issue }: { issue: Issue }): ReactElement {
   const { t } = useTranslation();
   const { openIssueEditor } = useAppNavigation();
+  const { openOverlay } = useOverlay();
   const { hypothesis, conclusion } = issue;
   const isAnswered = isConclusionCurrent(issue);
   const isHypothesisConfirmed = isAnswered && hypothesis === conclusion;
@@ -44,6 +49,13 @@ export function IssueStatements({ issue }: { issue: Issue }): ReactElement {
           <AppText color={isAnswered ? "text" : "secondaryText"} selectable>
             {conclusion}
           </AppText>
+          {issue.status === "answered" && (
+            <Chip
+              label={t("issues.conclusionSheet.edit")}
+              icon={Pencil}
+              onPress={() => openOverlay(<ConclusionSheet issueId={issue.id} isEditing />)}
+            />
+          )}
         </Card>
       )}
     </>
