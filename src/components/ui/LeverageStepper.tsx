@@ -15,7 +15,8 @@ import { FieldLabel } from "./FieldLabel";
 import { IconButton } from "./IconButton";
 import { LeverageBadge } from "./LeverageBadge";
 
-const MEANING_KEYS = ["detail", "task", "project", "plan", "everything"] as const;
+/** One key per leverage value, from `MIN_LEVERAGE` up. */
+export const LEVERAGE_MEANING_KEYS = ["detail", "task", "project", "plan", "everything"] as const;
 
 interface LeverageStepperProps {
   value: number;
@@ -30,7 +31,7 @@ export function LeverageStepper({ value, onChange, isCompact = false, question }
   const styles = useStyles();
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
-  const meaning = t(`common.leverage.meaning.${MEANING_KEYS[value - MIN_LEVERAGE] ?? "detail"}`);
+  const meaning = t(`common.leverage.meaning.${LEVERAGE_MEANING_KEYS[value - MIN_LEVERAGE] ?? "detail"}`);
   const meaningText = (
     <AppText variant="caption" color="mutedText" align="center">
       {meaning}

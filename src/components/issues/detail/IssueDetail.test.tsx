@@ -41,6 +41,14 @@ describe("an open issue", () => {
     expect(screen.getAllByRole("checkbox").length).toBeLessThan(40);
   });
 
+  it("takes its leverage from the menu of the leverage chip", async () => {
+    const { store } = await renderDetail([issue]);
+
+    await selectAction("×5 Changes everything", "Leverage ×3");
+
+    expect(selectIssue(store.getState(), issue.id).leverage).toBe(5);
+  });
+
   it("shows the finding of a done task", async () => {
     await renderDetail([issue, buildTask({ issueId: issue.id, status: "done", note: "9 of 14 gave up." })]);
 

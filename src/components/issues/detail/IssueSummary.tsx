@@ -20,6 +20,7 @@ import { Icon } from "../../ui/Icon";
 import { PressableSurface } from "../../ui/PressableSurface";
 import { useIssueActions } from "../useIssueActions";
 import { IssueStatements } from "./IssueStatements";
+import { LeverageChip } from "./LeverageChip";
 
 function ParentLink({ parent }: { parent: Issue }): ReactElement {
   const { t } = useTranslation();
@@ -62,7 +63,7 @@ function IssueChips({ issue }: { issue: Issue }): ReactElement {
           color="success"
         />
       )}
-      <Chip label={t("issues.detail.leverage", { value: issue.leverage })} />
+      <LeverageChip issue={issue} />
       {isNextFocus && <Chip label={t("issues.nextFocus")} color="accentText" />}
       {issue.isExample && <Chip label={t("issues.example")} />}
     </View>
