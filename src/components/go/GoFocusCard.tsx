@@ -10,9 +10,7 @@ import { selectOpenIssues } from "../../state/issueSelectors";
 import { selectIssue } from "../../state/recordSelectors";
 import { selectIssueTaskCount } from "../../state/taskSelectors";
 import { RADII, SPACING } from "../../theme/metrics";
-import { IssuePickerSheet } from "../issues/IssuePickerSheet";
 import { useIssueActions } from "../issues/useIssueActions";
-import { useOverlay } from "../overlay/useOverlay";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
 import { FocusStar } from "../ui/FocusStar";
@@ -66,14 +64,13 @@ function FocusIssueRow({ issueId }: { issueId: string }): ReactElement | null {
 
 function FocusChoiceRow(): ReactElement {
   const { t } = useTranslation();
-  const { openOverlay } = useOverlay();
-  const { toggleFocus } = useIssueActions();
+  const { openFocusPicker } = useIssueActions();
   return (
     <FocusCardRow
       title={t("go.focus.choose")}
       caption={t("go.focus.chooseHint")}
       isInFocus={false}
-      onPress={() => openOverlay(<IssuePickerSheet onSelect={(issueId) => issueId && toggleFocus(issueId)} />)}
+      onPress={openFocusPicker}
     />
   );
 }

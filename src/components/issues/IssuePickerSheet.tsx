@@ -7,12 +7,15 @@ import { StyleSheet } from "react-native";
 
 import { createParentValidator } from "../../core/hierarchy";
 import { filterIssueOptions, type IssueOption } from "../../core/issueOptions";
-import { useAppSelector } from "../../hooks/useAppStore";
+import { findLengthError, TEXT_LIMITS } from "../../core/text";
+import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
 import { useLayout } from "../../hooks/useLayout";
 import { selectFocusIssueIds } from "../../state/focusSelectors";
 import { selectIssueOptions } from "../../state/issueListSelectors";
 import { selectHierarchy } from "../../state/issueSelectors";
+import { createIssue } from "../../state/issueThunks";
 import { SPACING } from "../../theme/metrics";
+import { useChangeFeedback } from "../changes/useChangeFeedback";
 import { Sheet } from "../overlay/Sheet";
 import { useCloseOverlay } from "../overlay/useOverlay";
 import { AppText } from "../ui/AppText";
@@ -25,6 +28,8 @@ import { IssuePickerRow } from "./IssuePickerRow";
 import { useEarlierToastRemoval } from "./useEarlierToastRemoval";
 
 interface IssuePickerSheetProps {
+  /** Defaults to "What's the question?". */
+  title?: string;
   /** The title of the task to link, whose row the sheet covers. */
   taskTitle?: string;
   selectedIssueId?: string | null;
@@ -39,6 +44,7 @@ interface IssuePickerSheetProps {
 }
 
 export function IssuePickerSheet({
+  title,
   taskTitle,
   selectedIssueId,
   onSelect,
@@ -48,6 +54,8 @@ export function IssuePickerSheet({
 }: IssuePickerSheetProps): ReactElement {
   const { t } = useTranslation();
   const { isWide, isLargeText } = useLayout();
+  const dispatch = useAppDispatch();
+  const { showResult } = useChangeFeedback();
   const closeOverlay = useCloseOverlay();
   useEarlierToastRemoval();
   const [query, setQuery] = useState("");
@@ -61,6 +69,9 @@ export function IssuePickerSheet({
   );
   const hasQuery = query.trim() !== "";
   const emptyKind = options.length === 0 ? "empty" : "noMatch";
+  // A new parent could exceed the depth limit, so the parent picker creates no issue.
+  const allowsCreation = childIssueId === undefined;
+  const isQueryNewQuestion = allowsCreation && matches.length === 0 && !findLengthError(query, TEXT_LIMITS.question);
 
   function submitChoice(issueId: string | null): void {
     closeOverlay();
@@ -71,6 +82,14 @@ export function IssuePickerSheet({
     const [match, ...otherMatches] = matches.filter(({ issue }) => findParentError(issue.id) === null);
     if (hasQuery && match && otherMatches.length === 0) {
       submitChoice(match.issue.id);
+    }
+  }
+
+  function createIssueFromQuery(): void {
+    const result = dispatch(createIssue({ question: query }));
+    showResult(result);
+    if (result.ok && result.createdId) {
+      submitChoice(result.createdId);
     }
   }
 
@@ -95,11 +114,7 @@ export function IssuePickerSheet({
   }
 
   return (
-    <Sheet
-      title={t(childIssueId === undefined ? "tasks.whatsTheQuestion" : "issues.parent")}
-      hasCompactTitle={isLargeText}
-      isTall
-    >
+    <Sheet title={title ?? t("tasks.whatsTheQuestion")} hasCompactTitle={isLargeText} isTall>
       {taskTitle !== undefined && !isLargeText && (
         <ContentColumn>
           <AppText color="secondaryText" numberOfLines={1} style={styles.taskTitle}>
@@ -107,11 +122,11 @@ export function IssuePickerSheet({
           </AppText>
         </ContentColumn>
       )}
-      {options.length > 0 && (
+      {(allowsCreation || options.length > 0) && (
         <ContentColumn>
           <TextField
             label={t("issues.picker.filter")}
-            placeholder={t("issues.picker.filter")}
+            placeholder={t(allowsCreation ? "issues.picker.filterOrCreate" : "issues.picker.filter")}
             isLabelHidden
             icon={Search}
             autoFocus={isWide}
@@ -128,6 +143,14 @@ export function IssuePickerSheet({
         renderItem={renderOption}
         header={
           <>
+            {isQueryNewQuestion && (
+              <Button
+                label={t("issues.picker.createFromQuery")}
+                icon={Plus}
+                onPress={createIssueFromQuery}
+                style={styles.createButton}
+              />
+            )}
             {onCreateIssue && (
               <Button
                 label={t("issues.picker.createIssue")}

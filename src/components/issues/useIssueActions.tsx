@@ -20,12 +20,15 @@ import { useMenu } from "../overlay/useMenu";
 import { useOverlay } from "../overlay/useOverlay";
 import { ConclusionSheet } from "./ConclusionSheet";
 import { buildDeletionMessage } from "./deletionMessage";
+import { IssuePickerSheet } from "./IssuePickerSheet";
 
 interface IssueActions {
   /** The sheet commits the answer when the user confirms it. */
   openConclusionSheet: (issueId: string) => void;
   /** Opens the menu of a "+" button, with "Sub-issue" and "Task". */
   openAddMenu: (issueId: string, event?: GestureResponderEvent) => void;
+  /** For a week without focus: stars the picked issue. */
+  openFocusPicker: () => void;
   reopenIssue: (issueId: string) => CommitResult;
   dropIssue: (issueId: string) => CommitResult;
   restoreIssue: (issueId: string) => CommitResult;
@@ -84,18 +87,22 @@ export function useIssueActions(): IssueActions {
       return isConfirmed ? commitChange(deleteIssue(issueId), t("issues.toast.deleted")) : null;
     }
 
+    function commitFocusToggle(issueId: string): CommitResult {
+      const result = commitChange(toggleFocus(issueId));
+      playHaptic(result.ok ? "selection" : "warning");
+      return result;
+    }
+
     return {
       openConclusionSheet: (issueId) => openOverlay(<ConclusionSheet issueId={issueId} />),
       openAddMenu,
+      openFocusPicker: () =>
+        openOverlay(<IssuePickerSheet title={t("issues.focus")} onSelect={(id) => id && commitFocusToggle(id)} />),
       reopenIssue: (id) => commitChange(reopenIssue(id), t("issues.toast.reopened", { question: getQuestion(id) })),
       dropIssue: (id) => commitChange(dropIssue(id), t("issues.toast.dropped", { question: getQuestion(id) })),
       restoreIssue: (id) => commitChange(restoreIssue(id), t("issues.toast.restored", { question: getQuestion(id) })),
       deleteIssue: confirmDeletion,
-      toggleFocus: (issueId) => {
-        const result = commitChange(toggleFocus(issueId));
-        playHaptic(result.ok ? "selection" : "warning");
-        return result;
-      },
+      toggleFocus: commitFocusToggle,
       moveIssue: (issueId, direction) => commitChange(moveIssue(issueId, direction)),
     };
   }, [t, store, showResult, requestConfirmation, openMenu, openOverlay, openIssueEditor, openTaskEditor]);

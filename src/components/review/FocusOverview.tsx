@@ -1,3 +1,4 @@
+import Star from "lucide-react-native/icons/star";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -7,9 +8,12 @@ import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAppSelector } from "../../hooks/useAppStore";
 import { useDateFormats } from "../../hooks/useDateFormats";
 import { selectFocusIssueIds, selectNextFocusIssueIds } from "../../state/focusSelectors";
+import { selectOpenIssues } from "../../state/issueSelectors";
 import { selectNextFocusWeekStart } from "../../state/reviewSelectors";
 import { RADII, SPACING } from "../../theme/metrics";
+import { useIssueActions } from "../issues/useIssueActions";
 import { AppText } from "../ui/AppText";
+import { Chip } from "../ui/Chip";
 import { PressableSurface } from "../ui/PressableSurface";
 import { SectionHeading } from "../ui/SectionHeading";
 import { FocusQuestion } from "./FocusQuestion";
@@ -18,6 +22,8 @@ export function FocusOverview(): ReactElement {
   const { t } = useTranslation();
   const { openIssue } = useAppNavigation();
   const { formatWeekRange } = useDateFormats();
+  const { openFocusPicker } = useIssueActions();
+  const hasOpenIssues = useAppSelector((state) => selectOpenIssues(state).length > 0);
   const issueIds = useAppSelector(selectFocusIssueIds, shallowEqual);
   const nextIssueIds = useAppSelector(selectNextFocusIssueIds, shallowEqual);
   const dates = formatWeekRange(useAppSelector(selectNextFocusWeekStart));
@@ -38,6 +44,9 @@ export function FocusOverview(): ReactElement {
         <AppText variant="subtitle" color="mutedText" style={styles.emptyMessage}>
           {t("review.overview.noFocus")}
         </AppText>
+      )}
+      {issueIds.length === 0 && hasOpenIssues && (
+        <Chip label={t("go.focus.choose")} icon={Star} onPress={openFocusPicker} />
       )}
       {nextIssueIds.length > 0 && <SectionHeading label={t("review.nextWeek", { dates })} />}
       {nextIssueIds.map(renderRow)}

@@ -3,6 +3,7 @@ import { act, screen } from "@testing-library/react-native";
 import { buildFocusWeek, buildIssue, buildTask, buildWeeklyReview, TEST_NOW } from "../../../test/builders";
 import { advanceTime, pressControl } from "../../../test/jest/interactions";
 import { renderApp } from "../../../test/renderApp";
+import { selectFocusIssueIds } from "../../state/focusSelectors";
 import { settingsChanged } from "../../state/settingsSlice";
 
 const issue = buildIssue({ leverage: 4 });
@@ -42,7 +43,16 @@ describe("the focus", () => {
   it("has a message when there is none", async () => {
     await renderReviewTab([issue]);
 
-    expect(screen.getByText(/^No focus this week/)).toBeOnTheScreen();
+    expect(screen.getByText("No question is in focus right now.")).toBeOnTheScreen();
+  });
+
+  it("can be chosen when there is none", async () => {
+    const { store } = await renderReviewTab([issue]);
+
+    await pressControl("Choose a question to own");
+    await pressControl(issue.question);
+
+    expect(selectFocusIssueIds(store.getState())).toEqual([issue.id]);
   });
 
   it("opens its issue", async () => {

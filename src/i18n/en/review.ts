@@ -21,7 +21,7 @@ export const review = {
     message: "You’ll go back to step 1 and choose your focus again. Your links, drops and edits stay.",
   },
   overview: {
-    noFocus: "No focus this week. Star a question any time.",
+    noFocus: "No question is in focus right now.",
     history: "History",
     lastReview: "Last review",
     noReview: "None yet",

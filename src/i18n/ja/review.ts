@@ -24,7 +24,7 @@ export const review: Translation<typeof english> = {
     message: "ステップ1に戻り、フォーカスを選び直します。つなげたタスク、見送り、編集した内容はそのまま残ります。",
   },
   overview: {
-    noFocus: "まだ決めていません。取り組みたい問いに、いつでも星をつけられます。",
+    noFocus: "フォーカス中の問いはありません。",
     history: "これまで",
     lastReview: "前回の振り返り",
     noReview: "まだありません",

@@ -34,6 +34,7 @@ export function ParentField({ control, issueId }: ParentFieldProps): ReactElemen
       onPress={() =>
         openOverlay(
           <IssuePickerSheet
+            title={t("issues.parent")}
             childIssueId={issueId}
             selectedIssueId={parent?.id}
             noneLabel={noneLabel}
