@@ -2,8 +2,8 @@ import { expect, test } from "./fixtures";
 
 test.use({ permissions: ["clipboard-read", "clipboard-write"] });
 
-async function pasteText(page, text) {
-  await expect(page.getByRole("textbox", { name: "One task per line" })).toBeFocused();
+async function pasteText(page, text, fieldName = "One task per line") {
+  await expect(page.getByRole("textbox", { name: fieldName })).toBeFocused();
   await page.evaluate((clipboardText) => navigator.clipboard.writeText(clipboardText), text);
   await page.keyboard.press("ControlOrMeta+V");
 }
@@ -26,4 +26,27 @@ test("Escape asks before it discards a pasted list", async ({ page, openApp }) =
   await page.keyboard.press("Escape");
 
   await expect(page.getByRole("button", { name: "Discard" })).toBeVisible();
+});
+
+test.describe("a list pasted into the capture field", () => {
+  test.beforeEach(async ({ page, openApp }) => {
+    await openApp({ path: "/inbox" });
+    await page.getByRole("textbox", { name: "Capture a thought" }).click();
+    await pasteText(page, "- Write the brief\r\n\r\n・牛乳を買う\r\n", "Capture a thought");
+    await expect(page.getByRole("button", { name: "Add as 2 tasks" })).toBeVisible();
+  });
+
+  test("can be added as one task per line", async ({ page }) => {
+    await page.getByRole("button", { name: "Add as 2 tasks" }).click();
+
+    const titles = page.getByRole("button", { name: /^(Write the brief|牛乳を買う)$/ });
+    await expect(titles).toHaveText(["Write the brief", "牛乳を買う"]);
+    await expect(page.getByRole("textbox", { name: "Capture a thought" })).toBeEmpty();
+  });
+
+  test("is no longer offered as a list after an edit", async ({ page }) => {
+    await page.keyboard.type(" today");
+
+    await expect(page.getByRole("button", { name: "Add as 2 tasks" })).toBeHidden();
+  });
 });

@@ -1,6 +1,6 @@
 import CornerDownLeft from "lucide-react-native/icons/corner-down-left";
 import Plus from "lucide-react-native/icons/plus";
-import { useState, type ReactElement, type Ref } from "react";
+import { useState, type ReactElement, type RefObject } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, type TextInput } from "react-native";
 
@@ -16,10 +16,12 @@ import { dismissKeyboard } from "../overlay/softKeyboard";
 import { getLengthMessage } from "../ui/FormTextField";
 import { IconButton } from "../ui/IconButton";
 import { TextField } from "../ui/TextField";
+import { PastedListChip } from "./PastedListChip";
+import { usePastedText } from "./usePastedText";
 
 interface CaptureFieldProps {
   onCaptured: () => void;
-  ref: Ref<TextInput>;
+  ref: RefObject<TextInput | null>;
 }
 
 /** Saves its text as an unlinked task. It holds the text itself, so typing does not render the list. */
@@ -29,8 +31,15 @@ export function CaptureField({ onCaptured, ref }: CaptureFieldProps): ReactEleme
   const { isLargeText } = useTheme();
   const { showResult } = useChangeFeedback();
   const [title, setTitle] = useState("");
+  const pastedText = usePastedText(ref, title);
   const lengthError = findLengthError(title, TEXT_LIMITS.title);
   useUnloadConfirmation(title.trim() !== "");
+
+  function finishCapture(): void {
+    setTitle("");
+    playHaptic("selection");
+    onCaptured();
+  }
 
   function captureTask(): void {
     // The keyboard stays open for the next thought and covers the tab bar, so Enter in an empty field hides it.
@@ -43,39 +52,40 @@ export function CaptureField({ onCaptured, ref }: CaptureFieldProps): ReactEleme
     const result = dispatch(createTask({ title }));
     showResult(result);
     if (result.ok) {
-      setTitle("");
-      playHaptic("selection");
-      onCaptured();
+      finishCapture();
     }
   }
 
   return (
-    <TextField
-      ref={ref}
-      label={t("inbox.capture.label")}
-      isLabelHidden
-      placeholder={t("inbox.capture.placeholder")}
-      mode={isLargeText ? "paragraph" : "singleLine"}
-      icon={isLargeText ? undefined : Plus}
-      value={title}
-      onChangeText={setTitle}
-      onSubmit={captureTask}
-      limits={TEXT_LIMITS.title}
-      error={lengthError === "tooLong" ? getLengthMessage(t, title, TEXT_LIMITS.title) : undefined}
-      trailing={
-        lengthError === null && (
-          <IconButton
-            icon={CornerDownLeft}
-            size={20}
-            color="accentText"
-            label={t("inbox.capture.submit")}
-            onPress={captureTask}
-            style={styles.submitButton}
-          />
-        )
-      }
-      style={styles.field}
-    />
+    <>
+      <TextField
+        ref={ref}
+        label={t("inbox.capture.label")}
+        isLabelHidden
+        placeholder={t("inbox.capture.placeholder")}
+        mode={isLargeText ? "paragraph" : "singleLine"}
+        icon={isLargeText ? undefined : Plus}
+        value={title}
+        onChangeText={setTitle}
+        onSubmit={captureTask}
+        limits={TEXT_LIMITS.title}
+        error={lengthError === "tooLong" ? getLengthMessage(t, title, TEXT_LIMITS.title) : undefined}
+        trailing={
+          lengthError === null && (
+            <IconButton
+              icon={CornerDownLeft}
+              size={20}
+              color="accentText"
+              label={t("inbox.capture.submit")}
+              onPress={captureTask}
+              style={styles.submitButton}
+            />
+          )
+        }
+        style={styles.field}
+      />
+      <PastedListChip text={pastedText} onAdded={finishCapture} />
+    </>
   );
 }
 
