@@ -1,5 +1,4 @@
 import { defineConfig } from "@playwright/test";
-import { DESKTOP_VIEWPORT } from "./screens/viewports";
 
 import { findChromium } from "./support/chromium";
 
@@ -13,7 +12,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   use: {
     launchOptions: { executablePath: findChromium() },
-    viewport: DESKTOP_VIEWPORT,
+    viewport: { width: 1280, height: 800 },
     locale: "en-US",
     // Requests that pass through a service worker bypass `page.route`. A file that needs the worker allows it.
     serviceWorkers: "block",
