@@ -4,9 +4,9 @@ import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { useTheme } from "../../hooks/useTheme";
+import { dismissKeyboard } from "../../platform/softKeyboard";
 import type { AccountResult } from "../../state/sync/accountThunks";
 import { ModalScreen } from "../overlay/ModalScreen";
-import { dismissKeyboard } from "../overlay/softKeyboard";
 import { leaveModalRoute, useModalScreen } from "../overlay/useModalScreen";
 import { AppText } from "../ui/AppText";
 import { Banner } from "../ui/Banner";

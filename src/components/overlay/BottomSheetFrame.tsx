@@ -5,9 +5,9 @@ import { ReduceMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStylesHook } from "../../hooks/useStyles";
+import { useKeyboardHeight } from "../../platform/softKeyboard";
 import { RADII, SPACING } from "../../theme/metrics";
 import { useCurrentOverlay } from "./overlayContexts";
-import { useKeyboardHeight } from "./softKeyboard";
 import { TRANSITION_EASING, useTransitionDuration } from "./transition";
 
 const HANDLE_HEIGHT = 28;

@@ -4,9 +4,9 @@ import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStylesHook } from "../../hooks/useStyles";
+import { useKeyboardHeight } from "../../platform/softKeyboard";
 import type { ThemeColors } from "../../theme/colors";
 import { RADII, SPACING } from "../../theme/metrics";
-import { useKeyboardHeight } from "./softKeyboard";
 import { useFadeStyle } from "./transition";
 
 const DIALOG_MARGIN = SPACING.xxxl;

@@ -4,16 +4,14 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useLayout } from "../../hooks/useLayout";
 import { createStylesHook } from "../../hooks/useStyles";
+import { KeyboardStickyView } from "../../platform/softKeyboard";
 import { SCREEN_MARGIN, SPACING } from "../../theme/metrics";
+import { KeyboardScrollView } from "../ui/KeyboardScrollView";
 import { Backdrop } from "./Backdrop";
 import { createRaisedStyle, useDialogPadding } from "./DialogFrame";
 import { OverlayStateContext } from "./overlayContexts";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "./softKeyboard";
 import { leaveModalRoute } from "./useModalScreen";
 import { useToastClearance } from "./useToast";
-
-/** Leaves room below the caret for the field's hint or error. */
-const CARET_MARGIN = 56;
 
 /** A dialog of this height is centered. Others have the same top, so that a new hint or error moves no field above it. */
 const CENTERED_DIALOG_HEIGHT = 660;
@@ -62,16 +60,15 @@ export function ModalFrame({ header, footer, isTall = false, children }: ModalFr
         {isTall ? (
           <View style={[styles.fill, isWide && styles.tallDialogContent]}>{children}</View>
         ) : (
-          <KeyboardAwareScrollView
-            enabled={!isWide}
-            bottomOffset={footerHeight + CARET_MARGIN}
-            keyboardShouldPersistTaps="handled"
+          <KeyboardScrollView
+            avoidsKeyboard={!isWide}
+            footerHeight={footerHeight}
             contentContainerStyle={styles.content}
           >
             {!areBarsPinned && <View style={styles.scrollingHeader}>{header}</View>}
             {children}
             {!areBarsPinned && footer}
-          </KeyboardAwareScrollView>
+          </KeyboardScrollView>
         )}
         {areBarsPinned && footer ? <ModalFooter>{footer}</ModalFooter> : null}
       </View>

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useLayout } from "../../hooks/useLayout";
+import { useKeyboardHeight } from "../../platform/softKeyboard";
 import { SCREEN_MARGIN, SPACING } from "../../theme/metrics";
 import { Button } from "../ui/Button";
 import { ContentColumn } from "../ui/ContentColumn";
@@ -11,7 +12,6 @@ import type { DialogAction } from "./dialogTypes";
 import { OverlayLayer } from "./OverlayLayer";
 import { SheetHeader, type SheetHeading } from "./SheetHeader";
 import { SheetScrollView } from "./SheetScrollView";
-import { useKeyboardHeight } from "./softKeyboard";
 import { useCloseOverlay } from "./useOverlay";
 
 export interface SheetLayoutProps extends SheetHeading {

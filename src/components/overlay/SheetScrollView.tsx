@@ -2,8 +2,8 @@ import { useRef, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, TextInput, View, type LayoutChangeEvent } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
 
+import { useKeyboardHeight } from "../../platform/softKeyboard";
 import { SCREEN_MARGIN, SPACING } from "../../theme/metrics";
-import { useKeyboardHeight } from "./softKeyboard";
 
 /** The room for a field's error or counter. */
 const FIELD_MESSAGE_HEIGHT = 32;

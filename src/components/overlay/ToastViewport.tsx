@@ -5,9 +5,9 @@ import Toast from "react-native-toast-message";
 
 import { useLayout } from "../../hooks/useLayout";
 import { useTheme } from "../../hooks/useTheme";
+import { useKeyboardHeight } from "../../platform/softKeyboard";
 import { SCREEN_MARGIN, SPACING } from "../../theme/metrics";
 import type { ToastEntry } from "./overlayState";
-import { useKeyboardHeight } from "./softKeyboard";
 import { ToastCard } from "./ToastCard";
 import { useTransitionDuration } from "./transition";
 

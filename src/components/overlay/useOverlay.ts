@@ -1,8 +1,8 @@
 import { useCallback, useContext, useMemo, type ReactElement } from "react";
 
+import { dismissKeyboard } from "../../platform/softKeyboard";
 import { OverlayStateContext, useCurrentOverlay, useOverlayDispatch } from "./overlayContexts";
 import { getOpenOverlays } from "./overlayState";
-import { dismissKeyboard } from "./softKeyboard";
 
 interface OverlayActions {
   /** Renders `element`, a component that returns a `Sheet`, above the current screen. It outlives the caller. */

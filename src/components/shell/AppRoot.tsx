@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardProvider } from "react-native-keyboard-controller";
 import { Provider } from "react-redux";
 
+import { KeyboardProvider } from "../../platform/softKeyboard";
 import type { AppStore } from "../../state/store";
 import { AppLoader } from "../launch/AppLoader";
 import { RenderErrorBoundary } from "../launch/RenderErrorBoundary";

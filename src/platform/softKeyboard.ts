@@ -2,7 +2,7 @@ import { useLayoutEffect, useState } from "react";
 import { Keyboard } from "react-native";
 import { KeyboardEvents, useKeyboardState } from "react-native-keyboard-controller";
 
-export { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+export { KeyboardAwareScrollView, KeyboardProvider, KeyboardStickyView } from "react-native-keyboard-controller";
 
 const DIRECTION_EVENT_NAMES = ["keyboardWillHide", "keyboardWillShow", "keyboardDidShow"] as const;
 
