@@ -2,7 +2,6 @@ import { act, screen } from "@testing-library/react-native";
 import { memo } from "react";
 
 import { setWindowSize } from "../../test/jest/layout";
-import { PLACEHOLDER_ROUTES } from "../../test/placeholderRoutes";
 import { renderApp } from "../../test/renderApp";
 import { useAppNavigation } from "./useAppNavigation";
 
@@ -13,7 +12,7 @@ async function renderNavigation(width: number, initialUrl = "/issues") {
     recordRender(useAppNavigation());
     return null;
   });
-  const app = await renderApp({ initialUrl, routes: { ...PLACEHOLDER_ROUTES, "(tabs)/issues": () => <Row /> } });
+  const app = await renderApp({ initialUrl, routes: { "(tabs)/issues": () => <Row /> } });
   const navigation: ReturnType<typeof useAppNavigation> = recordRender.mock.lastCall[0];
   return { ...app, navigation, recordRender };
 }

@@ -4,6 +4,7 @@ import { useMemo } from "react";
 import { Dimensions } from "react-native";
 
 import { BREAKPOINTS } from "../theme/metrics";
+import { goBack } from "./goBack";
 import { leaveScreenForTab } from "./leaveScreenForTab";
 import {
   findTabName,
@@ -27,21 +28,12 @@ interface AppNavigation {
   closeIssue: () => void;
   openIssueEditor: (params?: IssueEditorParams) => void;
   openTaskEditor: (params?: TaskEditorParams) => void;
-  /** Returns to the previous screen, or to GO if there is none. */
   goBack: () => void;
 }
 
 /** True for a screen that the browser's Back button must not reopen after the user has left it. */
 function isTransientRoute(routeName = ""): boolean {
   return isModalRoute(routeName) || routeName === ONBOARDING_ROUTE_NAME || routeName === "weekly-review";
-}
-
-function goBack(): void {
-  if (router.canGoBack()) {
-    router.back();
-  } else {
-    router.replace(TAB_ROUTES.go.path);
-  }
 }
 
 // Unlike `push`, `navigate` does not open a second copy of the focused screen, so a double tap opens one.

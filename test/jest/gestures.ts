@@ -1,11 +1,10 @@
-import { act, type screen } from "@testing-library/react-native";
+import { act } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 import { State, type PanGesture } from "react-native-gesture-handler";
 import { fireGestureHandler } from "react-native-gesture-handler/jest-utils";
 import { measure } from "react-native-reanimated";
 import { advanceTime, finishAnimations } from "./interactions";
-
-type TestElement = ReturnType<typeof screen.getByText>;
+import type { TestElement } from "./layout";
 
 const ACTION_WIDTH = 88;
 const SWIPE_DISTANCES = { partial: 100, full: 300 };

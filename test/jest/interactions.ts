@@ -25,6 +25,12 @@ export async function pressControl(name: string | RegExp, role = "button"): Prom
   await finishAnimations();
 }
 
+/** Replaces the text of the field with this label and waits for its validation. */
+export async function enterText(label: string, text: string): Promise<void> {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime(0);
+}
+
 /** Presses Android's Back button. The iOS preset ignores it. */
 export async function pressAndroidBack(): Promise<void> {
   act(() => DeviceEventEmitter.emit("hardwareBackPress"));

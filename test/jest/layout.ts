@@ -10,7 +10,7 @@ import {
   type ViewStyle,
 } from "react-native";
 
-type TestElement = ReturnType<typeof screen.getByText>;
+export type TestElement = ReturnType<typeof screen.getByText>;
 
 const PHONE_WINDOW: ScaledSize = { width: 390, height: 844, scale: 3, fontScale: 1 };
 const ROW_HEIGHT = 60;

@@ -1,7 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { finishAnimations, pressControl } from "./interactions";
-
-type TestElement = ReturnType<typeof screen.getByRole>;
+import type { TestElement } from "./layout";
 
 const CHECKBOX_LABEL = /^Mark done: (.*?)(?:, for question .*)?$/;
 

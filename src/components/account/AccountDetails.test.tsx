@@ -76,10 +76,17 @@ describe("signing in to another account with 2 changes queued", () => {
     expect(listServerTaskTitles(server, "ren")).toEqual([...QUEUED_TITLES, "Task of ren"]);
   });
 
-  it("replaces this device's data after naming what is lost", async () => {
+  it("names what a replacement would lose", async () => {
+    await signInToOtherAccount();
+
+    await pressControl("Replace this device’s data");
+
+    expect(screen.getByText(/including 2 changes that never synced/)).toBeOnTheScreen();
+  });
+
+  it("replaces this device's data after a confirmation", async () => {
     const { store } = await signInToOtherAccount();
     await pressControl("Replace this device’s data");
-    expect(screen.getByText(/including 2 changes that never synced/)).toBeOnTheScreen();
 
     await pressControl("Replace");
 

@@ -3,11 +3,12 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { goBack } from "../../hooks/goBack";
 import { useTheme } from "../../hooks/useTheme";
 import { dismissKeyboard } from "../../platform/softKeyboard";
 import type { AccountResult } from "../../state/sync/accountThunks";
 import { ModalScreen } from "../overlay/ModalScreen";
-import { leaveModalRoute, useModalScreen } from "../overlay/useModalScreen";
+import { useModalScreen } from "../overlay/useModalScreen";
 import { AppText } from "../ui/AppText";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
@@ -89,7 +90,7 @@ export function AccountFormScreen({
   return (
     <ModalScreen
       title={title}
-      onCancel={isSubmitting ? leaveModalRoute : closeScreen}
+      onCancel={isSubmitting ? goBack : closeScreen}
       footer={<Button label={title} variant={submitVariant} isBusy={isSubmitting} onPress={requestSubmit} />}
     >
       <AppText color="secondaryText">{intro}</AppText>

@@ -94,13 +94,20 @@ describe("swipes", () => {
     expect(listTaskTitles()).toEqual(["Second", "First", "Third"]);
   });
 
-  it("drops on a swipe to the left, and restores on Undo", async () => {
+  it("drops on a swipe to the left", async () => {
     await renderApp({ records });
 
     await swipeRow(screen.getByText("First"), "left");
+
     expect(listTaskTitles()).toEqual(["Second", "Third"]);
+  });
+
+  it("restores a dropped task on Undo", async () => {
+    await renderApp({ records });
+    await swipeRow(screen.getByText("First"), "left");
 
     await pressControl("Undo");
+
     expect(listTaskTitles()).toEqual(["First", "Second", "Third"]);
   });
 });

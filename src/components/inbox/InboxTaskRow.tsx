@@ -7,6 +7,7 @@ import { SPACING } from "../../theme/metrics";
 import { TaskRowFrame } from "../tasks/TaskRowFrame";
 import { useTaskRow, type TaskRowProps } from "../tasks/useTaskRow";
 import { Chip } from "../ui/Chip";
+import { RowChip } from "../ui/RowChip";
 
 export const InboxTaskRow = memo(function InboxTaskRow(props: TaskRowProps): ReactElement | null {
   const { t } = useTranslation();
@@ -16,7 +17,6 @@ export const InboxTaskRow = memo(function InboxTaskRow(props: TaskRowProps): Rea
     return null;
   }
   const { title, status } = row.task;
-  const letGoLabel = t("tasks.letGo");
 
   return (
     <View style={styles.row}>
@@ -29,9 +29,9 @@ export const InboxTaskRow = memo(function InboxTaskRow(props: TaskRowProps): Rea
             disabled={status !== "open"}
             onPress={row.actions.openLinkPicker}
           />
-          <Chip
-            label={letGoLabel}
-            aria-label={t("common.labeledValue", { label: letGoLabel, value: title })}
+          <RowChip
+            rowTitle={title}
+            label={t("tasks.letGo")}
             variant="plain"
             color="mutedText"
             disabled={status !== "open"}

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAppNavigation } from "../../hooks/useAppNavigation";
@@ -23,6 +23,14 @@ export function ChangePromptSheet({ issueId }: { issueId: string }): ReactElemen
   const { openIssueEditor } = useAppNavigation();
   const issue = useAppSelector((state) => selectIssue(state, issueId));
   const doneTaskCount = useAppSelector((state) => selectIssueTaskCount(state, issueId, "done"));
+  const hasOpenTask = useAppSelector((state) => selectIssueTaskCount(state, issueId, "open") > 0);
+
+  // The issue can have an open task again, as after Undo in the toast that is shown with the prompt.
+  useEffect(() => {
+    if (hasOpenTask) {
+      closeOverlay();
+    }
+  }, [hasOpenTask, closeOverlay]);
 
   function openConclusionSheet(): void {
     closeOverlay();

@@ -2,10 +2,8 @@ import { useContext } from "react";
 import type { ViewStyle } from "react-native";
 
 import { createStylesHook } from "../../hooks/useStyles";
+import { NO_FOCUS_RING } from "../ui/noFocusRing";
 import { RowFocusContext } from "./selectionContexts";
-
-/** For an element whose focus is shown by another element, or that is focused only as a starting point for Tab. */
-export const NO_FOCUS_RING: ViewStyle = { outlineStyle: "solid", outlineWidth: 0 };
 
 /** Returns the fill of the selected row, with a ring if the keyboard selected it. */
 export function useSelectionStyle(): ViewStyle | undefined {

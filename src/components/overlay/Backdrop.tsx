@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Platform, Pressable, StyleSheet } from "react-native";
 
 import { createStylesHook } from "../../hooks/useStyles";
+import { NO_FOCUS_RING } from "../ui/noFocusRing";
 
 /**
  * Without `onAccessibilityTap` on iOS, or with a negative `tabIndex` on Android, a screen reader activates a view by
@@ -24,6 +25,6 @@ export function Backdrop({ isDimmed, onPress }: { isDimmed: boolean; onPress: ()
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  backdrop: { cursor: "auto", outlineStyle: "solid", outlineWidth: 0 },
+  backdrop: { cursor: "auto", ...NO_FOCUS_RING },
   dimmed: { backgroundColor: colors.backdrop },
 }));

@@ -2,11 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AppText } from "../ui/AppText";
-import { Button } from "../ui/Button";
 import { SheetLayout } from "./SheetLayout";
 import { useCloseOverlay } from "./useOverlay";
-
-export type ConfirmationChoice = "confirm" | "alternative" | "cancel";
 
 export interface ConfirmationOptions {
   title: string;
@@ -14,12 +11,10 @@ export interface ConfirmationOptions {
   confirmLabel: string;
   tone?: "primary" | "danger";
   cancelLabel?: string;
-  /** A third choice, between confirming and canceling. */
-  alternative?: { label: string; tone?: "danger" };
 }
 
 interface ConfirmationSheetProps extends ConfirmationOptions {
-  onChoose: (choice: ConfirmationChoice) => void;
+  onChoose: (isConfirmed: boolean) => void;
 }
 
 export function ConfirmationSheet({
@@ -28,32 +23,22 @@ export function ConfirmationSheet({
   confirmLabel,
   tone,
   cancelLabel,
-  alternative,
   onChoose,
 }: ConfirmationSheetProps): ReactElement {
   const { t } = useTranslation();
   const closeOverlay = useCloseOverlay();
 
-  function submitChoice(choice: ConfirmationChoice): void {
+  function submitConfirmation(): void {
     closeOverlay();
-    onChoose(choice);
+    onChoose(true);
   }
 
   return (
     <SheetLayout
       title={title}
-      primaryAction={{ label: confirmLabel, tone, onPress: () => submitChoice("confirm") }}
-      footer={
-        alternative && (
-          <Button
-            label={alternative.label}
-            variant={alternative.tone ?? "secondary"}
-            onPress={() => submitChoice("alternative")}
-          />
-        )
-      }
+      primaryAction={{ label: confirmLabel, tone, onPress: submitConfirmation }}
       cancelLabel={cancelLabel ?? t("common.cancel")}
-      onCancel={() => onChoose("cancel")}
+      onCancel={() => onChoose(false)}
     >
       {message !== undefined && <AppText color="secondaryText">{message}</AppText>}
     </SheetLayout>

@@ -2,6 +2,7 @@ import { useContext, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { goBack } from "../../hooks/goBack";
 import { useLayout } from "../../hooks/useLayout";
 import { createStylesHook } from "../../hooks/useStyles";
 import { KeyboardStickyView } from "../../platform/softKeyboard";
@@ -10,7 +11,6 @@ import { KeyboardScrollView } from "../ui/KeyboardScrollView";
 import { Backdrop } from "./Backdrop";
 import { createRaisedStyle, useDialogPadding } from "./DialogFrame";
 import { OverlayStateContext } from "./overlayContexts";
-import { leaveModalRoute } from "./useModalScreen";
 import { useToastClearance } from "./useToast";
 
 /** A dialog of this height is centered. Others have the same top, so that a new hint or error moves no field above it. */
@@ -54,7 +54,7 @@ export function ModalFrame({ header, footer, isTall = false, children }: ModalFr
 
   return (
     <View style={[styles.fill, isWide && [styles.centered, dialogPadding, { paddingTop }]]}>
-      {isWide && <Backdrop isDimmed onPress={leaveModalRoute} />}
+      {isWide && <Backdrop isDimmed onPress={goBack} />}
       <View style={[styles.surface, isWide ? [styles.dialog, isTall && styles.tall] : [styles.fill, safeAreaPadding]]}>
         {areBarsPinned && header}
         {isTall ? (

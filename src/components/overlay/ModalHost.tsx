@@ -3,12 +3,12 @@ import { useContext, useEffect, useId, useLayoutEffect, useRef, type ReactElemen
 import { View } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
+import { goBack } from "../../hooks/goBack";
 import { OverlayStateContext, useOverlayDispatch } from "./overlayContexts";
 import { OverlayOutlet } from "./OverlayOutlet";
 import { getOpenOverlays } from "./overlayState";
 import { useDialogKeys } from "./useDialogKeys";
 import { useFocusTrap } from "./useFocusTrap";
-import { leaveModalRoute } from "./useModalScreen";
 import { WINDOW_FILL_STYLE } from "./windowFillStyle";
 
 interface ModalHostProps {
@@ -41,16 +41,10 @@ export function ModalHost({ label, onSubmit, children }: ModalHostProps): ReactE
   useEffect(() => navigation.setOptions({ gestureEnabled: !hasOpenOverlay }), [navigation, hasOpenOverlay]);
 
   useFocusTrap(containerRef, { isTopmost });
-  useDialogKeys({ isEnabled: isTopmost, onDismiss: leaveModalRoute, onSubmit });
+  useDialogKeys({ isEnabled: isTopmost, onDismiss: goBack, onSubmit });
 
   return (
-    <View
-      ref={containerRef}
-      role="dialog"
-      aria-label={label}
-      onAccessibilityEscape={leaveModalRoute}
-      style={WINDOW_FILL_STYLE}
-    >
+    <View ref={containerRef} role="dialog" aria-label={label} onAccessibilityEscape={goBack} style={WINDOW_FILL_STYLE}>
       {/* An iOS page sheet starts below the status bar, so its insets differ from the window's. */}
       <SafeAreaProvider>
         <OverlayOutlet hostId={hostId}>{children}</OverlayOutlet>

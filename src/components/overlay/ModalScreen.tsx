@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
 
+import { goBack } from "../../hooks/goBack";
 import { useDocumentTitle } from "../../hooks/useDocumentTitle";
 import type { DialogAction } from "./dialogTypes";
 import { ModalFrame, type ModalFrameProps } from "./ModalFrame";
 import { ModalHeader } from "./ModalHeader";
 import { ModalHost } from "./ModalHost";
-import { leaveModalRoute } from "./useModalScreen";
 
 interface ModalScreenProps extends Omit<ModalFrameProps, "header"> {
   title: string;
@@ -19,7 +19,7 @@ interface ModalScreenProps extends Omit<ModalFrameProps, "header"> {
 /** The frame of a route that has `MODAL_SCREEN_OPTIONS`: full screen, or a centered dialog in a wide window. */
 export function ModalScreen({
   title,
-  onCancel = leaveModalRoute,
+  onCancel = goBack,
   primaryAction,
   header,
   ...frameProps

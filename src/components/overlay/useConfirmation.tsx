@@ -1,23 +1,23 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ConfirmationSheet, type ConfirmationChoice, type ConfirmationOptions } from "./ConfirmationSheet";
+import { ConfirmationSheet, type ConfirmationOptions } from "./ConfirmationSheet";
 import { useOverlay } from "./useOverlay";
 
 interface ConfirmationActions {
   /** Resolves to true if the user confirms, and to false on Cancel or any dismissal. */
-  requestConfirmation: (options: Omit<ConfirmationOptions, "alternative">) => Promise<boolean>;
-  requestChoice: (options: ConfirmationOptions) => Promise<ConfirmationChoice>;
+  requestConfirmation: (options: ConfirmationOptions) => Promise<boolean>;
 }
 
 export function useConfirmation(): ConfirmationActions {
   const { openOverlay } = useOverlay();
-  return useMemo(() => {
-    function requestChoice(options: ConfirmationOptions): Promise<ConfirmationChoice> {
-      return new Promise((resolve) => openOverlay(<ConfirmationSheet {...options} onChoose={resolve} />));
-    }
-    return { requestChoice, requestConfirmation: async (options) => (await requestChoice(options)) === "confirm" };
-  }, [openOverlay]);
+  return useMemo(
+    () => ({
+      requestConfirmation: (options) =>
+        new Promise((resolve) => openOverlay(<ConfirmationSheet {...options} onChoose={resolve} />)),
+    }),
+    [openOverlay],
+  );
 }
 
 /** Returns a function that asks whether to discard unsaved edits. */

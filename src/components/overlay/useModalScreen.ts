@@ -2,6 +2,7 @@ import { router, useIsFocused, useNavigation, type Href } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useContext, useMemo, useRef } from "react";
 
+import { goBack } from "../../hooks/goBack";
 import { useUnloadConfirmation } from "../../hooks/useUnloadConfirmation";
 import { OverlayStateContext } from "./overlayContexts";
 import { getOpenOverlays, getTopHostId } from "./overlayState";
@@ -13,15 +14,6 @@ interface ModalScreenActions {
   closeScreen: () => void;
   /** Returns to `href` without asking, or replaces the modal screen with it if it is not in the stack. */
   closeScreenTo: (href: Href) => void;
-}
-
-/** Goes back, or to the first screen if a deep link opened this one. Unsaved edits still ask first. */
-export function leaveModalRoute(): void {
-  if (router.canGoBack()) {
-    router.back();
-  } else {
-    router.replace("/");
-  }
 }
 
 /** While `isDirty`, asks before the current route is removed by anything other than the returned functions. */
@@ -42,7 +34,7 @@ export function useModalScreen({ isDirty = false }: { isDirty?: boolean } = {}):
   });
 
   // expo-router applies browser history by resetting its root navigator, which `usePreventRemove` does not observe.
-  useBrowserBack(isDirty && isFocused && !hasOpenOverlay, (isCanceled) => isCanceled && leaveModalRoute());
+  useBrowserBack(isDirty && isFocused && !hasOpenOverlay, (isCanceled) => isCanceled && goBack());
   useUnloadConfirmation(isDirty);
 
   return useMemo(() => {
@@ -53,7 +45,7 @@ export function useModalScreen({ isDirty = false }: { isDirty?: boolean } = {}):
       }
     }
     return {
-      closeScreen: () => navigateOnce(leaveModalRoute),
+      closeScreen: () => navigateOnce(goBack),
       closeScreenTo: (href) => navigateOnce(() => router.dismissTo(href)),
     };
   }, []);

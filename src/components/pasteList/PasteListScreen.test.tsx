@@ -1,6 +1,6 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
-import { advanceTime, pressControl } from "../../../test/jest/interactions";
+import { enterText, pressControl } from "../../../test/jest/interactions";
 import { renderApp } from "../../../test/renderApp";
 import { selectTasks } from "../../state/recordSelectors";
 import { selectUnlinkedTasks } from "../../state/taskSelectors";
@@ -10,8 +10,7 @@ const LONG_LINE = "a".repeat(201);
 
 async function renderPastedList(text, language = "en") {
   const app = await renderApp({ initialUrl: "/paste-list", settings: { language } });
-  fireEvent.changeText(screen.getByLabelText(FIELD_LABELS[language]), text);
-  await advanceTime(0);
+  await enterText(FIELD_LABELS[language], text);
   return app;
 }
 

@@ -90,11 +90,19 @@ describe("an unfinished review", () => {
     expect(screen.getByText("0 linked, 1 dropped")).toBeOnTheScreen();
   });
 
+  it("shows its step and start date weeks later", async () => {
+    const { restartApp } = await renderReviewStep(3);
+    jest.setSystemTime(new Date(2027, 1, 5, 9));
+
+    await restartApp();
+
+    expect(screen.getByText("Step 3 of 4, started 12 Jan 2027")).toBeOnTheScreen();
+  });
+
   it("can be started over weeks later", async () => {
     const { restartApp } = await renderReviewStep(3);
     jest.setSystemTime(new Date(2027, 1, 5, 9));
     await restartApp();
-    expect(screen.getByText("Step 3 of 4, started 12 Jan 2027")).toBeOnTheScreen();
 
     await pressControl("Start over");
     await pressControl("Start over");

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { useLayout } from "../../hooks/useLayout";
 import { createStylesHook } from "../../hooks/useStyles";
 import { usePaneFocus } from "../keyboard/usePaneFocus";
-import { NO_FOCUS_RING } from "../keyboard/useSelectionStyle";
+import { NO_FOCUS_RING } from "../ui/noFocusRing";
 
 interface DetailPaneLayoutProps {
   /** The pane's content, or null while it is closed. */

@@ -2,7 +2,6 @@ import { act, screen, within } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 import { setWindowSize } from "../../../test/jest/layout";
-import { PLACEHOLDER_ROUTES as routes } from "../../../test/placeholderRoutes";
 import { renderApp } from "../../../test/renderApp";
 
 describe("below 900 pt", () => {
@@ -23,7 +22,7 @@ describe("below 900 pt", () => {
     ["Search", "/search"],
     ["Settings", "/settings"],
   ])("opens %s from the header", async (name, expectedUrl) => {
-    const { user, getUrl } = await renderApp({ routes });
+    const { user, getUrl } = await renderApp();
 
     await user.press(screen.getByRole("button", { name }));
 
@@ -44,7 +43,7 @@ describe("from 900 pt", () => {
   });
 
   it("keeps a section selected on the screens pushed from it", async () => {
-    await renderApp({ routes, initialUrl: "/settings" });
+    await renderApp({ initialUrl: "/settings" });
 
     act(() => router.push("/dropped"));
 
@@ -52,7 +51,7 @@ describe("from 900 pt", () => {
   });
 
   it("closes the pushed screens when a section is chosen", async () => {
-    const { user, getUrl } = await renderApp({ routes, initialUrl: "/settings" });
+    const { user, getUrl } = await renderApp({ initialUrl: "/settings" });
 
     await user.press(getSidebarButton("Review"));
 
@@ -61,7 +60,7 @@ describe("from 900 pt", () => {
   });
 
   it("has no sidebar during onboarding", async () => {
-    await renderApp({ routes, initialUrl: "/onboarding" });
+    await renderApp({ initialUrl: "/onboarding?replay=true" });
 
     expect(screen.queryByLabelText("Sections")).toBeNull();
   });
@@ -69,7 +68,7 @@ describe("from 900 pt", () => {
 
 describe("the back bar", () => {
   it("names and returns to the tab that opened the screen", async () => {
-    const { user, getUrl } = await renderApp({ routes, initialUrl: "/inbox" });
+    const { user, getUrl } = await renderApp({ initialUrl: "/inbox" });
     await user.press(screen.getByRole("button", { name: "Settings" }));
 
     await user.press(screen.getByRole("button", { name: "Back to Inbox" }));
@@ -78,7 +77,7 @@ describe("the back bar", () => {
   });
 
   it("names a previous pushed screen", async () => {
-    await renderApp({ routes, initialUrl: "/settings" });
+    await renderApp({ initialUrl: "/settings" });
 
     act(() => router.push("/dropped"));
 
@@ -86,7 +85,7 @@ describe("the back bar", () => {
   });
 
   it("returns to GO after a deep link", async () => {
-    const { user, getUrl } = await renderApp({ routes, initialUrl: "/issue/1" });
+    const { user, getUrl } = await renderApp({ initialUrl: "/issue/1" });
 
     await user.press(screen.getByRole("button", { name: "Back to GO" }));
 

@@ -2,7 +2,6 @@ import { screen } from "@testing-library/react-native";
 
 import { finishAnimations } from "../../../test/jest/interactions";
 import { setWindowSize } from "../../../test/jest/layout";
-import { PLACEHOLDER_ROUTES as routes } from "../../../test/placeholderRoutes";
 import { renderApp } from "../../../test/renderApp";
 import { ModalScreen } from "../overlay/ModalScreen";
 import { Sheet } from "../overlay/Sheet";
@@ -20,7 +19,7 @@ it.each([
   ["/settings", "/task-editor"],
 ])("New in the sidebar leads from %s to %s", async (initialUrl, expectedUrl) => {
   setWindowSize({ width: 1280 });
-  const { user, getUrl } = await renderApp({ routes, initialUrl });
+  const { user, getUrl } = await renderApp({ initialUrl });
 
   await user.press(screen.getByRole("button", { name: "New" }));
 
@@ -58,8 +57,8 @@ describe("is ignored", () => {
       },
     ],
     ["during onboarding", "/onboarding", { onboarding: QuickAddTrigger }],
-  ])("%s", async (_description, initialUrl, route) => {
-    const { user, getUrl } = await renderApp({ routes: { ...routes, ...route }, initialUrl });
+  ])("%s", async (_description, initialUrl, routes) => {
+    const { user, getUrl } = await renderApp({ routes, initialUrl });
 
     await user.press(screen.getByRole("button", { name: "Quick Add" }));
 
@@ -76,7 +75,7 @@ describe("is ignored", () => {
       );
       return <Button label="Open" onPress={() => openOverlay(sheet)} />;
     }
-    const { user, getUrl } = await renderApp({ routes: { ...routes, "(tabs)/index": GoRoute } });
+    const { user, getUrl } = await renderApp({ routes: { "(tabs)/index": GoRoute } });
     await user.press(screen.getByRole("button", { name: "Open" }));
     await finishAnimations();
 

@@ -98,10 +98,17 @@ describe("Replaced text", () => {
     expect(selectIssue(store.getState(), issue.id).hypothesis).toBe("A third guess");
   });
 
+  it("states that another device deleted the issue", async () => {
+    await createConflict(buildTombstone({ type: "issue", id: issue.id, updatedAt: LATER_TIME }));
+
+    await pressControl("Compare");
+
+    expect(screen.getByText(/^Deleted on another device/)).toBeOnTheScreen();
+  });
+
   it("restores an issue that another device deleted", async () => {
     const { store } = await createConflict(buildTombstone({ type: "issue", id: issue.id, updatedAt: LATER_TIME }));
     await pressControl("Compare");
-    expect(screen.getByText(/^Deleted on another device/)).toBeOnTheScreen();
 
     await pressControl(`Restore: ${LOCAL_TEXT}`);
 

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 import { buildIssue, buildTask, generateTestId, TEST_NOW } from "../../../test/builders";
-import { finishAnimations, pressControl } from "../../../test/jest/interactions";
+import { enterText, finishAnimations, pressControl } from "../../../test/jest/interactions";
 import { toggleTask } from "../../../test/jest/taskRows";
 import { renderApp } from "../../../test/renderApp";
 import { selectTasks } from "../../state/recordSelectors";
@@ -14,10 +14,6 @@ const task = buildTask({ title: "Draft survey", issueId: issue.id });
 async function renderEditor(query, records = [issue, task]) {
   const app = await renderApp({ records, initialUrl: `/task-editor${query}` });
   return { ...app, getTasks: () => selectTasks(app.store.getState()) };
-}
-
-async function enterText(label, text) {
-  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
 describe("a new task", () => {
@@ -158,12 +154,20 @@ describe("an existing task", () => {
 });
 
 describe('"Add finding"', () => {
+  it("focuses the Finding field", async () => {
+    await renderApp({ records: [issue, task] });
+    await toggleTask("Draft survey");
+
+    await pressControl("Add finding");
+
+    expect(screen.getByLabelText("Finding").props.autoFocus).toBe(true);
+  });
+
   it("edits the note of the completed task", async () => {
     const { store } = await renderApp({ records: [issue, task] });
     await toggleTask("Draft survey");
 
     await pressControl("Add finding");
-    expect(screen.getByLabelText("Finding").props.autoFocus).toBe(true);
     await enterText("Finding", "9 of 14 never imported");
     await pressControl("Save");
 

@@ -3,12 +3,12 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EMPTY_TASK_INPUT } from "../../core/tasks";
+import { goBack } from "../../hooks/goBack";
 import type { TaskEditorParams } from "../../hooks/routeMap";
 import { useAppStore } from "../../hooks/useAppStore";
 import { selectIssue, selectTask } from "../../state/recordSelectors";
 import type { RootState } from "../../state/rootState";
 import { ModalScreen } from "../overlay/ModalScreen";
-import { leaveModalRoute } from "../overlay/useModalScreen";
 import { EmptyState } from "../ui/EmptyState";
 import { TaskForm, type TaskFormProps } from "./TaskForm";
 
@@ -45,7 +45,7 @@ export function TaskEditor({ params }: { params: TaskEditorParams }): ReactEleme
         icon={SearchX}
         title={t("tasks.editor.notFoundTitle")}
         message={t("common.possiblyDeleted")}
-        action={{ label: t("common.close"), onPress: leaveModalRoute }}
+        action={{ label: t("common.close"), onPress: goBack }}
       />
     </ModalScreen>
   );

@@ -12,11 +12,11 @@ import type { AppThunk } from "../../state/rootState";
 import { selectLinkedIssue } from "../../state/taskSelectors";
 import * as taskThunks from "../../state/taskThunks";
 import { useChangeFeedback } from "../changes/useChangeFeedback";
+import { ChangePromptSheet } from "../issues/ChangePromptSheet";
 import { IssuePickerSheet } from "../issues/IssuePickerSheet";
 import type { ToastOptions } from "../overlay/overlayState";
 import { useConfirmation } from "../overlay/useConfirmation";
 import { useOverlay } from "../overlay/useOverlay";
-import { ChangePromptGate } from "./ChangePromptGate";
 
 interface TaskActions {
   completeTask: (taskId: string) => CommitResult;
@@ -50,7 +50,7 @@ export function useTaskActions(): TaskActions {
       const result = store.dispatch(thunk);
       showResult(result, successToast);
       if (result.ok && result.changePromptIssueId) {
-        openOverlay(<ChangePromptGate issueId={result.changePromptIssueId} />);
+        openOverlay(<ChangePromptSheet issueId={result.changePromptIssueId} />);
       }
       return result;
     }

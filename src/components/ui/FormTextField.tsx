@@ -11,7 +11,7 @@ const NO_LIMITS: TextLimits = { minLength: 0, maxLength: Infinity };
 
 interface FormTextFieldProps<Values extends FieldValues> extends Omit<
   TextFieldProps,
-  "value" | "onChangeText" | "onBlur" | "ref"
+  "value" | "onChangeText" | "onBlur" | "ref" | "limits" | "error"
 > {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
@@ -31,12 +31,10 @@ export function getLengthMessage(t: TFunction, text: string, limits: TextLimits)
   }
 }
 
-/** A TextField bound to react-hook-form. `limits` defaults to `TEXT_LIMITS[name]`, and `error` overrides its message. */
+/** A TextField bound to react-hook-form, with the limits of `TEXT_LIMITS[name]`. */
 export function FormTextField<Values extends FieldValues>({
   control,
   name,
-  limits = LIMITS_BY_FIELD_NAME[name] ?? NO_LIMITS,
-  error,
   ...fieldProps
 }: FormTextFieldProps<Values>): ReactElement {
   const { t } = useTranslation();
@@ -45,6 +43,7 @@ export function FormTextField<Values extends FieldValues>({
     fieldState: { isDirty, isTouched },
     formState: { isSubmitted },
   } = useController({ control, name });
+  const limits = LIMITS_BY_FIELD_NAME[name] ?? NO_LIMITS;
   const length = getTextLength(value);
   // Text that is too short is not an error while the user types its first characters.
   const isErrorVisible = isSubmitted || length > limits.maxLength || (isDirty && (isTouched || length === 0));
@@ -57,7 +56,7 @@ export function FormTextField<Values extends FieldValues>({
       onChangeText={onChange}
       onBlur={onBlur}
       limits={limits}
-      error={error ?? (isErrorVisible ? getLengthMessage(t, value, limits) : undefined)}
+      error={isErrorVisible ? getLengthMessage(t, value, limits) : undefined}
     />
   );
 }

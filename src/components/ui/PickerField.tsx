@@ -9,39 +9,30 @@ import { Card } from "./Card";
 import { FieldLabel } from "./FieldLabel";
 import { FieldMessages } from "./FieldMessages";
 import { Icon } from "./Icon";
-import type { PressableSurfaceProps } from "./PressableSurface";
 
-interface PickerFieldProps extends Pick<PressableSurfaceProps, "disabled" | "ref"> {
+interface PickerFieldProps {
   label: string;
   /** The text of the current choice, or null to show `placeholder`. */
   value: string | null;
   placeholder: string;
-  hint?: string;
   error?: string;
   onPress: () => void;
 }
 
 /** A form field that shows its current choice and opens a picker. */
-export function PickerField({
-  label,
-  value,
-  placeholder,
-  hint,
-  error,
-  ...surfaceProps
-}: PickerFieldProps): ReactElement {
+export function PickerField({ label, value, placeholder, error, onPress }: PickerFieldProps): ReactElement {
   const { t } = useTranslation();
   const text = value ?? placeholder;
   return (
     <View>
       <FieldLabel label={label} />
-      <Card aria-label={t("common.labeledValue", { label, value: text })} {...surfaceProps} style={styles.field}>
+      <Card aria-label={t("common.labeledValue", { label, value: text })} onPress={onPress} style={styles.field}>
         <AppText color={value === null ? "secondaryText" : "text"} style={styles.text}>
           {text}
         </AppText>
         <Icon icon={ChevronRight} size={18} color="mutedText" />
       </Card>
-      <FieldMessages hint={hint} error={error} />
+      <FieldMessages error={error} />
     </View>
   );
 }

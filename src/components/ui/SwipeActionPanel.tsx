@@ -18,7 +18,7 @@ export type SwipeSide = "leading" | "trailing";
 export interface SwipeAction {
   label: string;
   icon: LucideIcon;
-  color: "accent" | "danger" | "info" | "success";
+  color: "accent" | "danger";
   onPress: () => void;
 }
 

@@ -8,10 +8,9 @@ export interface ToggleProps {
   label: string;
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled?: boolean;
 }
 
-export function Toggle({ label, value, onChange, disabled }: ToggleProps): ReactElement {
+export function Toggle({ label, value, onChange }: ToggleProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Switch
@@ -19,7 +18,6 @@ export function Toggle({ label, value, onChange, disabled }: ToggleProps): React
       accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
-      disabled={disabled}
       trackColor={{ false: colors.controlBorder, true: colors.accent }}
       ios_backgroundColor={colors.controlBorder}
       thumbColor={colors.switchThumb}

@@ -12,7 +12,7 @@ const THUMB_TRAVEL = 20;
 const TRACK_PADDING = 2;
 
 /** react-native-web's Switch is 20 pt high and has no visible focus ring on a dark background. */
-export function Toggle({ label, value, onChange, disabled }: ToggleProps): ReactElement {
+export function Toggle({ label, value, onChange }: ToggleProps): ReactElement {
   const styles = useStyles();
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) }],
@@ -22,7 +22,6 @@ export function Toggle({ label, value, onChange, disabled }: ToggleProps): React
       role="switch"
       aria-label={label}
       aria-checked={value}
-      disabled={disabled}
       feedback="dim"
       onPress={() => onChange(!value)}
       style={styles.target}

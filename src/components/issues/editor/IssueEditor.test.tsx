@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 import { buildIssue, buildTask, buildTombstone } from "../../../../test/builders";
-import { advanceTime, finishAnimations, pressControl } from "../../../../test/jest/interactions";
+import { enterText, finishAnimations, pressControl } from "../../../../test/jest/interactions";
 import { receiveRecords } from "../../../../test/jest/remoteChanges";
 import { renderApp } from "../../../../test/renderApp";
 import { selectIssues, selectTask } from "../../../state/recordSelectors";
@@ -15,11 +15,6 @@ const other = buildIssue({ question: "カフェの売上は？" });
 async function renderEditor(query = "", records = [], language = "en") {
   const app = await renderApp({ records, settings: { language }, initialUrl: `/issue-editor?${query}` });
   return { ...app, getIssues: () => selectIssues(app.store.getState()) };
-}
-
-async function enterText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime(0);
 }
 
 describe("a new issue", () => {
