@@ -61,7 +61,6 @@ export function AppText({
       style={[
         theme.getTextStyle(variant, weight),
         { color: theme.colors[color], textAlign: align },
-        theme.isExtraLargeText && TEXT_WRAP_STYLES.filled,
         align === "center" && TEXT_WRAP_STYLES.balanced,
         style,
       ]}
