@@ -154,7 +154,7 @@ describe("Delete all data", () => {
 
     await openSheet(environment.options);
 
-    expect(screen.getByText(/out of reach.*other devices are cleared at the next sync/)).toBeOnTheScreen();
+    expect(screen.getByText(/can’t be reached.*other devices are cleared at the next sync/)).toBeOnTheScreen();
   });
 
   it("refers to the next sync when sync is off", async () => {
