@@ -1,4 +1,4 @@
-import { listDoneTasks } from "./findings";
+import { listDoneTasks } from "./completedTasks";
 import { compareByManualOrder } from "./ordering";
 import type { Issue, Task } from "./records";
 
