@@ -1,5 +1,6 @@
 import { buildIssue, buildTask } from "../test/builders";
 import { expect, PHONE_VIEWPORT, test } from "./fixtures";
+import { getCaptureField } from "./support/inbox";
 import { getButton } from "./support/locators";
 
 test.use({ viewport: PHONE_VIEWPORT });
@@ -52,7 +53,7 @@ test("the daily loop works from an empty app and survives a reload", async ({ pa
 
   await test.step("turn a captured thought into an issue", async () => {
     await openTab(page, "Inbox");
-    await page.getByRole("textbox", { name: "Capture a thought" }).fill("Call supplier");
+    await getCaptureField(page).fill("Call supplier");
     await page.keyboard.press("Enter");
     await page.getByRole("button", { name: "What's the question?" }).click();
     await getButton(page, "New issue from this").click();

@@ -1,6 +1,7 @@
 import { buildTask, TEST_NOW } from "../test/builders";
 import { expect, PHONE_VIEWPORT, test } from "./fixtures";
 import { getCaptureField } from "./support/inbox";
+import { setCompositionText } from "./support/keyboard";
 
 /** The key code of every key that an IME handles. */
 const IME_KEY_CODE = 229;
@@ -11,8 +12,8 @@ test("the Enter that confirms an IME composition saves nothing, and the next one
   await openApp({ path: "/inbox" });
   const session = await page.context().newCDPSession(page);
   await getCaptureField(page).click();
-  await session.send("Input.imeSetComposition", { text: "かいぎ", selectionStart: 3, selectionEnd: 3 });
-  await session.send("Input.imeSetComposition", { text: "会議", selectionStart: 2, selectionEnd: 2 });
+  await setCompositionText(session, "かいぎ");
+  await setCompositionText(session, "会議");
 
   await session.send("Input.dispatchKeyEvent", {
     type: "rawKeyDown",

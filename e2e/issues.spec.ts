@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises";
 
 import { buildIssue, buildTask, TEST_NOW } from "../test/builders";
 import { expect, PHONE_VIEWPORT, test } from "./fixtures";
+import { setCompositionText } from "./support/keyboard";
 import { getDetailPane } from "./support/locators";
 
 const issue = buildIssue({ question: "Why do they leave?", hypothesis: "The *price*." });
@@ -26,7 +27,7 @@ The \*price\*.
 async function startComposition(page, text) {
   const session = await page.context().newCDPSession(page);
   await page.keyboard.press("ControlOrMeta+End");
-  await session.send("Input.imeSetComposition", { text, selectionStart: text.length, selectionEnd: text.length });
+  await setCompositionText(session, text);
   return (convertedText) => session.send("Input.insertText", { text: convertedText });
 }
 

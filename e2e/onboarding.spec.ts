@@ -1,4 +1,5 @@
 import { expect, PHONE_VIEWPORT, test } from "./fixtures";
+import { saveRecoveryCode } from "./support/accounts";
 
 test("a deep link on a fresh install opens onboarding without rendering the sidebar", async ({ page }) => {
   await page.addInitScript(() => {
@@ -44,9 +45,7 @@ test("a new account leads to GO, with no onboarding left in the history", async 
   await page.getByLabel("Username").fill("first-launch");
   await page.getByLabel("Password", { exact: true }).fill(crypto.randomUUID());
   await page.getByRole("button", { name: "Create account" }).click();
-  await page.getByRole("switch", { name: "I’ve saved this code" }).click();
-
-  await page.getByRole("button", { name: "Done" }).click();
+  await saveRecoveryCode(page);
   await page.getByRole("heading", { name: "GO", exact: true }).waitFor();
   await page.waitForURL("/");
   await page.goBack();

@@ -1,10 +1,11 @@
 import { buildIssue } from "../test/builders";
 import { expect, test } from "./fixtures";
+import { getDetailPane, getSidebarItem } from "./support/locators";
 
 test("a sidebar section has its own URL and title", async ({ page, openApp }) => {
   await openApp();
 
-  await page.getByRole("navigation").getByRole("button", { name: "Inbox" }).click();
+  await getSidebarItem(page, "Inbox").click();
 
   await expect(page).toHaveURL("/inbox");
   await expect(page).toHaveTitle("Inbox · Toido");
@@ -12,9 +13,9 @@ test("a sidebar section has its own URL and title", async ({ page, openApp }) =>
 
 test("the browser's Back button returns to the previous section", async ({ page, openApp }) => {
   await openApp();
-  await page.getByRole("navigation").getByRole("button", { name: "Issues" }).click();
+  await getSidebarItem(page, "Issues").click();
   await expect(page).toHaveURL("/issues");
-  await page.getByRole("navigation").getByRole("button", { name: "Review" }).click();
+  await getSidebarItem(page, "Review").click();
   await expect(page).toHaveURL("/review");
 
   await page.goBack();
@@ -25,7 +26,7 @@ test("the browser's Back button returns to the previous section", async ({ page,
 test("an unselected tab is not rendered, so its controls leave the Tab order", async ({ page, openApp }) => {
   await openApp();
 
-  await page.getByRole("navigation").getByRole("button", { name: "Inbox" }).click();
+  await getSidebarItem(page, "Inbox").click();
 
   await expect(page.getByRole("heading", { name: "GO", level: 1, includeHidden: true })).toBeHidden();
 });
@@ -37,7 +38,7 @@ test("the detail pane stays visible when the window narrows", async ({ page, ope
   await page.setViewportSize({ width: 1000, height: 800 });
 
   await expect(page.getByRole("heading", { name: "Issues", exact: true })).toBeHidden();
-  await expect(page.getByRole("region", { name: "Issue detail" })).toBeVisible();
+  await expect(getDetailPane(page)).toBeVisible();
 });
 
 test("closing a deep-linked detail pane removes the issue from the URL", async ({ page, openApp }) => {
@@ -52,11 +53,11 @@ test("closing a deep-linked detail pane removes the issue from the URL", async (
 test("Escape closes the detail pane", async ({ page, openApp }) => {
   const issue = buildIssue();
   await openApp({ records: [issue], path: `/?issue=${issue.id}` });
-  await expect(page.getByRole("region", { name: "Issue detail" })).toBeVisible();
+  await expect(getDetailPane(page)).toBeVisible();
 
   await page.keyboard.press("Escape");
 
-  await expect(page.getByRole("region", { name: "Issue detail" })).toBeHidden();
+  await expect(getDetailPane(page)).toBeHidden();
 });
 
 test("the back bar leaves no parameter of a deep link in the URL", async ({ page, openApp }) => {

@@ -2,7 +2,7 @@ import { AxeBuilder } from "@axe-core/playwright";
 
 import { buildTask } from "../test/builders";
 import { expect, test } from "./fixtures";
-import { getRow, pressKeys } from "./support/keyboard";
+import { getRow, pressKeys, setCompositionText } from "./support/keyboard";
 import { getSidebarItem, getTitle } from "./support/locators";
 
 const records = [buildTask({ title: "Call supplier" })];
@@ -97,7 +97,7 @@ test("keys during an IME composition stay with the field", async ({ page, contex
   await openApp({ records, path: "/inbox" });
   await page.getByRole("textbox").focus();
   const session = await context.newCDPSession(page);
-  await session.send("Input.imeSetComposition", { text: "かいぎ", selectionStart: 3, selectionEnd: 3 });
+  await setCompositionText(session, "かいぎ");
 
   await pressKeys(page, "Escape", "ArrowDown");
 

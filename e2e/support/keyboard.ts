@@ -1,4 +1,4 @@
-import type { Locator, Page } from "@playwright/test";
+import type { CDPSession, Locator, Page } from "@playwright/test";
 
 export async function pressKeys(page: Page, ...keys: string[]): Promise<void> {
   for (const key of keys) {
@@ -12,6 +12,11 @@ export async function holdKey(page: Page, key: string, repeatCount: number): Pro
     await page.keyboard.down(key);
   }
   await page.keyboard.up(key);
+}
+
+/** Sets the uncommitted text of an IME composition in the focused field, with the caret at its end. */
+export async function setCompositionText(session: CDPSession, text: string): Promise<void> {
+  await session.send("Input.imeSetComposition", { text, selectionStart: text.length, selectionEnd: text.length });
 }
 
 /** Returns the main control of the row whose accessible name starts with the words of `title`. */
