@@ -4,7 +4,6 @@ import { BREAKPOINTS } from "../theme/metrics";
 import { useTheme } from "./useTheme";
 
 interface WindowLayout {
-  width: number;
   height: number;
   /** True when a sidebar replaces the tab bar and dialogs replace sheets. */
   isWide: boolean;
@@ -18,7 +17,6 @@ export function useLayout(): WindowLayout {
   const { width, height } = useWindowDimensions();
   const { fontScale, isLargeText, isExtraLargeText } = useTheme();
   return {
-    width,
     height,
     isWide: width >= BREAKPOINTS.wide,
     hasDetailPane: width >= BREAKPOINTS.detailPane,

@@ -11,9 +11,9 @@ import { selectDoneTodayCount, selectGoItems, selectHasDoneTasks } from "../../s
 import { selectIsFirstSyncInProgress } from "../../state/sync/syncSelectors";
 import { SPACING } from "../../theme/metrics";
 import { SelectableList } from "../keyboard/SelectableList";
-import { ListFooterLink } from "../tasks/ListFooterLink";
 import { useDelayedRemoval } from "../tasks/useDelayedRemoval";
 import { Banner } from "../ui/Banner";
+import { ListFooterLink } from "../ui/ListFooterLink";
 import { SectionHeading } from "../ui/SectionHeading";
 import { EmptyTodayRow } from "./EmptyTodayRow";
 import { GoEmptyState } from "./GoEmptyState";

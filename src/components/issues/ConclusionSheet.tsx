@@ -13,15 +13,15 @@ import { answerIssue } from "../../state/issueThunks";
 import { selectIssue } from "../../state/recordSelectors";
 import { useChangeFeedback } from "../changes/useChangeFeedback";
 import { Sheet } from "../overlay/Sheet";
+import { useEarlierToastRemoval } from "../overlay/useEarlierToastRemoval";
 import { useCloseOverlay } from "../overlay/useOverlay";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
 import { Chip } from "../ui/Chip";
-import { getLengthMessage } from "../ui/FormTextField";
+import { getLengthMessage } from "../ui/lengthMessage";
 import { TextField } from "../ui/TextField";
 import { ConclusionConflictBanner } from "./ConclusionConflictBanner";
 import { FindingList } from "./FindingList";
-import { useEarlierToastRemoval } from "./useEarlierToastRemoval";
 
 /** The status bar, the sheet's top margin, handle and footer, and the field's padding and counter. */
 const RESERVED_HEIGHT = 240;

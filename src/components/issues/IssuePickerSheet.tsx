@@ -17,6 +17,7 @@ import { createIssue } from "../../state/issueThunks";
 import { SPACING } from "../../theme/metrics";
 import { useChangeFeedback } from "../changes/useChangeFeedback";
 import { Sheet } from "../overlay/Sheet";
+import { useEarlierToastRemoval } from "../overlay/useEarlierToastRemoval";
 import { useCloseOverlay } from "../overlay/useOverlay";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
@@ -25,7 +26,6 @@ import { EmptyState } from "../ui/EmptyState";
 import { TextField } from "../ui/TextField";
 import { VirtualList } from "../ui/VirtualList";
 import { IssuePickerRow } from "./IssuePickerRow";
-import { useEarlierToastRemoval } from "./useEarlierToastRemoval";
 
 interface IssuePickerSheetProps {
   /** Defaults to "What's the question?". */

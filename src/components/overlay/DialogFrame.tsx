@@ -1,26 +1,15 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View, type ViewStyle } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStylesHook } from "../../hooks/useStyles";
 import { useKeyboardHeight } from "../../platform/softKeyboard";
-import type { ThemeColors } from "../../theme/colors";
-import { RADII, SPACING } from "../../theme/metrics";
+import { SPACING } from "../../theme/metrics";
+import { createRaisedStyle } from "./raisedStyle";
 import { useFadeStyle } from "./transition";
 
 const DIALOG_MARGIN = SPACING.xxxl;
-
-/** The outline and shadow of a surface that is raised above the screen. */
-export function createRaisedStyle(colors: ThemeColors): ViewStyle {
-  return {
-    overflow: "hidden",
-    borderRadius: RADII.sheet,
-    borderWidth: 1,
-    borderColor: colors.separator,
-    boxShadow: `0 12px 40px ${colors.shadow}`,
-  };
-}
 
 /** Keeps a dialog in the safe area and above the keyboard, which leaves a phone in landscape no height for margins. */
 export function useDialogPadding(): Record<"paddingHorizontal" | "paddingTop" | "paddingBottom", number> {

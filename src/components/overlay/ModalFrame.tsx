@@ -9,8 +9,9 @@ import { KeyboardStickyView } from "../../platform/softKeyboard";
 import { SCREEN_MARGIN, SPACING } from "../../theme/metrics";
 import { KeyboardScrollView } from "../ui/KeyboardScrollView";
 import { Backdrop } from "./Backdrop";
-import { createRaisedStyle, useDialogPadding } from "./DialogFrame";
+import { useDialogPadding } from "./DialogFrame";
 import { OverlayStateContext } from "./overlayContexts";
+import { createRaisedStyle } from "./raisedStyle";
 import { useToastClearance } from "./useToast";
 
 /** A dialog of this height is centered. Others have the same top, so that a new hint or error moves no field above it. */

@@ -6,9 +6,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createStylesHook } from "../../hooks/useStyles";
 import { useTheme } from "../../hooks/useTheme";
 import { RADII, SPACING } from "../../theme/metrics";
-import { createRaisedStyle } from "./DialogFrame";
 import { OverlayLayer } from "./OverlayLayer";
 import { getPopoverPosition, POPOVER_WINDOW_MARGIN } from "./popoverPosition";
+import { createRaisedStyle } from "./raisedStyle";
 import { useFadeStyle } from "./transition";
 import { useCloseOverlay } from "./useOverlay";
 

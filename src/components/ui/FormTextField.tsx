@@ -1,9 +1,9 @@
-import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useController, type Control, type FieldPathByValue, type FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { findLengthError, getTextLength, TEXT_LIMITS, type TextLimits } from "../../core/text";
+import { getTextLength, TEXT_LIMITS, type TextLimits } from "../../core/text";
+import { getLengthMessage } from "./lengthMessage";
 import { TextField, type TextFieldProps } from "./TextField";
 
 const LIMITS_BY_FIELD_NAME: Partial<Record<string, TextLimits>> = TEXT_LIMITS;
@@ -15,20 +15,6 @@ interface FormTextFieldProps<Values extends FieldValues> extends Omit<
 > {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
-}
-
-/** Returns the localized message for `text` outside `limits`, or undefined if it is within them. */
-export function getLengthMessage(t: TFunction, text: string, limits: TextLimits): string | undefined {
-  switch (findLengthError(text, limits)) {
-    case "tooLong":
-      return t("common.field.tooLong", { maxLength: limits.maxLength });
-    case "tooShort":
-      return getTextLength(text) === 0
-        ? t("common.field.required")
-        : t("common.field.tooShort", { minLength: limits.minLength });
-    case null:
-      return undefined;
-  }
 }
 
 /** A TextField bound to react-hook-form, with the limits of `TEXT_LIMITS[name]`. */

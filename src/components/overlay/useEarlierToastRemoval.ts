@@ -1,6 +1,6 @@
 import { useContext, useEffect, useState } from "react";
 
-import { OverlayStateContext, useOverlayDispatch } from "../overlay/overlayContexts";
+import { OverlayStateContext, useOverlayDispatch } from "./overlayContexts";
 
 /** Removes the toast that is visible when the caller mounts, whose timeout would resize a full-height sheet. */
 export function useEarlierToastRemoval(): void {

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { SPACING } from "../../theme/metrics";
-import { Chip } from "../ui/Chip";
+import { Chip } from "./Chip";
 
 /** A low-emphasis button below a task list that opens a related screen. */
 export function ListFooterLink(props: { label: string; icon: LucideIcon; onPress: () => void }): ReactElement {
