@@ -48,6 +48,15 @@ describe("a typed question", () => {
     expect(screen.getByRole("button", { name: "Issue: Where do we spend August?" })).toBeOnTheScreen();
   });
 
+  it("hides the advice to try other words", async () => {
+    await openLinkPicker();
+
+    enterQuery("Where do we spend August?");
+
+    expect(screen.getByText("No question matches")).toBeOnTheScreen();
+    expect(screen.queryByText("Try fewer or different words.")).toBeNull();
+  });
+
   it.each([
     ["matches an issue", "they leave"],
     ["is too short", "zq"],

@@ -169,7 +169,7 @@ export function IssuePickerSheet({
           <EmptyState
             icon={emptyKind === "empty" ? ListTree : Search}
             title={t(`issues.picker.${emptyKind}.title`)}
-            message={t(`issues.picker.${emptyKind}.message`)}
+            message={isQueryNewQuestion ? undefined : t(`issues.picker.${emptyKind}.message`)}
           />
         }
       />
