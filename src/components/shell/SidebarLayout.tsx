@@ -10,6 +10,15 @@ import { Sidebar } from "./Sidebar";
 
 const SIDEBAR_SCREEN_NAMES = new Set<ScreenName | undefined>([...TAB_NAMES, "search", "settings"]);
 
+/** A deep link opens a screen without its parent below it, so a screen with a fixed parent names that parent. */
+function findSectionName(route: Route<string>): ScreenName | undefined {
+  if (route.name.startsWith("settings/")) {
+    return "settings";
+  }
+  const screenName = findScreenName(route);
+  return screenName === "weeklyReview" ? "review" : screenName;
+}
+
 interface SidebarLayoutProps {
   /** The routes of the root stack, from bottom to top. */
   routes: readonly Route<string>[];
@@ -20,7 +29,7 @@ export function SidebarLayout({ routes, children }: SidebarLayoutProps): ReactEl
   const { isWide } = useLayout();
   const visibleRoute = routes.findLast((route) => !isModalRoute(route.name));
   const hasSidebar = isWide && visibleRoute?.name !== ONBOARDING_ROUTE_NAME;
-  const selectedName = routes.map(findScreenName).findLast((name) => SIDEBAR_SCREEN_NAMES.has(name));
+  const selectedName = routes.map(findSectionName).findLast((name) => SIDEBAR_SCREEN_NAMES.has(name));
 
   return (
     <View style={styles.row}>

@@ -50,6 +50,15 @@ describe("from 900 pt", () => {
     expect(getSidebarButton("Settings")).toBeSelected();
   });
 
+  it.each([
+    ["Settings", "/settings/backup"],
+    ["Review", "/weekly-review"],
+  ])("selects %s after a deep link to %s", async (name, initialUrl) => {
+    await renderApp({ initialUrl });
+
+    expect(getSidebarButton(name)).toBeSelected();
+  });
+
   it("closes the pushed screens when a section is chosen", async () => {
     const { user, getUrl } = await renderApp({ initialUrl: "/settings" });
 
