@@ -11,7 +11,7 @@ import type { Scenario } from "./scenario";
 const DEFAULT_FONT_SIZE = 16;
 const QUIET_PERIOD_MS = 150;
 
-export interface DeviceProfile {
+interface DeviceProfile {
   language: Language;
   viewport: { width: number; height: number };
   fontScale?: number;

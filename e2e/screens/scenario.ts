@@ -6,7 +6,7 @@ import type { Sample } from "./sample";
 
 export type Step = (page: Page) => Promise<unknown>;
 
-export interface ScreenState {
+interface ScreenState {
   name: string;
   /** Lead from the scenario's previous state to this one. */
   steps?: Step[];

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from "date-fns/constants";
 import type { TFunction } from "i18next";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import * as z from "zod/mini";
@@ -10,8 +11,6 @@ import {
   usernameSchema,
 } from "../../core/accountProtocol";
 import type { AccountError, AccountFailure } from "../../state/sync/accountErrors";
-
-const MINUTE_MS = 60_000;
 
 const SCHEMAS_BY_FIELD_NAME = {
   // The sign-in thunks parse the address before they send a request.
@@ -78,12 +77,15 @@ export function validateAccountField(t: TFunction, fieldName: AccountFieldName, 
 /** Returns the message for a failed request, and which of `fieldNames` it belongs to, if any. */
 export function describeAccountFailure(
   t: TFunction,
-  { error, retryAfterMs = MINUTE_MS }: AccountFailure,
+  { error, retryAfterMs = millisecondsInMinute }: AccountFailure,
   fieldNames: readonly AccountFieldName[],
 ): { fieldName: AccountFieldName | undefined; message: string } {
   const fieldName = FIELD_NAMES_BY_ERROR[error].find((name) => fieldNames.includes(name));
   if (error === "rateLimited") {
-    return { fieldName, message: t("account.error.rateLimited", { count: Math.ceil(retryAfterMs / MINUTE_MS) }) };
+    return {
+      fieldName,
+      message: t("account.error.rateLimited", { count: Math.ceil(retryAfterMs / millisecondsInMinute) }),
+    };
   }
   return { fieldName, message: t(`account.error.${fieldName === "recoveryCode" ? "invalidRecoveryCode" : error}`) };
 }

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { parsePastedList } from "../../core/pastedList";
 import { useAppDispatch } from "../../hooks/useAppStore";
-import { createPastedTasks } from "../../state/pasteListThunks";
+import { createPastedTasks } from "../../state/taskThunks";
 import { useChangeFeedback } from "../changes/useChangeFeedback";
 import { Chip } from "../ui/Chip";
 

@@ -7,7 +7,7 @@ import { MAX_PASTED_LINE_COUNT, parsePastedList, type PastedLine } from "../../c
 import { TEXT_LIMITS } from "../../core/text";
 import { useAppDispatch } from "../../hooks/useAppStore";
 import { useTheme } from "../../hooks/useTheme";
-import { createPastedTasks } from "../../state/pasteListThunks";
+import { createPastedTasks } from "../../state/taskThunks";
 import { SPACING } from "../../theme/metrics";
 import { useChangeFeedback } from "../changes/useChangeFeedback";
 import { ModalScreen } from "../overlay/ModalScreen";
