@@ -19,7 +19,7 @@ export function GoEmptyState({ isFirstSyncInProgress }: { isFirstSyncInProgress:
     <View style={styles.column}>
       <EmptyState
         icon={Footprints}
-        title={t("go.empty.title").replace("— ", "—\n")}
+        title={t("go.empty.title")}
         message={t("go.empty.message")}
         action={{ label: t("go.empty.action"), onPress: () => openTab("issues") }}
       />

@@ -17,7 +17,7 @@ export const go = {
   nothingToday: {
     title: "Nothing picked for today",
     swipeHint: "Swipe a move to the right to do it today.",
-    menuHint: "Choose “Do today” in a move’s menu, or drag it to the right.",
+    menuHint: "Drag a move to the right, or right-click it and choose “Do today”.",
   },
   todayFinished: {
     title: "Today is done",

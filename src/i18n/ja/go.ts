@@ -20,7 +20,7 @@ export const go: Translation<typeof english> = {
   nothingToday: {
     title: "今日やることは未定です",
     swipeHint: "右にスワイプして、今日の一手を選べます。",
-    menuHint: "タスクのメニューで「今日やる」を選ぶか、右にドラッグします。",
+    menuHint: "タスクを右にドラッグするか、右クリックして「今日やる」を選びます。",
   },
   todayFinished: {
     title: "今日の分は終わりました",
