@@ -47,6 +47,16 @@ export function listIssueScenarios({ t, sample }: CatalogContext): Scenario[] {
           expectedText: t("issues.deletion.title"),
         },
         {
+          name: "leverage-menu",
+          steps: [closeOverlay, pressControl(t("issues.detail.leverage", { value: focusIssue.leverage }))],
+          expectedText: t("common.leverage.meaning.detail"),
+        },
+        {
+          name: "edit-conclusion",
+          steps: [openPath(`/issue/${sample.answeredIssue.id}`), pressControl(t("issues.conclusionSheet.edit"))],
+          expectedText: t("issues.conclusionSheet.edit"),
+        },
+        {
           name: "no-hypothesis-or-tasks",
           steps: [openPath(`/issue/${sample.emptyIssue.id}`)],
           expectedText: t("issues.detail.addHypothesis"),
