@@ -9,7 +9,7 @@ function renderSwipeRow() {
   const onAction = jest.fn();
   const buildAction = (label) => ({ label, icon: Sun, color: "accent", onPress: () => onAction(label) });
   render(
-    <SwipeRow recordId="task" leadingAction={buildAction("Today")} trailingAction={buildAction("Drop")}>
+    <SwipeRow recordId="task" actions={{ leading: buildAction("Today"), trailing: buildAction("Drop") }}>
       <Text>Row</Text>
     </SwipeRow>,
     { wrapper: GestureHandlerRootView },

@@ -40,7 +40,7 @@ export function findAncestorStyle(element: TestElement | null, property: keyof V
 }
 
 /**
- * Jest has no layout engine, and sheets and swipeable rows wait for `onLayout`. This sends the event to each view as
+ * Jest has no layout engine, and sheets wait for `onLayout`. This sends the event to each view as
  * it mounts: the window's size if the view fills its parent, otherwise the size of one row.
  */
 export function installLayoutEvents(): void {

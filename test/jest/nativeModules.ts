@@ -14,7 +14,6 @@ jest.mock("react-native-keyboard-controller", () => ({
   ...jest.requireActual<object>("react-native-keyboard-controller/jest"),
   ...jest.requireActual<object>("./mocks/keyboardState"),
 }));
-jest.mock("react-native-reanimated/lib/module/platformFunctions/measure", () => ({ measure: jest.fn(() => null) }));
 jest.mock("react-native-reanimated/lib/module/hook/useReducedMotion", () => ({ useReducedMotion: jest.fn() }));
 jest.mock(
   "react-native-safe-area-context",

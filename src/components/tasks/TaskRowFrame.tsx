@@ -69,7 +69,7 @@ export function TaskRowFrame({ row, isMuted = false, caption, badge, children }:
   );
 
   return (
-    <SwipeRow recordId={task.id} {...(isOpen && { leadingAction, trailingAction })}>
+    <SwipeRow recordId={task.id} actions={isOpen ? { leading: leadingAction, trailing: trailingAction } : null}>
       <RowHighlight onContextMenu={menuProps.onContextMenu}>
         {isLargeText ? (
           <View style={styles.controlLine}>

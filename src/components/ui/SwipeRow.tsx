@@ -1,131 +1,79 @@
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
-import { Platform, View } from "react-native";
-import ReanimatedSwipeable, {
-  SwipeDirection,
-  type SwipeableMethods,
-} from "react-native-gesture-handler/ReanimatedSwipeable";
-import { ReduceMotion, type SharedValue } from "react-native-reanimated";
+import type { ReactElement, ReactNode } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
 import { createStylesHook } from "../../hooks/useStyles";
-import { playHaptic } from "../../platform/haptics";
+import { useTheme } from "../../hooks/useTheme";
 import { SCREEN_MARGIN } from "../../theme/metrics";
 import { DragClickFilter } from "./DragClickFilter";
-import {
-  SwipeActionButton,
-  SwipeActionPanel,
-  type SwipeAction,
-  type SwipeActionPanelHandle,
-  type SwipeSide,
-} from "./SwipeActionPanel";
+import { SwipeActionPanel, type SwipeAction } from "./SwipeActionPanel";
+import type { SwipeSide } from "./swipeRelease";
+import { useSwipeGesture } from "./useSwipeGesture";
 
-const BACK_GESTURE_WIDTH = 28;
-
-/** The system's back gesture starts at the left edge on iOS, and at either edge on Android. */
-const GESTURE_HIT_SLOP = { left: -BACK_GESTURE_WIDTH, right: Platform.OS === "android" ? -BACK_GESTURE_WIDTH : 0 };
-
-/** The row must not jump on release, as it would under Reduce Motion or when a velocity overshoots the clamped spring. */
-const SPRING_OPTIONS = { reduceMotion: ReduceMotion.Never, velocity: 0 };
-
-/** A row that opens closes these, so that at most one row stays open. */
-const openSwipeables = new Set<SwipeableMethods>();
+const ACTION_WIDTH = 88;
+const SWIPE_SIDES = ["leading", "trailing"] as const;
 
 interface SwipeRowProps {
   /** A recycled row starts closed when this changes. */
   recordId: string;
-  /** Uncovered by a swipe to the right. */
-  leadingAction?: SwipeAction;
-  /** Uncovered by a swipe to the left. */
-  trailingAction?: SwipeAction;
+  /** A swipe to the right uncovers `leading`, and one to the left `trailing`. With null, the row does not move. */
+  actions: Record<SwipeSide, SwipeAction> | null;
   children: ReactNode;
 }
 
-/** A partial swipe uncovers a button and a full swipe runs its action. The row extends over the screen margins. */
-export function SwipeRow({ recordId, ...rowProps }: SwipeRowProps): ReactElement {
-  return <SwipeRowInstance key={recordId} {...rowProps} />;
-}
-
-function SwipeRowInstance({ leadingAction, trailingAction, children }: Omit<SwipeRowProps, "recordId">): ReactElement {
+/**
+ * A partial swipe uncovers a button and a full swipe runs its action. The row extends over the screen margins.
+ * Unlike gesture-handler's `ReanimatedSwipeable`, it mounts no panel while it is closed, and a list can recycle it.
+ */
+export function SwipeRow({ recordId, actions, children }: SwipeRowProps): ReactElement {
   const styles = useStyles();
-  const swipeableRef = useRef<SwipeableMethods>(null);
-  const panelRef = useRef<SwipeActionPanelHandle>(null);
-  const isFullSwipeRef = useRef(false);
-  const [isDisplaced, setIsDisplaced] = useState(false);
-  const [openSide, setOpenSide] = useState<SwipeSide | null>(null);
-  const actionBySide = { leading: leadingAction, trailing: trailingAction };
-  const openAction = openSide && actionBySide[openSide];
-
-  useEffect(() => {
-    const swipeable = swipeableRef.current;
-    if (!openSide || !swipeable) {
-      return;
-    }
-    openSwipeables.forEach((openSwipeable) => openSwipeable.close());
-    openSwipeables.add(swipeable);
-    return () => void openSwipeables.delete(swipeable);
-  }, [openSide]);
-
-  function runAction(side: SwipeSide): void {
-    swipeableRef.current?.close();
-    setOpenSide(null);
-    actionBySide[side]?.onPress();
-  }
-
-  function handleFullSwipeChange(isFullSwipe: boolean): void {
-    if (isFullSwipe && !isFullSwipeRef.current) {
-      playHaptic("selection");
-    }
-    isFullSwipeRef.current = isFullSwipe;
-  }
-
-  function handleWillOpen(direction: SwipeDirection): void {
-    const side = direction === SwipeDirection.RIGHT ? "leading" : "trailing";
-    // The row can have sprung back by now. The direct read covers a release in the same frame as the crossing.
-    if (isFullSwipeRef.current || panelRef.current?.isFullSwipe()) {
-      runAction(side);
-    } else {
-      setOpenSide(side);
-    }
-  }
-
-  function renderPanel(action: SwipeAction, translation: SharedValue<number>): ReactElement {
-    return (
-      <SwipeActionPanel
-        ref={panelRef}
-        action={action}
-        isVisible={isDisplaced}
-        translation={translation}
-        onFullSwipeChange={handleFullSwipeChange}
-      />
-    );
-  }
+  const actionWidth = ACTION_WIDTH * useTheme().iconScale;
+  const { gesture, offset, isDisplaced, openSide, closeRow } = useSwipeGesture({
+    recordId,
+    isEnabled: actions !== null,
+    actionWidth,
+    onFullSwipe: (side) => actions?.[side].onPress(),
+  });
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   return (
-    <View style={styles.row}>
-      <ReanimatedSwipeable
-        ref={swipeableRef}
-        enabled={!!(leadingAction ?? trailingAction)}
-        hitSlop={GESTURE_HIT_SLOP}
-        animationOptions={SPRING_OPTIONS}
-        renderLeftActions={(_progress, translation) => leadingAction && renderPanel(leadingAction, translation)}
-        renderRightActions={(_progress, translation) => trailingAction && renderPanel(trailingAction, translation)}
-        onSwipeableOpenStartDrag={() => setIsDisplaced(true)}
-        onSwipeableWillOpen={handleWillOpen}
-        onSwipeableCloseStartDrag={() => setOpenSide(null)}
-        onSwipeableWillClose={() => setOpenSide(null)}
-        onSwipeableClose={() => setIsDisplaced(false)}
-      >
-        <View style={[styles.content, openSide && styles.openContent]}>
-          <DragClickFilter>{children}</DragClickFilter>
-        </View>
-      </ReanimatedSwipeable>
-      {openAction && <SwipeActionButton action={openAction} side={openSide} onPress={() => runAction(openSide)} />}
-    </View>
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View style={styles.row}>
+        {actions &&
+          isDisplaced &&
+          SWIPE_SIDES.map((side) => (
+            <SwipeActionPanel
+              key={side}
+              action={actions[side]}
+              side={side}
+              width={actionWidth}
+              rowOffset={offset}
+              isOpen={side === openSide}
+              onClose={closeRow}
+            />
+          ))}
+        <Animated.View style={[styles.content, offsetStyle]}>
+          <DragClickFilter>
+            {children}
+            {/* A tap on an open row only closes it. */}
+            {openSide && (
+              <Pressable
+                accessible={false}
+                aria-hidden
+                tabIndex={-1}
+                onPress={closeRow}
+                style={StyleSheet.absoluteFill}
+              />
+            )}
+          </DragClickFilter>
+        </Animated.View>
+      </View>
+    </GestureDetector>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  row: { marginHorizontal: -SCREEN_MARGIN },
+  row: { marginHorizontal: -SCREEN_MARGIN, overflow: "hidden" },
   content: { paddingHorizontal: SCREEN_MARGIN, backgroundColor: colors.background },
-  // A tap on an open row only closes it.
-  openContent: { pointerEvents: "box-only" },
 }));
