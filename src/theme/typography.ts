@@ -13,7 +13,9 @@ export const FONT_FACES = {
 
 export type FontFaceName = keyof typeof FONT_FACES;
 export type FontFace = (typeof FONT_FACES)[FontFaceName];
-export type TextWeight = Exclude<FontFaceName, "monospace">;
+
+export const TEXT_WEIGHTS = ["regular", "medium", "semibold"] as const satisfies FontFaceName[];
+export type TextWeight = (typeof TEXT_WEIGHTS)[number];
 
 export interface TextMetrics extends Pick<TextStyle, "letterSpacing" | "textTransform"> {
   fontSize: number;
@@ -32,3 +34,4 @@ export const TYPE_SCALE = {
 } as const satisfies Record<string, TextMetrics & { faceName: FontFaceName }>;
 
 export type TextVariant = keyof typeof TYPE_SCALE;
+export const TEXT_VARIANTS = Object.keys(TYPE_SCALE) as TextVariant[];

@@ -1,16 +1,16 @@
 import type { ReactElement, ReactNode, Ref } from "react";
-import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from "react-native";
+import { Platform, StyleSheet, Text, type TextProps } from "react-native";
 
-import { useTheme } from "../../hooks/useTheme";
 import type { ColorName } from "../../theme/colors";
 import { TEXT_WRAP_STYLES } from "../../theme/textWrap";
 import type { TextVariant, TextWeight } from "../../theme/typography";
+import { getFontStyleName, useColorStyles, useFontStyles } from "./textStyles";
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   weight?: TextWeight;
   color?: ColorName;
-  align?: TextStyle["textAlign"];
+  align?: "left" | "center" | "right";
   /** Gives the text the heading role. */
   headingLevel?: 1 | 2 | 3;
   ref?: Ref<Text>;
@@ -52,22 +52,23 @@ export function AppText({
   children,
   ...textProps
 }: AppTextProps): ReactElement {
-  const theme = useTheme();
+  const fontStyles = useFontStyles();
+  const colorStyles = useColorStyles();
   return (
     <Text
       {...(headingLevel && { role: "heading", "aria-level": headingLevel })}
       dynamicTypeRamp={DYNAMIC_TYPE_RAMPS[variant]}
       {...textProps}
-      style={[
-        theme.getTextStyle(variant, weight),
-        { color: theme.colors[color], textAlign: align },
-        align === "center" && TEXT_WRAP_STYLES.balanced,
-        style,
-      ]}
+      style={[fontStyles[getFontStyleName(variant, weight)], colorStyles[color], align && styles[align], style]}
     >
       {Platform.OS === "ios" ? applyJapaneseFont(children) : children}
     </Text>
   );
 }
 
-const styles = StyleSheet.create({ japanese: { fontFamily: "Hiragino Sans" } });
+const styles = StyleSheet.create({
+  left: { textAlign: "left" },
+  center: { textAlign: "center", ...TEXT_WRAP_STYLES.balanced },
+  right: { textAlign: "right" },
+  japanese: { fontFamily: "Hiragino Sans" },
+});

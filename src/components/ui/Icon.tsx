@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { useTheme } from "../../hooks/useTheme";
@@ -20,7 +20,7 @@ export interface IconProps {
 }
 
 /** A decorative icon. The control that contains it provides the label. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   size = ICON_SIZE,
   color = "secondaryText",
@@ -40,4 +40,4 @@ export function Icon({
       />
     </View>
   );
-}
+});
