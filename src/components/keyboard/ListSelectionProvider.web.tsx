@@ -1,15 +1,30 @@
-import { createContext, useRef, useState, type CSSProperties, type ReactElement, type ReactNode } from "react";
+import {
+  createContext,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type CSSProperties,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from "react";
 
 import { findRow, focusHeaderField, focusRow, scrollToFocusedRow } from "./listFocus.web";
 import { useSelectionRecovery } from "./useSelectionRecovery.web";
+
+interface SelectionHandlers {
+  moveSelection: (fromKey: string, step: 1 | -1) => void;
+  onRowFocus: (rowKey: string) => void;
+  onRowMount: (rowKey: string) => void;
+}
 
 interface ListSelection {
   /** The row that has the focus, or had it last. */
   selectedKey: string | undefined;
   tabStopKey: string | undefined;
-  moveSelection: (fromKey: string, step: 1 | -1) => void;
-  onRowFocus: (rowKey: string) => void;
-  onRowMount: (rowKey: string) => void;
+  /** A ref, so that new handlers do not render every row again. */
+  handlersRef: RefObject<SelectionHandlers | null>;
 }
 
 export const ListSelectionContext = createContext<ListSelection | null>(null);
@@ -34,6 +49,7 @@ export function ListSelectionProvider({
   const containerRef = useRef<HTMLDivElement>(null);
   /** The row that takes the focus as soon as the list mounts it. */
   const pendingKeyRef = useRef<string>(null);
+  const handlersRef = useRef<SelectionHandlers>(null);
   const [selectedKey, setSelectedKey] = useState<string>();
   useSelectionRecovery({ containerRef, rowKeys, selectedKey, setSelectedKey });
 
@@ -48,9 +64,7 @@ export function ListSelectionProvider({
     }
   }
 
-  const selection: ListSelection = {
-    selectedKey,
-    tabStopKey: selectedKey ?? rowKeys[0],
+  useImperativeHandle(handlersRef, () => ({
     moveSelection: (fromKey, step) => {
       const rowKey = rowKeys[rowKeys.indexOf(pendingKeyRef.current ?? fromKey) + step];
       if (rowKey !== undefined) {
@@ -69,7 +83,10 @@ export function ListSelectionProvider({
         selectRow(rowKey);
       }
     },
-  };
+  }));
+
+  const tabStopKey = selectedKey ?? rowKeys[0];
+  const selection = useMemo(() => ({ selectedKey, tabStopKey, handlersRef }), [selectedKey, tabStopKey]);
 
   return (
     <div ref={containerRef} data-selectable-list style={CONTAINER_STYLE}>

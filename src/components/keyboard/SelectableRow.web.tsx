@@ -37,13 +37,13 @@ export function SelectableRow({ rowKey, children }: { rowKey: string; children: 
   const [rowFocus, setRowFocus] = useState<RowFocus>("none");
   const isSelected = selection?.selectedKey === rowKey;
 
-  const reportMount = useEffectEvent(() => selection?.onRowMount(rowKey));
+  const reportMount = useEffectEvent(() => selection?.handlersRef.current?.onRowMount(rowKey));
   useEffect(() => reportMount(), []);
 
   function findAction(name: ShortcutName): ShortcutActions[ShortcutName] {
     const navigationActions: ShortcutActions = {
-      selectPrevious: () => selection?.moveSelection(rowKey, -1),
-      selectNext: () => selection?.moveSelection(rowKey, 1),
+      selectPrevious: () => selection?.handlersRef.current?.moveSelection(rowKey, -1),
+      selectNext: () => selection?.handlersRef.current?.moveSelection(rowKey, 1),
       collapse: () => enterAdjacentList(-1),
       expand: () => enterAdjacentList(1),
     };
@@ -70,7 +70,7 @@ export function SelectableRow({ rowKey, children }: { rowKey: string; children: 
   }
 
   function handleFocus({ target }: FocusEvent): void {
-    selection?.onRowFocus(rowKey);
+    selection?.handlersRef.current?.onRowFocus(rowKey);
     setRowFocus(isMainControl(target) && isFocusVisible() ? "focusVisible" : "focusWithin");
   }
 
