@@ -7,6 +7,7 @@ import { findDisplayedIssueId, TAB_NAMES, TAB_ROUTES } from "../../hooks/routeMa
 import { useLayout } from "../../hooks/useLayout";
 import { DetailPaneLayout } from "./DetailPaneLayout";
 import { TabBar } from "./TabBar";
+import { TabStoreProvider } from "./TabStoreProvider";
 
 // The default on iOS and Android. Without it, a browser keeps the controls of unselected tabs in the Tab order.
 if (Platform.OS === "web") {
@@ -29,6 +30,7 @@ export function TabNavigator({ renderIssuePane }: TabNavigatorProps): ReactEleme
       backBehavior={BACK_BEHAVIOR}
       screenOptions={{ headerShown: false }}
       tabBar={(tabBarProps) => (isWide ? null : <TabBar {...tabBarProps} />)}
+      screenLayout={({ route, children }) => <TabStoreProvider routeKey={route.key}>{children}</TabStoreProvider>}
       layout={({ state, children }) => {
         const selectedRoute = state.routes[state.index];
         const issueId = selectedRoute && findDisplayedIssueId(selectedRoute);
