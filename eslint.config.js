@@ -41,6 +41,12 @@ const barrelImports = ["date-fns", "date-fns/locale", "lucide-react-native", "zo
   message: "Import by path (date-fns/format, lucide-react-native/icons/inbox, zod/mini) to keep the bundle small.",
 }));
 
+const translationHookImport = {
+  name: "react-i18next",
+  importNames: ["useTranslation"],
+  message: "Use useI18n, which is cheaper to mount.",
+};
+
 module.exports = defineConfig([
   globalIgnores(["dist", ".expo", "android", "ios", "screenshots", "test-results", "playwright-report", "coverage"]),
   expoConfig,
@@ -70,7 +76,7 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       "no-restricted-properties": ["error", ...apisMissingFromHermes],
-      "no-restricted-imports": ["error", { paths: barrelImports }],
+      "no-restricted-imports": ["error", { paths: [...barrelImports, translationHookImport] }],
     },
   },
   {

@@ -1,14 +1,14 @@
 import Compass from "lucide-react-native/icons/compass";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 import { SubScreen } from "../src/components/shell/SubScreen";
 import { EmptyState } from "../src/components/ui/EmptyState";
 import { ScrollBody } from "../src/components/ui/ScrollBody";
 import { useAppNavigation } from "../src/hooks/useAppNavigation";
+import { useI18n } from "../src/hooks/useI18n";
 
 export default function NotFoundRoute(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { openTab } = useAppNavigation();
   const title = t("navigation.notFound.title");
 

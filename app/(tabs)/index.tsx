@@ -1,13 +1,14 @@
-import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
+import { memo, type ReactElement } from "react";
 
 import { GoList } from "../../src/components/go/GoList";
 import { TabScreen } from "../../src/components/shell/TabScreen";
 import { useAppSelector } from "../../src/hooks/useAppStore";
 import { useDateFormats } from "../../src/hooks/useDateFormats";
+import { useI18n } from "../../src/hooks/useI18n";
 
-export default function GoRoute(): ReactElement {
-  const { t } = useTranslation();
+// expo-router renders a route again whenever it gains or loses focus.
+export default memo(function GoRoute(): ReactElement {
+  const { t } = useI18n();
   const { formatDayHeading } = useDateFormats();
   const today = useAppSelector((state) => state.today);
   return (
@@ -15,4 +16,4 @@ export default function GoRoute(): ReactElement {
       {(header) => <GoList header={header} />}
     </TabScreen>
   );
-}
+});

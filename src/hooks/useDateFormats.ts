@@ -1,10 +1,9 @@
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 
 import { createDateFormats, type DateFormats } from "../i18n/dateFormats";
+import { useI18n } from "./useI18n";
 
 export function useDateFormats(): DateFormats {
-  const { i18n } = useTranslation();
-  const language = i18n.language === "ja" ? "ja" : "en";
+  const language = useI18n().language === "ja" ? "ja" : "en";
   return useMemo(() => createDateFormats(language), [language]);
 }

@@ -5,12 +5,12 @@ import Server from "lucide-react-native/icons/server";
 import Trash from "lucide-react-native/icons/trash";
 import User from "lucide-react-native/icons/user";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { Account } from "../../core/syncState";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { selectPendingCount } from "../../state/sync/queueSelectors";
 import { signOut } from "../../state/sync/sessionThunks";
 import { SPACING } from "../../theme/metrics";
@@ -21,7 +21,7 @@ import { GroupedRow } from "../ui/GroupedRow";
 import { formatServerName } from "./serverName";
 
 export function AccountDetails({ account: { username, serverUrl } }: { account: Account }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const dispatch = useAppDispatch();
   const { openScreen, goBack } = useAppNavigation();
   const { requestConfirmation } = useConfirmation();

@@ -3,10 +3,10 @@ import EyeOff from "lucide-react-native/icons/eye-off";
 import Lock from "lucide-react-native/icons/lock";
 import { useState, type ReactElement } from "react";
 import { useController, type Control } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, type TextInputProps } from "react-native";
 
 import { PASSWORD_LIMITS } from "../../core/accountProtocol";
+import { useI18n } from "../../hooks/useI18n";
 import { SPACING } from "../../theme/metrics";
 import { IconButton } from "../ui/IconButton";
 import { TextField } from "../ui/TextField";
@@ -41,7 +41,7 @@ interface AccountFieldProps extends AccountFieldOptions {
 }
 
 export function AccountField({ control, name, label, hint, ...fieldProps }: AccountFieldProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const [isRevealed, setIsRevealed] = useState(false);
   const {
     field: { ref, value, onChange, onBlur },

@@ -1,9 +1,9 @@
 import type { Href } from "expo-router";
 import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { useFormState } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 
 import { goBack } from "../../hooks/goBack";
+import { useI18n } from "../../hooks/useI18n";
 import { useTheme } from "../../hooks/useTheme";
 import { dismissKeyboard } from "../../platform/softKeyboard";
 import type { AccountResult } from "../../state/sync/accountThunks";
@@ -42,7 +42,7 @@ export function AccountFormScreen({
   successHref,
   children,
 }: AccountFormScreenProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { isLargeText } = useTheme();
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
   const { closeScreen, closeScreenTo } = useModalScreen({ isDirty: isDirty && !isSubmitting && !isSubmitSuccessful });

@@ -1,16 +1,16 @@
 import User from "lucide-react-native/icons/user";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { selectAccount } from "../../state/sync/syncSelectors";
 import { SubScreen } from "../shell/SubScreen";
 import { EmptyState } from "../ui/EmptyState";
 import { AccountDetails } from "./AccountDetails";
 
 export function AccountScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { openScreen } = useAppNavigation();
   const account = useAppSelector(selectAccount);
 

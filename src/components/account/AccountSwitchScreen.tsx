@@ -2,10 +2,10 @@ import { Redirect } from "expo-router";
 import CloudDownload from "lucide-react-native/icons/cloud-download";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 import type { Account } from "../../core/syncState";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { selectPendingCount } from "../../state/sync/queueSelectors";
 import { confirmAccountSwitch, signOut } from "../../state/sync/sessionThunks";
 import { ModalScreen } from "../overlay/ModalScreen";
@@ -18,7 +18,7 @@ import { GroupedRow } from "../ui/GroupedRow";
 import { formatServerName } from "./serverName";
 
 function AccountSwitchChoice({ account, pendingAccount }: { account: Account; pendingAccount: Account }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const dispatch = useAppDispatch();
   const { closeScreen } = useModalScreen();
   const { showToast } = useToast();

@@ -1,14 +1,14 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 import { useAppDispatch } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { changePassword, type AccountResult } from "../../state/sync/accountThunks";
 import { useToast } from "../overlay/useToast";
 import { useAccountForm, type AccountFormValues } from "./accountForm";
 import { AccountFormScreen } from "./AccountFormScreen";
 
 export function ChangePasswordForm({ username }: { username: string }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const dispatch = useAppDispatch();
   const { showToast } = useToast();
   const form = useAccountForm({ username });

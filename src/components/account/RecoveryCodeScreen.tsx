@@ -1,9 +1,9 @@
 import Copy from "lucide-react-native/icons/copy";
 import KeyRound from "lucide-react-native/icons/key-round";
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useI18n } from "../../hooks/useI18n";
 import { createStylesHook } from "../../hooks/useStyles";
 import { createFontStyle } from "../../theme/fontStyle";
 import { RADII, SPACING } from "../../theme/metrics";
@@ -32,7 +32,7 @@ interface RecoveryCodeScreenProps {
 
 /** Cannot be left until the user confirms that the code is saved, because the server keeps only its hash. */
 export function RecoveryCodeScreen({ recoveryCode, isReplacement, onDone }: RecoveryCodeScreenProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const styles = useStyles();
   const copyText = useCopyText();
   const [isSaved, setIsSaved] = useState(false);

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 import { useAppDispatch } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import type { AppThunk } from "../../state/rootState";
 import type { AccountResult } from "../../state/sync/accountThunks";
 import {
@@ -39,7 +39,7 @@ function createSessionThunk(
 
 /** The steps share one route, so the recovery code is only in this component's state: never in a URL or the store. */
 export function SignInFlow({ initialMode }: { initialMode: SignInMode }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const dispatch = useAppDispatch();
   const { showToast } = useToast();
   const { closeScreen } = useModalScreen();

@@ -1,11 +1,11 @@
 import type { TFunction } from "i18next";
 import Server from "lucide-react-native/icons/server";
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, View } from "react-native";
 
 import { USERNAME_LIMITS } from "../../core/accountProtocol";
 import { useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import type { RootState } from "../../state/rootState";
 import type { AccountResult } from "../../state/sync/accountThunks";
 import { SPACING } from "../../theme/metrics";
@@ -53,7 +53,7 @@ function getCredentialFields(t: TFunction, mode: SignInMode): AccountFieldOption
 
 /** The three ways to start a session. They share one form state, so changing the mode keeps the typed text. */
 export function SignInForm({ initialMode, sendRequest }: SignInFormProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const serverAddress = useAppSelector(selectInitialServerUrl);
   const form = useAccountForm({ serverAddress, username: useAppSelector(selectInitialUsername) });
   const [mode, setMode] = useState(initialMode);

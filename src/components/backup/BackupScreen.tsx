@@ -1,9 +1,9 @@
 import FileDown from "lucide-react-native/icons/file-down";
 import FileUp from "lucide-react-native/icons/file-up";
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useI18n } from "../../hooks/useI18n";
 import { useLayout } from "../../hooks/useLayout";
 import { SPACING } from "../../theme/metrics";
 import { SubScreen } from "../shell/SubScreen";
@@ -16,7 +16,7 @@ import { useBackupExport } from "./useBackupExport";
 import { useBackupImport } from "./useBackupImport";
 
 function OperationDescription({ operation }: { operation: "export" | "import" }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   return (
     <View style={styles.description}>
       <AppText>{t(`backup.${operation}.description`)}</AppText>
@@ -28,7 +28,7 @@ function OperationDescription({ operation }: { operation: "export" | "import" })
 }
 
 export function BackupScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const exportBackup = useBackupExport();
   const [isExporting, setIsExporting] = useState(false);
   const { isBusy: isImporting, outcome, startImport } = useBackupImport();

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 import { useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { Banner } from "../ui/Banner";
 import { formatImportError, type ImportError } from "./importErrors";
 
@@ -11,7 +11,7 @@ export type ImportOutcome =
   | { kind: "imported"; addedCount: number; updatedCount: number; isSaved: boolean };
 
 export function ImportOutcomeBanner({ outcome }: { outcome: ImportOutcome }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const hasSaveFailed = useAppSelector((state) => state.persistence.hasSaveFailed);
 
   if (outcome.kind === "refused") {

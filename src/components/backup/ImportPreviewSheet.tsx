@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { ImportPlan } from "../../core/backupImport";
@@ -7,6 +6,7 @@ import { groupByKey } from "../../core/collections";
 import type { RecordEntry } from "../../core/records";
 import { RECORD_TYPES } from "../../core/recordSchemas";
 import { useDateFormats } from "../../hooks/useDateFormats";
+import { useI18n } from "../../hooks/useI18n";
 import { SPACING } from "../../theme/metrics";
 import { Sheet } from "../overlay/Sheet";
 import { useCloseOverlay } from "../overlay/useOverlay";
@@ -22,7 +22,7 @@ interface ImportPreviewSheetProps {
 }
 
 function RecordCounts({ label, entries }: { label: string; entries: readonly RecordEntry[] }): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   if (entries.length === 0) {
     return null;
   }
@@ -38,7 +38,7 @@ function RecordCounts({ label, entries }: { label: string; entries: readonly Rec
 }
 
 export function ImportPreviewSheet({ exportedAt, plan, onConfirm }: ImportPreviewSheetProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { formatDateTime } = useDateFormats();
   const closeOverlay = useCloseOverlay();
 

@@ -1,7 +1,6 @@
-import { useTranslation } from "react-i18next";
-
 import { type BackupError, findBackupError } from "../../core/backupFormat";
 import { useAppDispatch } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { saveTextFile } from "../../platform/files";
 import { createBackupFile } from "../../state/backupThunks";
 import { useConfirmation } from "../overlay/useConfirmation";
@@ -10,7 +9,7 @@ import { formatImportError } from "./importErrors";
 
 /** Returns a function that shares or downloads a backup. It reports a failure itself and never rejects. */
 export function useBackupExport(): () => Promise<void> {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const dispatch = useAppDispatch();
   const { requestConfirmation } = useConfirmation();
   const { showToast } = useToast();

@@ -1,8 +1,8 @@
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 
 import type { RuleError } from "../../core/rules";
 import { useAppDispatch } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import type { CommitResult } from "../../state/commitChanges";
 import { undoChange } from "../../state/undoThunks";
 import type { ToastOptions } from "../overlay/overlayState";
@@ -15,7 +15,7 @@ interface ChangeFeedback {
 }
 
 export function useChangeFeedback(): ChangeFeedback {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const dispatch = useAppDispatch();
   const { showToast } = useToast();
 

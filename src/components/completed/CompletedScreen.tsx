@@ -1,10 +1,10 @@
 import ListChecks from "lucide-react-native/icons/list-checks";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 import { addCalendarDays } from "../../core/weeks";
 import { useAppSelector } from "../../hooks/useAppStore";
 import { useDateFormats } from "../../hooks/useDateFormats";
+import { useI18n } from "../../hooks/useI18n";
 import { selectCompletedListItems, type CompletedListItem } from "../../state/completedSelectors";
 import { SelectableList } from "../keyboard/SelectableList";
 import { SubScreen } from "../shell/SubScreen";
@@ -13,7 +13,7 @@ import { SectionHeading } from "../ui/SectionHeading";
 import { CompletedTaskRow } from "./CompletedTaskRow";
 
 function DayHeading({ date, taskCount }: { date: string; taskCount: number }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { formatDate, formatDayHeading } = useDateFormats();
   const today = useAppSelector((state) => state.today);
 
@@ -43,7 +43,7 @@ function renderItem({ item }: { item: CompletedListItem }): ReactElement {
 }
 
 export function CompletedScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const items = useAppSelector(selectCompletedListItems);
   return (
     <SubScreen title={t("navigation.completed")} subtitle={items.length > 0 ? t("completed.subtitle") : undefined}>

@@ -1,11 +1,11 @@
 import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import Check from "lucide-react-native/icons/check";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { DropLogItem } from "../../core/dropLog";
 import { useDateFormats } from "../../hooks/useDateFormats";
+import { useI18n } from "../../hooks/useI18n";
 import { createStylesHook } from "../../hooks/useStyles";
 import { SPACING } from "../../theme/metrics";
 import { useIssueActions } from "../issues/useIssueActions";
@@ -17,7 +17,7 @@ import { Tag } from "../ui/Tag";
 
 export function DropLogRow({ item }: { item: DropLogItem }): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { restoreIssue } = useIssueActions();
   const { restoreTask } = useTaskActions();
   const { formatDate, formatDateTime } = useDateFormats();

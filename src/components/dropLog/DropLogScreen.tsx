@@ -1,8 +1,8 @@
 import Archive from "lucide-react-native/icons/archive";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 import { useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { selectDropLogItems } from "../../state/dropLogSelectors";
 import { SubScreen } from "../shell/SubScreen";
 import { EmptyState } from "../ui/EmptyState";
@@ -10,7 +10,7 @@ import { VirtualList } from "../ui/VirtualList";
 import { DropLogRow } from "./DropLogRow";
 
 export function DropLogScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const items = useAppSelector(selectDropLogItems);
   return (
     <SubScreen title={t("navigation.dropped")} subtitle={t("dropLog.subtitle")}>

@@ -1,9 +1,9 @@
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Sun from "lucide-react-native/icons/sun";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useI18n } from "../../hooks/useI18n";
 import { useLayout } from "../../hooks/useLayout";
 import { SPACING } from "../../theme/metrics";
 import { TASK_ROW_PADDING } from "../tasks/TaskRowFrame";
@@ -12,7 +12,7 @@ import { Icon } from "../ui/Icon";
 
 /** The content of a Today section without tasks. */
 export function EmptyTodayRow({ doneTodayCount }: { doneTodayCount: number }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { isWide, isLargeText } = useLayout();
   const isFinished = doneTodayCount > 0;
   const hint = t(isWide ? "go.nothingToday.menuHint" : "go.nothingToday.swipeHint");

@@ -1,15 +1,15 @@
 import CloudDownload from "lucide-react-native/icons/cloud-download";
 import Footprints from "lucide-react-native/icons/footprints";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useAppNavigation } from "../../hooks/useAppNavigation";
+import { useI18n } from "../../hooks/useI18n";
 import { createStylesHook } from "../../hooks/useStyles";
 import { EmptyState } from "../ui/EmptyState";
 
 export function GoEmptyState({ isFirstSyncInProgress }: { isFirstSyncInProgress: boolean }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const styles = useStyles();
   const { openTab } = useAppNavigation();
   if (isFirstSyncInProgress) {

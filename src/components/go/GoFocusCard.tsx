@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { useTheme } from "../../hooks/useTheme";
 import { selectFocusIssueIds } from "../../state/focusSelectors";
 import { selectOpenIssues } from "../../state/issueSelectors";
@@ -24,7 +24,7 @@ interface FocusCardRowProps {
 }
 
 function FocusCardRow({ title, caption, isInFocus, onPress }: FocusCardRowProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { isLargeText } = useTheme();
   return (
     <PressableSurface
@@ -50,7 +50,7 @@ function FocusCardRow({ title, caption, isInFocus, onPress }: FocusCardRowProps)
 }
 
 function FocusIssueRow({ issueId }: { issueId: string }): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { openIssue } = useAppNavigation();
   const issue = useAppSelector((state) => selectIssue(state, issueId));
   const doneCount = useAppSelector((state) => selectIssueTaskCount(state, issueId, "done"));
@@ -63,7 +63,7 @@ function FocusIssueRow({ issueId }: { issueId: string }): ReactElement | null {
 }
 
 function FocusChoiceRow(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { openFocusPicker } = useIssueActions();
   return (
     <FocusCardRow
@@ -77,7 +77,7 @@ function FocusChoiceRow(): ReactElement {
 
 /** This week's focus questions. With `offersChoice`, a week without focus shows a row that chooses one. */
 export const GoFocusCard = memo(function GoFocusCard({ offersChoice }: { offersChoice: boolean }): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const focusIssueIds = useAppSelector(selectFocusIssueIds);
   const hasOpenIssues = useAppSelector((state) => selectOpenIssues(state).length > 0);
   const hasFocus = focusIssueIds.length > 0;

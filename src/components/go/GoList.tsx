@@ -1,12 +1,12 @@
 import ListChecks from "lucide-react-native/icons/list-checks";
 import CloudDownload from "lucide-react-native/icons/cloud-download";
 import { useCallback, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import type { GoItem } from "../../core/goList";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { selectDoneTodayCount, selectGoItems, selectHasDoneTasks } from "../../state/goSelectors";
 import { selectIsFirstSyncInProgress } from "../../state/sync/syncSelectors";
 import { SPACING } from "../../theme/metrics";
@@ -26,7 +26,7 @@ const getItemType = (item: GoItem): string => item.type;
 const isTaskItem = (item: GoItem): boolean => item.type === "task";
 
 export function GoList({ header }: { header: ReactElement }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { openScreen } = useAppNavigation();
   const { retainedTasks, retainTask } = useDelayedRemoval();
   const items = useAppSelector((state) => selectGoItems(state, retainedTasks));

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { useTheme } from "../../hooks/useTheme";
 import { selectFocusIssueIds } from "../../state/focusSelectors";
 import { useRowMenu } from "../overlay/useMenu";
@@ -16,7 +16,7 @@ import { Tag } from "../ui/Tag";
 
 /** The question that a task serves, which opens its issue. For an unlinked task it opens the issue picker. */
 export function QuestionLine({ row }: { row: TaskRowModel }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { isLargeText } = useTheme();
   const { openIssue } = useAppNavigation();
   const menuProps = useRowMenu(row.menu);

@@ -1,11 +1,11 @@
 import CornerDownLeft from "lucide-react-native/icons/corner-down-left";
 import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactElement, type RefObject } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, type TextInput } from "react-native";
 
 import { findLengthError, TEXT_LIMITS } from "../../core/text";
 import { useAppDispatch } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { useTheme } from "../../hooks/useTheme";
 import { useUnloadConfirmation } from "../../hooks/useUnloadConfirmation";
 import { playHaptic } from "../../platform/haptics";
@@ -26,7 +26,7 @@ interface CaptureFieldProps {
 
 /** Saves its text as an unlinked task. It holds the text itself, so typing does not render the list. */
 export function CaptureField({ onCaptured, ref }: CaptureFieldProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const dispatch = useAppDispatch();
   const { isLargeText } = useTheme();
   const { showResult } = useChangeFeedback();

@@ -1,12 +1,12 @@
 import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import Inbox from "lucide-react-native/icons/inbox";
 import { useCallback, useRef, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
 
 import type { Task } from "../../core/records";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { selectInboxTasks } from "../../state/inboxSelectors";
 import { SelectableList } from "../keyboard/SelectableList";
 import { useRegisterCaptureFocus } from "../shell/useQuickAdd";
@@ -20,7 +20,7 @@ import { InboxTaskRow } from "./InboxTaskRow";
 const getTaskId = (task: Task): string => task.id;
 
 export function InboxList({ header }: { header: ReactElement }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { openScreen } = useAppNavigation();
   const listRef = useRef<VirtualListHandle>(null);
   const inputRef = useRef<TextInput>(null);

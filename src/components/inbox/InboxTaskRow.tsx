@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useI18n } from "../../hooks/useI18n";
 import { createStylesHook } from "../../hooks/useStyles";
 import { SPACING } from "../../theme/metrics";
 import { TaskRowFrame } from "../tasks/TaskRowFrame";
@@ -10,7 +10,7 @@ import { Chip } from "../ui/Chip";
 import { RowChip } from "../ui/RowChip";
 
 export const InboxTaskRow = memo(function InboxTaskRow(props: TaskRowProps): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const styles = useStyles();
   const row = useTaskRow(props);
   if (!row) {

@@ -1,9 +1,9 @@
 import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import { useMemo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 import { parsePastedList } from "../../core/pastedList";
 import { useAppDispatch } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { createPastedTasks } from "../../state/taskThunks";
 import { useChangeFeedback } from "../changes/useChangeFeedback";
 import { Chip } from "../ui/Chip";
@@ -15,7 +15,7 @@ interface PastedListChipProps {
 
 /** Adds one task per line of `text`. Renders nothing unless `text` has several lines and all of them are valid. */
 export function PastedListChip({ text, onAdded }: PastedListChipProps): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const dispatch = useAppDispatch();
   const { showResult } = useChangeFeedback();
   const lines = useMemo(() => parsePastedList(text) ?? [], [text]);

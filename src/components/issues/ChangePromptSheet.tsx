@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { createStylesHook } from "../../hooks/useStyles";
 import { selectIssue } from "../../state/recordSelectors";
 import { selectIssueTaskCount } from "../../state/taskSelectors";
@@ -16,7 +16,7 @@ import { ConclusionSheet } from "./ConclusionSheet";
 const HYPOTHESIS_LINE_COUNT = 4;
 
 export function ChangePromptSheet({ issueId }: { issueId: string }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const styles = useStyles();
   const closeOverlay = useCloseOverlay();
   const { openOverlay } = useOverlay();

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 import type { Issue } from "../../core/records";
 import { useAppDispatch } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { reopenIssue, restoreIssue } from "../../state/issueThunks";
 import { useCopyText } from "../overlay/useCopyText";
 import { Banner } from "../ui/Banner";
@@ -15,7 +15,7 @@ interface ConclusionConflictBannerProps {
 
 /** Offers a way to keep `draft` if a sync closed or deleted the issue while its conclusion was being written. */
 export function ConclusionConflictBanner({ issue, draft }: ConclusionConflictBannerProps): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const dispatch = useAppDispatch();
   const copyText = useCopyText();
 

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 import type { Issue } from "../../core/records";
 import { TEXT_LIMITS } from "../../core/text";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { useLayout } from "../../hooks/useLayout";
 import { useTheme } from "../../hooks/useTheme";
 import { playHaptic } from "../../platform/haptics";
@@ -41,7 +41,7 @@ interface ConclusionSheetProps {
 }
 
 export function ConclusionSheet({ issueId, isEditing = false }: ConclusionSheetProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { isWide } = useLayout();
   const dispatch = useAppDispatch();
   const closeOverlay = useCloseOverlay();

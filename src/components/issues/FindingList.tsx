@@ -1,10 +1,10 @@
 import Check from "lucide-react-native/icons/check";
 import { memo, useMemo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { listTasksWithFindings } from "../../core/findings";
 import { useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { selectIssueTasks } from "../../state/taskSelectors";
 import { SPACING } from "../../theme/metrics";
 import { AppText } from "../ui/AppText";
@@ -16,7 +16,7 @@ const MAX_FINDING_COUNT = 20;
 
 /** The issue's most recent findings. */
 export const FindingList = memo(function FindingList({ issueId }: { issueId: string }): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const issueTasks = useAppSelector((state) => selectIssueTasks(state, issueId));
   const tasks = useMemo(() => listTasksWithFindings(issueTasks), [issueTasks]);
   if (tasks.length === 0) {

@@ -1,11 +1,11 @@
 import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
+import { useI18n } from "../../hooks/useI18n";
 import { EmptyState } from "../ui/EmptyState";
 
 export function IssueNotFound({ onClose }: { onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   return (
     <EmptyState
       icon={SearchX}

@@ -2,13 +2,13 @@ import ListTree from "lucide-react-native/icons/list-tree";
 import Plus from "lucide-react-native/icons/plus";
 import Search from "lucide-react-native/icons/search";
 import { useMemo, useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { createParentValidator } from "../../core/hierarchy";
 import { filterIssueOptions, type IssueOption } from "../../core/issueOptions";
 import { findLengthError, TEXT_LIMITS } from "../../core/text";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { useLayout } from "../../hooks/useLayout";
 import { selectFocusIssueIds } from "../../state/focusSelectors";
 import { selectIssueOptions } from "../../state/issueListSelectors";
@@ -52,7 +52,7 @@ export function IssuePickerSheet({
   onCreateIssue,
   childIssueId,
 }: IssuePickerSheetProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { isWide, isLargeText } = useLayout();
   const dispatch = useAppDispatch();
   const { showResult } = useChangeFeedback();

@@ -1,13 +1,13 @@
 import ListTree from "lucide-react-native/icons/list-tree";
 import SquareCheck from "lucide-react-native/icons/square-check";
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import type { GestureResponderEvent } from "react-native";
 
 import { createParentValidator } from "../../core/hierarchy";
 import type { MoveDirection } from "../../core/manualOrder";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAppStore } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { playHaptic } from "../../platform/haptics";
 import type { CommitResult } from "../../state/commitChanges";
 import { selectHierarchy } from "../../state/issueSelectors";
@@ -40,7 +40,7 @@ interface IssueActions {
 
 /** The functions are stable, read the store when called, and show their own toast or refusal. */
 export function useIssueActions(): IssueActions {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const store = useAppStore();
   const { showResult } = useChangeFeedback();
   const { requestConfirmation } = useConfirmation();

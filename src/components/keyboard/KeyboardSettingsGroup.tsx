@@ -1,9 +1,9 @@
 import CaseUpper from "lucide-react-native/icons/case-upper";
 import Keyboard from "lucide-react-native/icons/keyboard";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { getKeyboardEnvironment } from "../../platform/keyboard";
 import { settingsChanged } from "../../state/settingsSlice";
 import { useOverlay } from "../overlay/useOverlay";
@@ -12,7 +12,7 @@ import { GroupedRow, SwitchRow } from "../ui/GroupedRow";
 import { ShortcutListSheet } from "./ShortcutListSheet";
 
 export function KeyboardSettingsGroup(): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const dispatch = useAppDispatch();
   const { openOverlay } = useOverlay();
   const areSingleKeysEnabled = useAppSelector((state) => state.settings.singleKeyShortcutsEnabled);

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { createStylesHook } from "../../hooks/useStyles";
 import { getKeyboardEnvironment } from "../../platform/keyboard";
 import { RADII, SPACING } from "../../theme/metrics";
@@ -20,7 +20,7 @@ function listLabels(group: Shortcut["group"]): Shortcut["label"][] {
 }
 
 function ShortcutLine({ label }: Pick<Shortcut, "label">): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const styles = useStyles();
   const areSingleKeysEnabled = useAppSelector((state) => state.settings.singleKeyShortcutsEnabled);
   const { hasCommandKey } = getKeyboardEnvironment();
@@ -45,7 +45,7 @@ function ShortcutLine({ label }: Pick<Shortcut, "label">): ReactElement | null {
 }
 
 export function ShortcutListSheet(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const styles = useStyles();
   const { hasCommandKey, isBrowserTab } = getKeyboardEnvironment();
   const reservedKeys = SHORTCUTS.flatMap(getBindings)

@@ -1,13 +1,12 @@
-import { useTranslation } from "react-i18next";
-
 import { useAppStore } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { selectIssue, selectTask } from "../../state/recordSelectors";
 import { undoLastChange } from "../../state/undoThunks";
 import { useToast } from "../overlay/useToast";
 
 /** Returns a function that undoes the last change and names it in a toast, since it may be on another screen. */
 export function useUndoLastChange(): () => void {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const store = useAppStore();
   const { showToast } = useToast();
 

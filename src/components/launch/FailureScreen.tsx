@@ -2,9 +2,9 @@ import CircleArrowUp from "lucide-react-native/icons/circle-arrow-up";
 import HardDrive from "lucide-react-native/icons/hard-drive";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 import { useAppDispatch } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { saveTextFile } from "../../platform/files";
 import { readRawData } from "../../state/persistenceThunks";
 import { Button } from "../ui/Button";
@@ -19,7 +19,7 @@ interface FailureScreenProps {
 
 /** Replaces the app when it cannot run. Neither of its actions writes to storage. */
 export function FailureScreen({ failure, onRetry }: FailureScreenProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const dispatch = useAppDispatch();
   const [hasCopyFailed, setHasCopyFailed] = useState(false);
 

@@ -1,8 +1,8 @@
 import AppWindow from "lucide-react-native/icons/app-window";
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 import { useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { Button } from "../ui/Button";
 import { BlockingScreen } from "./BlockingScreen";
 
@@ -13,7 +13,7 @@ interface OtherWindowScreenProps {
 
 /** Replaces the app while another desktop window owns the data. */
 export function OtherWindowScreen({ acquireData }: OtherWindowScreenProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const hasSaveFailed = useAppSelector((state) => state.persistence.hasSaveFailed);
   const [handoverStatus, setHandoverStatus] = useState<"idle" | "pending" | "refused">("idle");
   const isPending = handoverStatus === "pending";

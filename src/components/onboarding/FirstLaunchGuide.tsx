@@ -1,21 +1,21 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAppDispatch } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { createExample } from "../../state/exampleThunks";
 import { Button } from "../ui/Button";
 import { Guide } from "./Guide";
 import { useOnboardingNavigation } from "./useOnboardingNavigation";
 
 export function FirstLaunchGuide(): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useI18n();
   const dispatch = useAppDispatch();
   const { openScreen } = useAppNavigation();
   const { finishOnboarding } = useOnboardingNavigation();
 
   function startWithExample(): void {
-    dispatch(createExample(i18n.language));
+    dispatch(createExample(language));
     finishOnboarding();
   }
 

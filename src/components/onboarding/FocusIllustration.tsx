@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useI18n } from "../../hooks/useI18n";
 import { createStylesHook } from "../../hooks/useStyles";
 import { SPACING } from "../../theme/metrics";
 import { AppText } from "../ui/AppText";
@@ -17,7 +17,7 @@ const ISSUES = [
 ] as const;
 
 export function FocusIllustration(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const styles = useStyles();
   return (
     <View style={styles.list}>

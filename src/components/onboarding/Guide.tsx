@@ -1,12 +1,12 @@
 import { useRef, useState, type ReactElement, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useDocumentTitle } from "../../hooks/useDocumentTitle";
+import { useI18n } from "../../hooks/useI18n";
 import { createStylesHook } from "../../hooks/useStyles";
 import { RADII, SCREEN_MARGIN, SPACING } from "../../theme/metrics";
 import { AppText } from "../ui/AppText";
+import { DocumentTitle } from "../ui/DocumentTitle";
 import { HeaderActions } from "../ui/HeaderActions";
 import { ScreenFrame } from "../ui/ScreenFrame";
 import { GUIDE_CARD_NAMES, GuideCard } from "./GuideCard";
@@ -22,13 +22,12 @@ interface GuideProps {
 }
 
 export function Guide({ headerAction, children }: GuideProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const styles = useStyles();
   const { hasPinnedControls, isPanel } = useGuideLayout();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.md);
   const pagerRef = useRef<PagerHandle>(null);
   const [pageIndex, setPageIndex] = useState(0);
-  useDocumentTitle(t("onboarding.title"));
 
   const header = (
     <View style={styles.header}>
@@ -40,6 +39,7 @@ export function Guide({ headerAction, children }: GuideProps): ReactElement {
 
   return (
     <ScreenFrame>
+      <DocumentTitle screenTitle={t("onboarding.title")} />
       <View style={[styles.fill, { paddingBottom }, isPanel && styles.centeredFrame]}>
         {hasPinnedControls && header}
         <View style={[styles.fill, isPanel && styles.panel]}>

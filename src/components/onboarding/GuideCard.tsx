@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useI18n } from "../../hooks/useI18n";
 import { SPACING } from "../../theme/metrics";
 import { AppText } from "../ui/AppText";
 import { FocusIllustration } from "./FocusIllustration";
@@ -17,7 +17,7 @@ const ILLUSTRATIONS = { question: QuestionIllustration, focus: FocusIllustration
 const MIN_ILLUSTRATION_HEIGHT = 288;
 
 export function GuideCard({ name }: { name: (typeof GUIDE_CARD_NAMES)[number] }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { isPanel, isTextFirst } = useGuideLayout();
   const Illustration = ILLUSTRATIONS[name];
   const align = isPanel ? "left" : "center";

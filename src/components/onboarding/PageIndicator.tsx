@@ -1,9 +1,9 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useI18n } from "../../hooks/useI18n";
 import { createStylesHook } from "../../hooks/useStyles";
 import { RADII, SPACING } from "../../theme/metrics";
 import { IconButton } from "../ui/IconButton";
@@ -16,7 +16,7 @@ interface PageIndicatorProps {
 }
 
 export function PageIndicator({ pageIndex, pageCount, onSelect }: PageIndicatorProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const styles = useStyles();
   const positionLabel = t("onboarding.position", { position: pageIndex + 1, total: pageCount });
   const liveRegionProps = useLiveRegion(positionLabel);

@@ -1,8 +1,8 @@
 import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, type CSSProperties, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { useReducedMotion } from "react-native-reanimated";
 
+import { useI18n } from "../../hooks/useI18n";
 import { useTheme } from "../../hooks/useTheme";
 import type { PagerProps } from "./pagerTypes";
 
@@ -32,7 +32,7 @@ function getPageIndex(track: HTMLElement): number {
 
 /** react-native-pager-view has no web implementation. This one uses CSS scroll snap and adds the arrow keys. */
 export function Pager({ pageIndex, onPageChange, children, ref }: PagerProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const trackRef = useRef<HTMLDivElement>(null);
   const { colors } = useTheme();
   const isFocused = useIsFocused();

@@ -1,14 +1,14 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useI18n } from "../../hooks/useI18n";
 import { createStylesHook } from "../../hooks/useStyles";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
 import { IllustratedTask } from "./IllustratedTask";
 
 export function QuestionIllustration(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const styles = useStyles();
   return (
     <View>

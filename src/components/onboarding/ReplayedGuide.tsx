@@ -1,10 +1,10 @@
 import { useIsFocused } from "expo-router";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { selectHasExample } from "../../state/exampleSelectors";
 import { createExample } from "../../state/exampleThunks";
 import { useDialogKeys } from "../overlay/useDialogKeys";
@@ -14,14 +14,14 @@ import { Guide } from "./Guide";
 
 /** Has "Done" in place of "Start empty", which would read as deleting the user's data. */
 export function ReplayedGuide(): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useI18n();
   const dispatch = useAppDispatch();
   const hasExample = useAppSelector(selectHasExample);
   const { goBack, openTab } = useAppNavigation();
   useDialogKeys({ isEnabled: useIsFocused(), onDismiss: goBack });
 
   function openExample(): void {
-    dispatch(createExample(i18n.language));
+    dispatch(createExample(language));
     openTab("go");
   }
 

@@ -1,14 +1,14 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useI18n } from "../../hooks/useI18n";
 import { SPACING } from "../../theme/metrics";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
 import { IllustratedTask } from "./IllustratedTask";
 
 export function RoutineIllustration(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   return (
     <View style={styles.list}>
       <Card stripColor="accent" label={t("onboarding.sample.todayLabel")}>

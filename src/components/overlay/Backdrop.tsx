@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Platform, Pressable, StyleSheet } from "react-native";
 
+import { useI18n } from "../../hooks/useI18n";
 import { createStylesHook } from "../../hooks/useStyles";
 import { NO_FOCUS_RING } from "../ui/noFocusRing";
 
@@ -10,7 +10,7 @@ import { NO_FOCUS_RING } from "../ui/noFocusRing";
  * tapping its center, where the sheet's own controls are.
  */
 export function Backdrop({ isDimmed, onPress }: { isDimmed: boolean; onPress: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const styles = useStyles();
   return (
     <Pressable

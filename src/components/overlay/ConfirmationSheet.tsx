@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
+import { useI18n } from "../../hooks/useI18n";
 import { AppText } from "../ui/AppText";
 import { SheetLayout } from "./SheetLayout";
 import { useCloseOverlay } from "./useOverlay";
@@ -25,7 +25,7 @@ export function ConfirmationSheet({
   cancelLabel,
   onChoose,
 }: ConfirmationSheetProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const closeOverlay = useCloseOverlay();
 
   function submitConfirmation(): void {

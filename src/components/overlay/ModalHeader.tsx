@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useI18n } from "../../hooks/useI18n";
 import { createStylesHook } from "../../hooks/useStyles";
 import { useTheme } from "../../hooks/useTheme";
 import { RADII, SCREEN_MARGIN, SPACING } from "../../theme/metrics";
@@ -17,7 +17,7 @@ interface ModalHeaderProps {
 
 /** Cancel, title and primary action in one row. At large text sizes the title takes a row of its own. */
 export function ModalHeader({ title, onCancel, primaryAction }: ModalHeaderProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const styles = useStyles();
   const { isLargeText } = useTheme();
   const heading = (

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 
 import { goBack } from "../../hooks/goBack";
-import { useDocumentTitle } from "../../hooks/useDocumentTitle";
+import { DocumentTitle } from "../ui/DocumentTitle";
 import type { DialogAction } from "./dialogTypes";
 import { ModalFrame, type ModalFrameProps } from "./ModalFrame";
 import { ModalHeader } from "./ModalHeader";
@@ -24,9 +24,9 @@ export function ModalScreen({
   header,
   ...frameProps
 }: ModalScreenProps): ReactElement {
-  useDocumentTitle(title);
   return (
     <ModalHost label={title} onSubmit={primaryAction?.disabled ? undefined : primaryAction?.onPress}>
+      <DocumentTitle screenTitle={title} />
       <ModalFrame
         {...frameProps}
         header={header ?? <ModalHeader title={title} onCancel={onCancel} primaryAction={primaryAction} />}

@@ -1,8 +1,8 @@
 import X from "lucide-react-native/icons/x";
 import { useEffect, useRef, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, Platform, StyleSheet, View, type Text } from "react-native";
 
+import { useI18n } from "../../hooks/useI18n";
 import type { ColorName } from "../../theme/colors";
 import { SPACING } from "../../theme/metrics";
 import { AppText } from "../ui/AppText";
@@ -26,7 +26,7 @@ export function SheetHeader({
   hasCompactTitle = false,
   onClose,
 }: SheetHeading & { onClose?: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { isTopmost } = useCurrentOverlay();
   const titleRef = useRef<Text>(null);
 

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useI18n } from "../../hooks/useI18n";
 import { createStylesHook } from "../../hooks/useStyles";
 import { RADII, SPACING } from "../../theme/metrics";
 import { AppText } from "../ui/AppText";
@@ -18,7 +18,7 @@ interface ToastCardProps {
 }
 
 export function ToastCard({ toast, isVisible, isAboveSheet, onHeightChange }: ToastCardProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const styles = useStyles();
   const dispatch = useOverlayDispatch();
   // The sheet gets the height that the toast leaves. A message without actions can be an error, so it stays complete.

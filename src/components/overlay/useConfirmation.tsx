@@ -1,6 +1,6 @@
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 
+import { useI18n } from "../../hooks/useI18n";
 import { ConfirmationSheet, type ConfirmationOptions } from "./ConfirmationSheet";
 import { useOverlay } from "./useOverlay";
 
@@ -22,7 +22,7 @@ export function useConfirmation(): ConfirmationActions {
 
 /** Returns a function that asks whether to discard unsaved edits. */
 export function useDiscardConfirmation(): () => Promise<boolean> {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { requestConfirmation } = useConfirmation();
   return () =>
     requestConfirmation({

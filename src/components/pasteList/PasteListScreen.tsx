@@ -1,11 +1,11 @@
 import type { TFunction } from "i18next";
 import { useMemo, useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { MAX_PASTED_LINE_COUNT, parsePastedList, type PastedLine } from "../../core/pastedList";
 import { TEXT_LIMITS } from "../../core/text";
 import { useAppDispatch } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { useTheme } from "../../hooks/useTheme";
 import { createPastedTasks } from "../../state/taskThunks";
 import { SPACING } from "../../theme/metrics";
@@ -48,7 +48,7 @@ function renderItem({ item }: { item: PastedLine }): ReactElement {
 }
 
 export function PasteListScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const dispatch = useAppDispatch();
   const { isLargeText } = useTheme();
   const { showResult } = useChangeFeedback();

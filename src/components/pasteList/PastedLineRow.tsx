@@ -2,11 +2,11 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Square from "lucide-react-native/icons/square";
 import SquareCheck from "lucide-react-native/icons/square-check";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { PastedLine } from "../../core/pastedList";
 import { getTextLength, TEXT_LIMITS } from "../../core/text";
+import { useI18n } from "../../hooks/useI18n";
 import { SPACING } from "../../theme/metrics";
 import { AppText } from "../ui/AppText";
 import { Icon, type IconProps } from "../ui/Icon";
@@ -19,7 +19,7 @@ function getIconProps({ isDone, isTooLong }: PastedLine): IconProps {
 }
 
 export function PastedLineRow({ line }: { line: PastedLine }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { title, lineNumber, isDone, isTooLong } = line;
   const { maxLength } = TEXT_LIMITS.title;
   return (

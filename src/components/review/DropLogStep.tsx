@@ -1,9 +1,9 @@
 import Archive from "lucide-react-native/icons/archive";
 import { useMemo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 import type { DropLogItem } from "../../core/dropLog";
 import { useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { selectRecentDrops } from "../../state/dropLogSelectors";
 import { selectLastReview } from "../../state/reviewSelectors";
 import { DropLogRow } from "../dropLog/DropLogRow";
@@ -28,7 +28,7 @@ function renderRow({ item: row }: { item: ListRow }): ReactElement {
 }
 
 export function DropLogStep(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { thisWeek, earlier } = useAppSelector(selectRecentDrops);
   const lastReview = useAppSelector(selectLastReview);
   const rows = useMemo(

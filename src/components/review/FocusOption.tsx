@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { Issue } from "../../core/records";
 import { MAX_LEVERAGE } from "../../core/recordSchemas";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { createStylesHook } from "../../hooks/useStyles";
 import { playHaptic } from "../../platform/haptics";
 import { selectFocusIssueIds } from "../../state/focusSelectors";
@@ -19,7 +19,7 @@ import { LeverageBadge } from "../ui/LeverageBadge";
 
 export const FocusOption = memo(function FocusOption({ issue }: { issue: Issue }): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const dispatch = useAppDispatch();
   const { showRuleError } = useChangeFeedback();
   const isSelected = useAppSelector((state) => selectDraftFocusIssueIds(state).includes(issue.id));

@@ -1,12 +1,12 @@
 import Star from "lucide-react-native/icons/star";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { shallowEqual } from "react-redux";
 
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAppSelector } from "../../hooks/useAppStore";
 import { useDateFormats } from "../../hooks/useDateFormats";
+import { useI18n } from "../../hooks/useI18n";
 import { selectFocusIssueIds, selectNextFocusIssueIds } from "../../state/focusSelectors";
 import { selectOpenIssues } from "../../state/issueSelectors";
 import { selectNextFocusWeekStart } from "../../state/reviewSelectors";
@@ -19,7 +19,7 @@ import { SectionHeading } from "../ui/SectionHeading";
 import { FocusQuestion } from "./FocusQuestion";
 
 export function FocusOverview(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { openIssue } = useAppNavigation();
   const { formatWeekRange } = useDateFormats();
   const { openFocusPicker } = useIssueActions();

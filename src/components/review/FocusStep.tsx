@@ -1,10 +1,10 @@
 import Star from "lucide-react-native/icons/star";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAppSelector } from "../../hooks/useAppStore";
 import { useDateFormats } from "../../hooks/useDateFormats";
+import { useI18n } from "../../hooks/useI18n";
 import { selectOpenIssues } from "../../state/issueSelectors";
 import { selectNextWeekStart } from "../../state/reviewSelectors";
 import { EmptyState } from "../ui/EmptyState";
@@ -13,7 +13,7 @@ import { FocusOption } from "./FocusOption";
 import { StepHeading } from "./StepHeading";
 
 export function FocusStep(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { formatWeekRange } = useDateFormats();
   const { openIssueEditor } = useAppNavigation();
   const issues = useAppSelector(selectOpenIssues);

@@ -1,9 +1,9 @@
 import { useRef, useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 import type { Issue } from "../../core/records";
 import { TEXT_LIMITS } from "../../core/text";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { editHypothesis } from "../../state/reviewThunks";
 import { TextField } from "../ui/TextField";
 
@@ -12,7 +12,7 @@ const MAX_LINE_COUNT = 6;
 
 /** Stores every change at once, so nothing is lost when the field unmounts. Key it by the issue's id. */
 export function HypothesisField({ issue }: { issue: Issue }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const dispatch = useAppDispatch();
   const unsavedText = useAppSelector((state) => state.reviewDraft?.unsavedHypotheses[issue.id]);
   // The saved hypothesis is trimmed and a sync can replace it. Until blur, the field shows exactly what was typed.

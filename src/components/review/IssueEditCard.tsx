@@ -1,11 +1,11 @@
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Plus from "lucide-react-native/icons/plus";
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { updateIssue } from "../../state/issueThunks";
 import { selectIssue } from "../../state/recordSelectors";
 import { droppedRecordAdded } from "../../state/reviewDraftSlice";
@@ -21,7 +21,7 @@ import { RowChip } from "../ui/RowChip";
 import { HypothesisField } from "./HypothesisField";
 
 export const IssueEditCard = memo(function IssueEditCard({ issueId }: { issueId: string }): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const dispatch = useAppDispatch();
   const issueActions = useIssueActions();
   const { openTaskEditor } = useAppNavigation();

@@ -1,11 +1,11 @@
 import ListTree from "lucide-react-native/icons/list-tree";
 import { useMemo, useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { shallowEqual } from "react-redux";
 
 import { sortByReferenceOrder } from "../../core/review";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { selectRevisitIssueIds } from "../../state/reviewSelectors";
 import { EmptyState } from "../ui/EmptyState";
 import { VirtualList } from "../ui/VirtualList";
@@ -13,7 +13,7 @@ import { IssueEditCard } from "./IssueEditCard";
 import { StepHeading } from "./StepHeading";
 
 export function OpenIssuesStep(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { openIssueEditor } = useAppNavigation();
   const rankedIssueIds = useAppSelector(selectRevisitIssueIds, shallowEqual);
   // The order is fixed while the step is open, so that a card does not move when its leverage changes.

@@ -1,13 +1,13 @@
 import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import ListChecks from "lucide-react-native/icons/list-checks";
-import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAppSelector } from "../../hooks/useAppStore";
 import { useDateFormats } from "../../hooks/useDateFormats";
+import { useI18n } from "../../hooks/useI18n";
 import { selectLastReview } from "../../state/reviewSelectors";
 import { SPACING } from "../../theme/metrics";
 import { TabScreen } from "../shell/TabScreen";
@@ -17,8 +17,8 @@ import { FocusOverview } from "./FocusOverview";
 import { ReviewStartCard } from "./ReviewStartCard";
 import { WeekChart } from "./WeekChart";
 
-export function ReviewOverview(): ReactElement {
-  const { t } = useTranslation();
+export const ReviewOverview = memo(function ReviewOverview(): ReactElement {
+  const { t } = useI18n();
   const { openScreen } = useAppNavigation();
   const { formatDate } = useDateFormats();
   const lastReview = useAppSelector(selectLastReview);
@@ -45,6 +45,6 @@ export function ReviewOverview(): ReactElement {
       </View>
     </TabScreen>
   );
-}
+});
 
 const styles = StyleSheet.create({ history: { marginTop: SPACING.xxxl } });

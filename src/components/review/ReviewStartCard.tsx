@@ -4,13 +4,13 @@ import Clock from "lucide-react-native/icons/clock";
 import Inbox from "lucide-react-native/icons/inbox";
 import ListTree from "lucide-react-native/icons/list-tree";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { getStepNumber, REVIEW_STEPS } from "../../core/review";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
 import { useDateFormats } from "../../hooks/useDateFormats";
+import { useI18n } from "../../hooks/useI18n";
 import { useLayout } from "../../hooks/useLayout";
 import { selectOpenIssues } from "../../state/issueSelectors";
 import { selectNextWeekStart, selectReviewStatus, selectUnsavedIssueIds } from "../../state/reviewSelectors";
@@ -42,7 +42,7 @@ function DetailLine({ icon, iconColor, text }: DetailLineProps): ReactElement {
 }
 
 function ReviewDetails(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { formatDate } = useDateFormats();
   const draft = useAppSelector((state) => state.reviewDraft);
   const taskCount = useAppSelector((state) => selectUnlinkedTasks(state).length);
@@ -75,7 +75,7 @@ function ReviewDetails(): ReactElement {
 }
 
 export function ReviewStartCard(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const dispatch = useAppDispatch();
   const { openScreen } = useAppNavigation();
   const { requestConfirmation } = useConfirmation();

@@ -1,11 +1,11 @@
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
 import { useDateFormats } from "../../hooks/useDateFormats";
+import { useI18n } from "../../hooks/useI18n";
 import { selectFocusIssueIds, selectNextFocusIssueIds } from "../../state/focusSelectors";
 import { setCurrentFocus } from "../../state/issueThunks";
 import { selectWeeklyReviews } from "../../state/recordSelectors";
@@ -24,7 +24,7 @@ import { FocusQuestion } from "./FocusQuestion";
 import { useTextFocus } from "./useTextFocus";
 
 export function ReviewSummary({ reviewId }: { reviewId: string }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const dispatch = useAppDispatch();
   const { openTab } = useAppNavigation();
   const { showResult } = useChangeFeedback();

@@ -1,11 +1,11 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { REVIEW_STEPS, type ReviewStep } from "../../core/review";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { useLayout } from "../../hooks/useLayout";
 import { reviewDraftChanged } from "../../state/reviewDraftSlice";
 import { startOrResumeReview } from "../../state/reviewThunks";
@@ -29,7 +29,7 @@ const STEP_COMPONENTS: Record<ReviewStep, () => ReactElement> = {
 
 /** All progress is in the stored review draft, so the screen can be left at any time without a confirmation. */
 export function ReviewWizard({ onFinished }: { onFinished: (reviewId: string) => void }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const dispatch = useAppDispatch();
   const { openTab } = useAppNavigation();
   const { isWide } = useLayout();

@@ -1,10 +1,10 @@
 import Check from "lucide-react-native/icons/check";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { Task } from "../../core/records";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { createStylesHook } from "../../hooks/useStyles";
 import { selectIssue } from "../../state/recordSelectors";
 import { droppedRecordAdded, linkCandidateAdded } from "../../state/reviewDraftSlice";
@@ -25,7 +25,7 @@ interface UnlinkedTaskRowProps {
 
 export function UnlinkedTaskRow({ task, isFocusRequested, onFocused, onLinked }: UnlinkedTaskRowProps): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const dispatch = useAppDispatch();
   const taskActions = useTaskActions();
   const titleRef = useTextFocus(isFocusRequested, onFocused);

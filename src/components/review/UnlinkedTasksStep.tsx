@@ -1,10 +1,10 @@
 import CheckCheck from "lucide-react-native/icons/check-check";
 import Inbox from "lucide-react-native/icons/inbox";
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { createStylesHook } from "../../hooks/useStyles";
 import { selectUndecidedTaskCount } from "../../state/reviewSelectors";
 import { setTasksKept } from "../../state/reviewThunks";
@@ -20,7 +20,7 @@ import { UnlinkedTaskRow } from "./UnlinkedTaskRow";
 
 function KeepAllBar({ taskIds }: { taskIds: readonly string[] }): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const dispatch = useAppDispatch();
   const undecidedCount = useAppSelector(selectUndecidedTaskCount);
   const areAllKept = undecidedCount === 0;
@@ -42,7 +42,7 @@ function KeepAllBar({ taskIds }: { taskIds: readonly string[] }): ReactElement {
 }
 
 export function UnlinkedTasksStep(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const tasks = useAppSelector(selectUnlinkedTasks);
   const isOverlayOpen = useIsOverlayOpen();
   // A link removes the button that opened the picker, so the focus goes to the adjacent row when the picker closes.

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { MAX_LEVERAGE } from "../../core/recordSchemas";
 import type { CompletionCounts, LeverageCounts } from "../../core/weekChart";
 import { useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { useTheme } from "../../hooks/useTheme";
 import { selectWeekChart } from "../../state/reviewSelectors";
 import { SPACING } from "../../theme/metrics";
@@ -25,7 +25,7 @@ function LegendItem({ series, label }: { series: keyof typeof SERIES_COLORS; lab
 }
 
 export function WeekChart(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const chart = useAppSelector(selectWeekChart);
   const maxTaskCount = Math.max(...chart.bars.map((bar) => bar.taskCount));
   const hasFocusTasks = chart.focusTaskCount > 0;

@@ -1,11 +1,11 @@
 import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Bar from "react-native-progress/Bar";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { getStepNumber, REVIEW_STEPS, type ReviewStep } from "../../core/review";
+import { useI18n } from "../../hooks/useI18n";
 import { useLayout } from "../../hooks/useLayout";
 import { useTheme } from "../../hooks/useTheme";
 import { SPACING } from "../../theme/metrics";
@@ -14,7 +14,7 @@ import { HeaderActions } from "../ui/HeaderActions";
 import { IconButton } from "../ui/IconButton";
 
 export function WizardHeader({ step, onClose }: { step: ReviewStep; onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { colors } = useTheme();
   const { isWide } = useLayout();
   const isMotionReduced = useReducedMotion();

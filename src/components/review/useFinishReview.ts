@@ -1,7 +1,6 @@
-import { useTranslation } from "react-i18next";
-
 import { TEXT_LIMITS } from "../../core/text";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { playHaptic } from "../../platform/haptics";
 import { reviewDraftChanged } from "../../state/reviewDraftSlice";
 import { selectUnsavedIssueIds } from "../../state/reviewSelectors";
@@ -11,7 +10,7 @@ import { useConfirmation } from "../overlay/useConfirmation";
 
 /** Returns a function that finishes the review. Finishing discards unsaved hypotheses, so it asks first if any exist. */
 export function useFinishReview(onFinished: (reviewId: string) => void): () => Promise<void> {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const dispatch = useAppDispatch();
   const { requestConfirmation } = useConfirmation();
   const { showResult } = useChangeFeedback();

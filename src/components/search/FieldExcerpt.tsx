@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 import { createExcerpt } from "../../core/textHighlights";
+import { useI18n } from "../../hooks/useI18n";
 import { useTheme } from "../../hooks/useTheme";
 import { AppText } from "../ui/AppText";
 import { HighlightedText } from "./HighlightedText";
@@ -16,7 +16,7 @@ interface FieldExcerptProps {
 
 /** Names a field and quotes its text around the match. It renders nothing if the field does not match. */
 export function FieldExcerpt({ fieldName, text, terms }: FieldExcerptProps): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { isLargeText } = useTheme();
   const segments = createExcerpt(text, terms);
   if (!segments) {

@@ -5,7 +5,6 @@ import Check from "lucide-react-native/icons/check";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import CircleQuestionMark from "lucide-react-native/icons/circle-question-mark";
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { getRecordTitle } from "../../core/drops";
@@ -13,6 +12,7 @@ import type { SearchableRecord } from "../../core/search";
 import { splitAtMatches } from "../../core/textHighlights";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { useTheme } from "../../hooks/useTheme";
 import { dismissKeyboard } from "../../platform/softKeyboard";
 import { selectLinkedIssue } from "../../state/taskSelectors";
@@ -43,7 +43,7 @@ interface SearchResultRowProps {
 }
 
 export const SearchResultRow = memo(function SearchResultRow({ record, terms }: SearchResultRowProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { isLargeText } = useTheme();
   const { openIssue, openTaskEditor } = useAppNavigation();
   const linkedQuestion = useAppSelector((state) => selectLinkedIssue(state, record.id)?.question);

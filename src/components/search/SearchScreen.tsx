@@ -2,9 +2,9 @@ import Search from "lucide-react-native/icons/search";
 import SearchX from "lucide-react-native/icons/search-x";
 import X from "lucide-react-native/icons/x";
 import { useCallback, useRef, useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View, type TextInput } from "react-native";
 
+import { useI18n } from "../../hooks/useI18n";
 import { SelectableList } from "../keyboard/SelectableList";
 import { SubScreen } from "../shell/SubScreen";
 import { EmptyState } from "../ui/EmptyState";
@@ -18,7 +18,7 @@ const getItemKey = (item: SearchListItem): string => item.id;
 const isResultItem = (item: SearchListItem): boolean => item.type !== "heading";
 
 export function SearchScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const inputRef = useRef<TextInput>(null);
   const [query, setQuery] = useState("");
   const { terms, items, matchCount } = useSearchResults(query);

@@ -1,10 +1,10 @@
 import FileUp from "lucide-react-native/icons/file-up";
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { isConfirmationWord } from "../../core/deletionConfirmation";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { deleteTemporaryFiles } from "../../platform/files";
 import { useKeyboardHeight } from "../../platform/softKeyboard";
 import { deleteAllData } from "../../state/dataDeletionThunks";
@@ -33,7 +33,7 @@ const SCOPE_KEY_BY_SYNC_STATUS = {
 
 /** States which devices the deletion reaches, and when. */
 function useScopeMessage(): string {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const username = useAppSelector((state) => state.sync.account?.username);
   const syncStatus = useAppSelector(selectSyncStatus);
   return username === undefined
@@ -42,7 +42,7 @@ function useScopeMessage(): string {
 }
 
 export function DataDeletionSheet(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const dispatch = useAppDispatch();
   const closeOverlay = useCloseOverlay();
   const { showToast } = useToast();

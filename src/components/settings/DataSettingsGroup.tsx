@@ -4,10 +4,10 @@ import Download from "lucide-react-native/icons/download";
 import Eraser from "lucide-react-native/icons/eraser";
 import Trash from "lucide-react-native/icons/trash-2";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { selectHasExample } from "../../state/exampleSelectors";
 import { deleteExample } from "../../state/exampleThunks";
 import { useChangeFeedback } from "../changes/useChangeFeedback";
@@ -18,7 +18,7 @@ import { GroupedRow } from "../ui/GroupedRow";
 import { DataDeletionSheet } from "./DataDeletionSheet";
 
 export function DataSettingsGroup(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const dispatch = useAppDispatch();
   const hasExample = useAppSelector(selectHasExample);
   const { openScreen } = useAppNavigation();

@@ -2,18 +2,18 @@ import Calendar from "lucide-react-native/icons/calendar";
 import Languages from "lucide-react-native/icons/languages";
 import SunMoon from "lucide-react-native/icons/sun-moon";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 import { LANGUAGE_SETTINGS, THEME_SETTINGS } from "../../core/settings";
 import { WEEK_START_DAYS } from "../../core/weeks";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
 import { useDateFormats } from "../../hooks/useDateFormats";
+import { useI18n } from "../../hooks/useI18n";
 import { settingsChanged } from "../../state/settingsSlice";
 import { GroupedList } from "../ui/GroupedList";
 import { ChoiceRow } from "./ChoiceRow";
 
 export function GeneralSettingsGroup(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const dispatch = useAppDispatch();
   const settings = useAppSelector((state) => state.settings);
   const { formatWeekday } = useDateFormats();

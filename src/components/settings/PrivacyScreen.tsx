@@ -3,9 +3,9 @@ import Server from "lucide-react-native/icons/server";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import Trash from "lucide-react-native/icons/trash-2";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, View } from "react-native";
 
+import { useI18n } from "../../hooks/useI18n";
 import { useTheme } from "../../hooks/useTheme";
 import { SPACING } from "../../theme/metrics";
 import { TEXT_WRAP_STYLES } from "../../theme/textWrap";
@@ -25,7 +25,7 @@ const TOPICS = [
 const ARTICLE_TAB_INDEX = Platform.OS === "web" ? 0 : undefined;
 
 export function PrivacyScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { colors, isLargeText } = useTheme();
 
   return (

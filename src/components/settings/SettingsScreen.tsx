@@ -1,10 +1,10 @@
 import Info from "lucide-react-native/icons/info";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useAppNavigation } from "../../hooks/useAppNavigation";
+import { useI18n } from "../../hooks/useI18n";
 import { getAppVersion } from "../../platform/appVersion";
 import { SPACING } from "../../theme/metrics";
 import { KeyboardSettingsGroup } from "../keyboard/KeyboardSettingsGroup";
@@ -16,7 +16,7 @@ import { DataSettingsGroup } from "./DataSettingsGroup";
 import { GeneralSettingsGroup } from "./GeneralSettingsGroup";
 
 export function SettingsScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { openScreen } = useAppNavigation();
 
   return (

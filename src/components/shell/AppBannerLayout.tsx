@@ -1,9 +1,9 @@
 import CircleArrowUp from "lucide-react-native/icons/circle-arrow-up";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { useUnloadConfirmation } from "../../hooks/useUnloadConfirmation";
 import { applyUpdate } from "../../platform/appUpdate";
 import { saveChanges } from "../../state/persistenceThunks";
@@ -13,7 +13,7 @@ import { InsetOverride } from "./InsetOverride";
 
 /** Shows a banner above `children` while any change is not written to storage, or else while an update is ready. */
 export function AppBannerLayout({ children }: { children: ReactNode }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const dispatch = useAppDispatch();
   const hasSaveFailed = useAppSelector((state) => state.persistence.hasSaveFailed);
   const isUpdateReady = useIsUpdateReady();

@@ -1,8 +1,8 @@
 import X from "lucide-react-native/icons/x";
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { useAppNavigation } from "../../hooks/useAppNavigation";
+import { useI18n } from "../../hooks/useI18n";
 import { useScreenKeys } from "../overlay/useScreenKeys";
 import { BackBar } from "../ui/BackBar";
 import { IconButton } from "../ui/IconButton";
@@ -17,7 +17,7 @@ interface DetailPaneProps {
 
 /** The frame of the detail pane. Escape and Android's Back button close it. */
 export function DetailPane({ actions, children }: DetailPaneProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { closeIssue } = useAppNavigation();
   useScreenKeys({ onDismiss: closeIssue });
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useI18n } from "../../hooks/useI18n";
 import { useLayout } from "../../hooks/useLayout";
 import { createStylesHook } from "../../hooks/useStyles";
 import { usePaneFocus } from "../keyboard/usePaneFocus";
@@ -18,7 +18,7 @@ interface DetailPaneLayoutProps {
  * mounted, so resizing loses neither a draft nor a scroll position.
  */
 export function DetailPaneLayout({ pane, children }: DetailPaneLayoutProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const styles = useStyles();
   const { hasDetailPane } = useLayout();
   const paneFocusProps = usePaneFocus(pane?.key ?? null);

@@ -1,7 +1,7 @@
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
+import { useI18n } from "../../hooks/useI18n";
 import { createStylesHook } from "../../hooks/useStyles";
 import { RADII, SCREEN_MARGIN, SPACING } from "../../theme/metrics";
 import { useToastClearance } from "../overlay/useToast";
@@ -13,7 +13,7 @@ const BUTTON_SIZE = 56;
 const BOTTOM_MARGIN = SPACING.lg;
 
 export function QuickAddButton(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const styles = useStyles();
   const startQuickAdd = useQuickAdd();
   const handleLayout = useToastClearance(BOTTOM_MARGIN);

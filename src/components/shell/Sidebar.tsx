@@ -2,12 +2,12 @@ import Plus from "lucide-react-native/icons/plus";
 import Search from "lucide-react-native/icons/search";
 import Settings from "lucide-react-native/icons/settings";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Platform, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { TAB_NAMES } from "../../hooks/routeMap";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
+import { useI18n } from "../../hooks/useI18n";
 import { createStylesHook } from "../../hooks/useStyles";
 import { SPACING } from "../../theme/metrics";
 import { useShortcutHints } from "../keyboard/useShortcutHints";
@@ -25,7 +25,7 @@ interface SidebarProps {
 }
 
 export function Sidebar({ selectedName, isCovered }: SidebarProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { openTab, openScreen } = useAppNavigation();

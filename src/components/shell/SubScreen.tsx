@@ -1,12 +1,12 @@
 import { useNavigationState, useRoute } from "expo-router/react-navigation";
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { useAppNavigation } from "../../hooks/useAppNavigation";
-import { useDocumentTitle } from "../../hooks/useDocumentTitle";
+import { useI18n } from "../../hooks/useI18n";
 import { SPACING } from "../../theme/metrics";
 import { BackBar } from "../ui/BackBar";
+import { DocumentTitle } from "../ui/DocumentTitle";
 import { ScreenFrame } from "../ui/ScreenFrame";
 import { ScrollBody } from "../ui/ScrollBody";
 import { TitleHeader } from "../ui/TitleHeader";
@@ -31,15 +31,15 @@ function usePreviousScreenName(): ScreenName | undefined {
 
 /** The frame of a pushed screen. */
 export function SubScreen({ title, subtitle, actions, children }: SubScreenProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { goBack } = useAppNavigation();
   const previousScreenName = usePreviousScreenName();
-  useDocumentTitle(title);
   const backLabel = previousScreenName && t(`navigation.${previousScreenName}`);
   const header = <TitleHeader title={title} subtitle={subtitle} style={styles.header} />;
 
   return (
     <ScreenFrame header={<BackBar label={backLabel} onBack={goBack} actions={actions} />}>
+      <DocumentTitle screenTitle={title} />
       {typeof children === "function" ? (
         children(header)
       ) : (

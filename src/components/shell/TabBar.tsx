@@ -1,10 +1,10 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { findTabName } from "../../hooks/routeMap";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
+import { useI18n } from "../../hooks/useI18n";
 import { createStylesHook } from "../../hooks/useStyles";
 import { SPACING } from "../../theme/metrics";
 import { createTheme } from "../../theme/theme";
@@ -19,7 +19,7 @@ import { TAB_ICONS } from "./tabIcons";
 const MAX_SCALE = 1.1;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const styles = useStyles();
   const { openTab } = useAppNavigation();
   const handleLayout = useToastClearance();

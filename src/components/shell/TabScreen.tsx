@@ -1,14 +1,14 @@
 import Search from "lucide-react-native/icons/search";
 import Settings from "lucide-react-native/icons/settings";
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useAppNavigation } from "../../hooks/useAppNavigation";
-import { useDocumentTitle } from "../../hooks/useDocumentTitle";
+import { useI18n } from "../../hooks/useI18n";
 import { useLayout } from "../../hooks/useLayout";
 import { SyncBadge } from "../sync/SyncBadge";
 import { SyncNotices } from "../sync/SyncNotices";
+import { DocumentTitle } from "../ui/DocumentTitle";
 import { IconButton } from "../ui/IconButton";
 import { ScreenFrame } from "../ui/ScreenFrame";
 import { ScrollBody } from "../ui/ScrollBody";
@@ -23,7 +23,7 @@ interface TabScreenProps {
 }
 
 function HeaderButtons(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { openScreen } = useAppNavigation();
   return (
     <>
@@ -37,7 +37,6 @@ function HeaderButtons(): ReactElement {
 /** The frame of a tab. In a wide window the sidebar replaces its header buttons and its "+" button. */
 export function TabScreen({ title, subtitle, children }: TabScreenProps): ReactElement {
   const { isWide } = useLayout();
-  useDocumentTitle(title);
   const header = (
     <>
       <TitleHeader title={title} subtitle={subtitle} actions={!isWide && <HeaderButtons />} />
@@ -47,6 +46,7 @@ export function TabScreen({ title, subtitle, children }: TabScreenProps): ReactE
 
   return (
     <ScreenFrame>
+      <DocumentTitle screenTitle={title} />
       <View style={styles.safeArea}>
         {typeof children === "function" ? (
           children(header)

@@ -1,8 +1,8 @@
 import FileDiff from "lucide-react-native/icons/file-diff";
 import { useEffect, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { conflictCopiesSeen } from "../../state/sync/conflictCopiesSlice";
 import { selectConflictCopies } from "../../state/sync/conflictCopySelectors";
 import { SubScreen } from "../shell/SubScreen";
@@ -11,7 +11,7 @@ import { VirtualList } from "../ui/VirtualList";
 import { ConflictCopyCard } from "./ConflictCopyCard";
 
 export function ConflictCopiesScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const dispatch = useAppDispatch();
   const copies = useAppSelector(selectConflictCopies);
 

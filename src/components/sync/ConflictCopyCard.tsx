@@ -1,13 +1,13 @@
 import Copy from "lucide-react-native/icons/copy";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { ConflictCopy } from "../../core/conflictCopies";
 import { getRecordTitle } from "../../core/drops";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
 import { useDateFormats } from "../../hooks/useDateFormats";
+import { useI18n } from "../../hooks/useI18n";
 import { createStylesHook } from "../../hooks/useStyles";
 import { conflictCopyDiscarded } from "../../state/sync/conflictCopiesSlice";
 import { selectCurrentText } from "../../state/sync/conflictCopySelectors";
@@ -21,7 +21,7 @@ import { Card } from "../ui/Card";
 import { RowChip } from "../ui/RowChip";
 
 function ConflictCopyActions({ copy, currentText }: { copy: ConflictCopy; currentText: string | null }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const copyText = useCopyText();
@@ -71,7 +71,7 @@ function ConflictCopyActions({ copy, currentText }: { copy: ConflictCopy; curren
 
 /** The replaced text and the current one: side by side if both fit, otherwise stacked. */
 export function ConflictCopyCard({ copy }: { copy: ConflictCopy }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const styles = useStyles();
   const { formatDateTime } = useDateFormats();
   const currentText = useAppSelector((state) => selectCurrentText(state, copy));

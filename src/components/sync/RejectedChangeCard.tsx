@@ -1,11 +1,11 @@
 import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import type { SyncRecord } from "../../core/records";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useDateFormats } from "../../hooks/useDateFormats";
+import { useI18n } from "../../hooks/useI18n";
 import type { RejectedChange } from "../../state/sync/queueSelectors";
 import { SPACING } from "../../theme/metrics";
 import { AppText } from "../ui/AppText";
@@ -13,7 +13,7 @@ import { Card } from "../ui/Card";
 import { RowChip } from "../ui/RowChip";
 
 function useRecordSummary(record: SyncRecord): { title: string; openEditor?: () => void } {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { formatWeekRange } = useDateFormats();
   const { openIssueEditor, openTaskEditor } = useAppNavigation();
 
@@ -34,7 +34,7 @@ function useRecordSummary(record: SyncRecord): { title: string; openEditor?: () 
 }
 
 export function RejectedChangeCard({ record, message }: RejectedChange): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { title, openEditor } = useRecordSummary(record);
   return (
     <Card stripColor="danger" label={t(`common.recordType.${record.type}`)} style={styles.card}>

@@ -1,8 +1,8 @@
 import CloudCheck from "lucide-react-native/icons/cloud-check";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 import { useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { selectRejectedChanges } from "../../state/sync/queueSelectors";
 import { SubScreen } from "../shell/SubScreen";
 import { Button } from "../ui/Button";
@@ -12,7 +12,7 @@ import { RejectedChangeCard } from "./RejectedChangeCard";
 import { useManualSync } from "./useManualSync";
 
 export function RejectedChangesScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const startManualSync = useManualSync();
   const changes = useAppSelector(selectRejectedChanges);
   const isRetrying = useAppSelector((state) => state.syncActivity.isManualSyncRunning);

@@ -3,11 +3,11 @@ import CloudCheck from "lucide-react-native/icons/cloud-check";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import CloudSync from "lucide-react-native/icons/cloud-sync";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { useTheme } from "../../hooks/useTheme";
 import { selectPendingCount } from "../../state/sync/queueSelectors";
 import { selectSyncStatus, type SyncStatus } from "../../state/sync/syncSelectors";
@@ -40,7 +40,7 @@ function getIconProps(status: SyncStatus): Pick<IconProps, "icon" | "color"> {
 }
 
 function SyncBadgeButton({ placement }: SyncBadgeProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { isLargeText } = useTheme();
   const { openScreen } = useAppNavigation();
   const { shortText, fullText } = useSyncStatusText();

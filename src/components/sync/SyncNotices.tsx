@@ -2,11 +2,11 @@ import { useIsFocused } from "expo-router";
 import CloudAlert from "lucide-react-native/icons/cloud-alert";
 import FileDiff from "lucide-react-native/icons/file-diff";
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { conflictCopiesSeen } from "../../state/sync/conflictCopiesSlice";
 import { selectUnseenConflictCopyCount } from "../../state/sync/conflictCopySelectors";
 import { setSyncEnabled } from "../../state/sync/syncThunks";
@@ -21,7 +21,7 @@ function TabBanner(bannerProps: BannerProps): ReactElement {
 
 /** The sync events that need the user. Each one stays until it is handled, also across restarts. */
 export function SyncNotices(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const dispatch = useAppDispatch();
   const { openScreen } = useAppNavigation();
   const isSessionExpired = useAppSelector(

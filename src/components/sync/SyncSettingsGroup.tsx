@@ -8,10 +8,10 @@ import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import User from "lucide-react-native/icons/user";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { selectRejectedChanges } from "../../state/sync/queueSelectors";
 import type { SyncFailure } from "../../state/sync/syncActivitySlice";
 import { selectAccount, selectIsSyncEnabled, selectSyncStatus, type SyncStatus } from "../../state/sync/syncSelectors";
@@ -39,7 +39,7 @@ function describeNextStep(t: TFunction, status: SyncStatus, failure: SyncFailure
 }
 
 export function SyncSettingsGroup(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const dispatch = useAppDispatch();
   const { openScreen } = useAppNavigation();
   const startManualSync = useManualSync();

@@ -1,8 +1,8 @@
 import { useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
 
 import { useAppSelector } from "../../hooks/useAppStore";
 import { useDateFormats } from "../../hooks/useDateFormats";
+import { useI18n } from "../../hooks/useI18n";
 import { selectPendingCount } from "../../state/sync/queueSelectors";
 import { selectSyncStatus } from "../../state/sync/syncSelectors";
 
@@ -25,7 +25,7 @@ function useCurrentTime(): Date {
 }
 
 export function useSyncStatusText(): SyncStatusText {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { formatRelativeTime } = useDateFormats();
   const now = useCurrentTime();
   const count = useAppSelector(selectPendingCount);

@@ -2,10 +2,10 @@ import ListTree from "lucide-react-native/icons/list-tree";
 import Plus from "lucide-react-native/icons/plus";
 import SquareCheck from "lucide-react-native/icons/square-check";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import type { GestureResponderEvent } from "react-native";
 
 import { useAppNavigation } from "../../hooks/useAppNavigation";
+import { useI18n } from "../../hooks/useI18n";
 import { useIssueActions } from "../issues/useIssueActions";
 import { useMenu } from "../overlay/useMenu";
 import { IconButton } from "../ui/IconButton";
@@ -13,7 +13,7 @@ import type { TaskRowModel } from "./useTaskRow";
 
 /** Adds under the task's issue. For an unlinked task it offers another unlinked task or a new issue. */
 export function TaskAddButton({ task, issue }: Pick<TaskRowModel, "task" | "issue">): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { openMenu } = useMenu();
   const { openAddMenu } = useIssueActions();
   const { openIssueEditor, openTaskEditor } = useAppNavigation();

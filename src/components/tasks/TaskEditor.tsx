@@ -1,11 +1,11 @@
 import SearchX from "lucide-react-native/icons/search-x";
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 import { EMPTY_TASK_INPUT } from "../../core/tasks";
 import { goBack } from "../../hooks/goBack";
 import type { TaskEditorParams } from "../../hooks/routeMap";
 import { useAppStore } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { selectIssue, selectTask } from "../../state/recordSelectors";
 import type { RootState } from "../../state/rootState";
 import { ModalScreen } from "../overlay/ModalScreen";
@@ -33,7 +33,7 @@ function createFormProps(state: RootState, params: TaskEditorParams): TaskFormPr
 
 /** Reads the task once, so that a sync never resets the form. */
 export function TaskEditor({ params }: { params: TaskEditorParams }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const store = useAppStore();
   const [formProps] = useState(() => createFormProps(store.getState(), params));
   if (formProps) {

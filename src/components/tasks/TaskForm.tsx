@@ -3,10 +3,10 @@ import Sun from "lucide-react-native/icons/sun";
 import Trash from "lucide-react-native/icons/trash";
 import { useEffect, type ReactElement } from "react";
 import { useController } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { TaskInput } from "../../core/records";
+import { useI18n } from "../../hooks/useI18n";
 import { createStylesHook } from "../../hooks/useStyles";
 import { SPACING } from "../../theme/metrics";
 import { ModalScreen } from "../overlay/ModalScreen";
@@ -29,7 +29,7 @@ export interface TaskFormProps {
 }
 
 export function TaskForm({ taskId, initialValues, focusedField, isFinding }: TaskFormProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const styles = useStyles();
   const { control, setFocus, task, isTooLong, saveTask, dropTask, deleteTask, closeScreen } = useTaskForm(
     taskId,

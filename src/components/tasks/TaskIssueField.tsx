@@ -1,17 +1,17 @@
 import type { ReactElement } from "react";
 import { useController, type Control } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 
 import { findLinkedIssue } from "../../core/links";
 import type { TaskInput } from "../../core/records";
 import { useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { selectIssuesById } from "../../state/recordSelectors";
 import { IssuePickerSheet } from "../issues/IssuePickerSheet";
 import { useOverlay } from "../overlay/useOverlay";
 import { PickerField } from "../ui/PickerField";
 
 export function TaskIssueField({ control }: { control: Control<TaskInput> }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { openOverlay } = useOverlay();
   const { value: issueId, onChange } = useController({ control, name: "issueId" }).field;
   const issue = useAppSelector((state) => findLinkedIssue({ issueId }, selectIssuesById(state)));

@@ -1,12 +1,12 @@
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
+import { useI18n } from "../../hooks/useI18n";
 import { TaskRowFrame } from "./TaskRowFrame";
 import { useTaskRow, type TaskRowProps } from "./useTaskRow";
 
 /** A task in the list of its own issue. Its caption is "Today", or the finding of a done task. */
 export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const row = useTaskRow(props, "issue");
   if (!row) {
     return null;

@@ -1,9 +1,9 @@
 import Archive from "lucide-react-native/icons/archive";
 import Sun from "lucide-react-native/icons/sun";
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useI18n } from "../../hooks/useI18n";
 import { createStylesHook } from "../../hooks/useStyles";
 import { useTheme } from "../../hooks/useTheme";
 import type { ColorName } from "../../theme/colors";
@@ -38,7 +38,7 @@ interface TaskRowFrameProps {
 
 /** What every task row has: checkbox, title, "+", swipes and the row menu. Large text stacks them. */
 export function TaskRowFrame({ row, isMuted = false, caption, badge, children }: TaskRowFrameProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const styles = useStyles();
   const { isLargeText } = useTheme();
   const menuProps = useRowMenu(row.menu);

@@ -1,9 +1,9 @@
 import Archive from "lucide-react-native/icons/archive";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 import type { Task } from "../../core/records";
 import { useDateFormats } from "../../hooks/useDateFormats";
+import { useI18n } from "../../hooks/useI18n";
 import { Banner } from "../ui/Banner";
 import { useTaskActions } from "./useTaskActions";
 
@@ -15,7 +15,7 @@ interface TaskStatusBannerProps {
 
 /** States that the edited task is done or dropped, with the action that reverses it. */
 export function TaskStatusBanner({ task, today }: TaskStatusBannerProps): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { formatDate } = useDateFormats();
   const { reopenTask, restoreTask } = useTaskActions();
   switch (task.status) {

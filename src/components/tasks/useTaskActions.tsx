@@ -1,10 +1,10 @@
 import { router } from "expo-router";
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 
 import type { MoveDirection, TaskListKind } from "../../core/manualOrder";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAppStore } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { playHaptic } from "../../platform/haptics";
 import type { CommitResult } from "../../state/commitChanges";
 import { selectIssue, selectTask } from "../../state/recordSelectors";
@@ -35,7 +35,7 @@ interface TaskActions {
 
 /** The changes to a task, each with its toast, haptic and prompt. The functions are stable. */
 export function useTaskActions(): TaskActions {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const store = useAppStore();
   const { showResult } = useChangeFeedback();
   const { openOverlay } = useOverlay();

@@ -1,12 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useRef, useState } from "react";
 import { useForm, useWatch, type Control, type UseFormSetFocus } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 
 import type { Task, TaskInput } from "../../core/records";
 import { taskInputSchema } from "../../core/recordSchemas";
 import { findLengthError, TEXT_LIMITS } from "../../core/text";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import type { CommitResult } from "../../state/commitChanges";
 import { selectTask } from "../../state/recordSelectors";
 import { saveTaskDraft } from "../../state/taskDraftThunks";
@@ -32,7 +32,7 @@ function hasTooLongText(values: TaskInput): boolean {
 }
 
 export function useTaskForm(taskId: string | null, initialValues: TaskInput): TaskFormModel {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const dispatch = useAppDispatch();
   const { showResult } = useChangeFeedback();
   const taskActions = useTaskActions();

@@ -1,9 +1,8 @@
-import { useTranslation } from "react-i18next";
-
 import type { TaskListKind } from "../../core/manualOrder";
 import type { Task } from "../../core/records";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAppSelector } from "../../hooks/useAppStore";
+import { useI18n } from "../../hooks/useI18n";
 import { selectTask } from "../../state/recordSelectors";
 import { selectLinkedIssue } from "../../state/taskSelectors";
 import { useShortcutHints } from "../keyboard/useShortcutHints";
@@ -33,7 +32,7 @@ export function useTaskRow(
   { taskId, isToday, canMoveUp = true, canMoveDown = true, onCompleted }: TaskRowProps,
   listKind?: TaskListKind,
 ): TaskRowModel | null {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const task = useAppSelector((state) => selectTask(state, taskId));
   const issue = useAppSelector((state) => selectLinkedIssue(state, taskId));
   const taskActions = useTaskActions();

@@ -1,8 +1,8 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useI18n } from "../../hooks/useI18n";
 import { useTheme } from "../../hooks/useTheme";
 import { RADII, SPACING } from "../../theme/metrics";
 import { AppText } from "./AppText";
@@ -19,7 +19,7 @@ interface BackBarProps {
 }
 
 export function BackBar({ label, onBack, actions }: BackBarProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { isLargeText } = useTheme();
   return (
     <View style={styles.bar}>

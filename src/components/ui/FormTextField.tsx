@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useController, type Control, type FieldPathByValue, type FieldValues } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 
 import { getTextLength, TEXT_LIMITS, type TextLimits } from "../../core/text";
+import { useI18n } from "../../hooks/useI18n";
 import { getLengthMessage } from "./lengthMessage";
 import { TextField, type TextFieldProps } from "./TextField";
 
@@ -23,7 +23,7 @@ export function FormTextField<Values extends FieldValues>({
   name,
   ...fieldProps
 }: FormTextFieldProps<Values>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { isDirty, isTouched },

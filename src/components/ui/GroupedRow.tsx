@@ -1,9 +1,9 @@
 import type { LucideIcon } from "lucide-react-native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useI18n } from "../../hooks/useI18n";
 import { useTheme } from "../../hooks/useTheme";
 import { SPACING } from "../../theme/metrics";
 import { AppText } from "./AppText";
@@ -31,7 +31,7 @@ export function GroupedRow({
   trailing,
   ...surfaceProps
 }: GroupedRowProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { isLargeText, isExtraLargeText } = useTheme();
   const labeledValue = value ? t("common.labeledValue", { label, value }) : undefined;
   const content = (

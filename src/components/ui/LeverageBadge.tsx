@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { MAX_LEVERAGE } from "../../core/recordSchemas";
+import { useI18n } from "../../hooks/useI18n";
 import { createStylesHook } from "../../hooks/useStyles";
 import { RADII } from "../../theme/metrics";
 import { AppText } from "./AppText";
@@ -11,7 +11,7 @@ const MIN_HIGHLIGHTED_LEVERAGE = 4;
 
 export function LeverageBadge({ leverage }: { leverage: number }): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const isHighlighted = leverage >= MIN_HIGHLIGHTED_LEVERAGE;
   return (
     <View

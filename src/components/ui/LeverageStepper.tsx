@@ -1,10 +1,10 @@
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { MAX_LEVERAGE, MIN_LEVERAGE } from "../../core/recordSchemas";
+import { useI18n } from "../../hooks/useI18n";
 import { createStylesHook } from "../../hooks/useStyles";
 import { useTheme } from "../../hooks/useTheme";
 import { RADII, SPACING } from "../../theme/metrics";
@@ -29,7 +29,7 @@ interface LeverageStepperProps {
 
 export function LeverageStepper({ value, onChange, isCompact = false, question }: LeverageStepperProps): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { isLargeText } = useTheme();
   const meaning = t(`common.leverage.meaning.${LEVERAGE_MEANING_KEYS[value - MIN_LEVERAGE] ?? "detail"}`);
   const meaningText = (

@@ -1,8 +1,8 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useI18n } from "../../hooks/useI18n";
 import { SPACING } from "../../theme/metrics";
 import { AppText } from "./AppText";
 import { Card } from "./Card";
@@ -21,7 +21,7 @@ interface PickerFieldProps {
 
 /** A form field that shows its current choice and opens a picker. */
 export function PickerField({ label, value, placeholder, error, onPress }: PickerFieldProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const text = value ?? placeholder;
   return (
     <View>

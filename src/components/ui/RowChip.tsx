@@ -1,10 +1,10 @@
 import type { ComponentProps, ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
+import { useI18n } from "../../hooks/useI18n";
 import { Chip } from "./Chip";
 
 /** A chip whose accessible name ends with `rowTitle`, to tell the chips of a list apart. */
 export function RowChip({ rowTitle, ...chipProps }: ComponentProps<typeof Chip> & { rowTitle: string }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   return <Chip aria-label={t("common.labeledValue", { label: chipProps.label, value: rowTitle })} {...chipProps} />;
 }

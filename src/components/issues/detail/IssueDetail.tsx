@@ -2,11 +2,11 @@ import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 import type { Issue } from "../../../core/records";
 import { useAppNavigation } from "../../../hooks/useAppNavigation";
 import { useAppSelector } from "../../../hooks/useAppStore";
+import { useI18n } from "../../../hooks/useI18n";
 import { selectIssue } from "../../../state/recordSelectors";
 import { DetailPane } from "../../shell/DetailPane";
 import { SubScreen } from "../../shell/SubScreen";
@@ -24,7 +24,7 @@ interface IssueDetailProps {
 }
 
 function StatusButton({ issue: { id, status } }: { issue: Issue }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { openConclusionSheet, reopenIssue, restoreIssue } = useIssueActions();
   switch (status) {
     case "open":
@@ -44,7 +44,7 @@ function StatusButton({ issue: { id, status } }: { issue: Issue }): ReactElement
 }
 
 export function IssueDetail({ issueId, presentation }: IssueDetailProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { closeIssue } = useAppNavigation();
   const issue = useAppSelector((state) => selectIssue(state, issueId));
   const actions = issue && <IssueHeaderActions issue={issue} />;

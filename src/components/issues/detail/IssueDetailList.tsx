@@ -1,5 +1,4 @@
 import { useMemo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 import { getIssueLevel, MAX_ISSUE_DEPTH } from "../../../core/hierarchy";
 import { buildSubIssueItems, buildTaskItems, type IssueDetailItem } from "../../../core/issueDetailItems";
@@ -8,6 +7,7 @@ import { applyRetainedTasks } from "../../../core/retainedTasks";
 import { listVisibleSubIssues } from "../../../core/subIssues";
 import { useAppNavigation } from "../../../hooks/useAppNavigation";
 import { useAppSelector } from "../../../hooks/useAppStore";
+import { useI18n } from "../../../hooks/useI18n";
 import { selectIssuesByParentId } from "../../../state/issueListSelectors";
 import { selectHierarchy } from "../../../state/issueSelectors";
 import { selectIssueTasks } from "../../../state/taskSelectors";
@@ -38,7 +38,7 @@ function useIssueDetailItems({ id, status }: Issue, retainedTasks: readonly Task
 }
 
 export function IssueDetailList({ issue }: { issue: Issue }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { openIssueEditor, openTaskEditor } = useAppNavigation();
   const { retainedTasks, retainTask } = useDelayedRemoval();
   const items = useIssueDetailItems(issue, retainedTasks);

@@ -3,10 +3,10 @@ import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Share from "lucide-react-native/icons/share";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 import type { Issue } from "../../../core/records";
 import { useAppNavigation } from "../../../hooks/useAppNavigation";
+import { useI18n } from "../../../hooks/useI18n";
 import type { MenuItem } from "../../overlay/menuTypes";
 import { useMenu } from "../../overlay/useMenu";
 import { Button } from "../../ui/Button";
@@ -15,7 +15,7 @@ import { useShareMemo } from "../memo/useShareMemo";
 import { useIssueActions } from "../useIssueActions";
 
 export function IssueHeaderActions({ issue }: { issue: Issue }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { openMenu } = useMenu();
   const { openIssueEditor, closeIssue } = useAppNavigation();
   const { dropIssue, deleteIssue } = useIssueActions();

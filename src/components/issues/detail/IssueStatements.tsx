@@ -1,10 +1,10 @@
 import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 import { isConclusionCurrent } from "../../../core/conclusions";
 import type { Issue } from "../../../core/records";
 import { useAppNavigation } from "../../../hooks/useAppNavigation";
+import { useI18n } from "../../../hooks/useI18n";
 import { useOverlay } from "../../overlay/useOverlay";
 import { AppText } from "../../ui/AppText";
 import { Card } from "../../ui/Card";
@@ -13,7 +13,7 @@ import { ConclusionSheet } from "../ConclusionSheet";
 
 /** The hypothesis and conclusion cards. A hypothesis that became the conclusion unchanged is shown once. */
 export function IssueStatements({ issue }: { issue: Issue }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { openIssueEditor } = useAppNavigation();
   const { openOverlay } = useOverlay();
   const { hypothesis, conclusion } = issue;

@@ -2,13 +2,13 @@ import Archive from "lucide-react-native/icons/archive";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import CornerLeftUp from "lucide-react-native/icons/corner-left-up";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { Issue } from "../../../core/records";
 import { useAppNavigation } from "../../../hooks/useAppNavigation";
 import { useAppSelector } from "../../../hooks/useAppStore";
 import { useDateFormats } from "../../../hooks/useDateFormats";
+import { useI18n } from "../../../hooks/useI18n";
 import { selectFocusIssueIds, selectNextFocusIssueIds } from "../../../state/focusSelectors";
 import { selectParentIssue } from "../../../state/issueSelectors";
 import { RADII, SPACING } from "../../../theme/metrics";
@@ -23,7 +23,7 @@ import { IssueStatements } from "./IssueStatements";
 import { LeverageChip } from "./LeverageChip";
 
 function ParentLink({ parent }: { parent: Issue }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { openIssue } = useAppNavigation();
   return (
     <PressableSurface
@@ -41,7 +41,7 @@ function ParentLink({ parent }: { parent: Issue }): ReactElement {
 }
 
 function IssueChips({ issue }: { issue: Issue }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { formatDate } = useDateFormats();
   const { toggleFocus } = useIssueActions();
   const isInFocus = useAppSelector((state) => selectFocusIssueIds(state).includes(issue.id));
@@ -72,7 +72,7 @@ function IssueChips({ issue }: { issue: Issue }): ReactElement {
 
 /** The part of Issue Detail above its sub-issues and tasks. */
 export function IssueSummary({ issue }: { issue: Issue }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const parent = useAppSelector((state) => selectParentIssue(state, issue.id));
   return (
     <View>

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 import type { Issue } from "../../../core/records";
 import { MIN_LEVERAGE } from "../../../core/recordSchemas";
 import { useAppDispatch } from "../../../hooks/useAppStore";
+import { useI18n } from "../../../hooks/useI18n";
 import { updateIssue } from "../../../state/issueThunks";
 import { useChangeFeedback } from "../../changes/useChangeFeedback";
 import type { MenuItem } from "../../overlay/menuTypes";
@@ -13,7 +13,7 @@ import { LEVERAGE_MEANING_KEYS } from "../../ui/LeverageStepper";
 
 /** Shows the leverage of `issue` and opens a menu that sets it. */
 export function LeverageChip({ issue }: { issue: Issue }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const dispatch = useAppDispatch();
   const { showResult } = useChangeFeedback();
   const { openMenu } = useMenu();

@@ -1,10 +1,10 @@
 import Lightbulb from "lucide-react-native/icons/lightbulb";
 import { useState, type ReactElement } from "react";
 import { Controller, useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 
 import { endsWithQuestionMark, findLengthError, getTextLength, TEXT_LIMITS } from "../../../core/text";
 import type { IssueEditorParams } from "../../../hooks/routeMap";
+import { useI18n } from "../../../hooks/useI18n";
 import { ModalScreen } from "../../overlay/ModalScreen";
 import { Banner } from "../../ui/Banner";
 import { FormTextField } from "../../ui/FormTextField";
@@ -14,7 +14,7 @@ import { ParentField } from "./ParentField";
 import { useIssueForm } from "./useIssueForm";
 
 export function IssueEditor({ field: focusedField, ...params }: IssueEditorParams): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { form, isDeleted, saveIssue, closeScreen } = useIssueForm(params);
   const { control, setFocus } = form;
   const [wasMissingAtOpen] = useState(isDeleted);

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { useController, type Control } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 
 import type { IssueInput } from "../../../core/records";
 import { useAppSelector } from "../../../hooks/useAppStore";
+import { useI18n } from "../../../hooks/useI18n";
 import { selectIssue } from "../../../state/recordSelectors";
 import { useOverlay } from "../../overlay/useOverlay";
 import { PickerField } from "../../ui/PickerField";
@@ -16,7 +16,7 @@ interface ParentFieldProps {
 }
 
 export function ParentField({ control, issueId }: ParentFieldProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { openOverlay } = useOverlay();
   const {
     field: { value: parentId, onChange },

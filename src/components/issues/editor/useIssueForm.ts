@@ -1,7 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useRef, useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 
 import { EMPTY_ISSUE_INPUT } from "../../../core/issues";
 import type { IssueInput } from "../../../core/records";
@@ -9,6 +8,7 @@ import { issueInputSchema } from "../../../core/recordSchemas";
 import type { IssueEditorParams } from "../../../hooks/routeMap";
 import { useAppNavigation } from "../../../hooks/useAppNavigation";
 import { useAppSelector, useAppStore } from "../../../hooks/useAppStore";
+import { useI18n } from "../../../hooks/useI18n";
 import { saveIssueDraft } from "../../../state/issueDraftThunks";
 import { selectParentIssue } from "../../../state/issueSelectors";
 import { selectIssue, selectTask } from "../../../state/recordSelectors";
@@ -38,7 +38,7 @@ function getInitialValues(state: RootState, { id, parentId, fromTaskId }: IssueE
 /** The initial values are read once, so a sync never resets the form. */
 export function useIssueForm(params: IssueEditorParams): IssueForm {
   const { id: issueId, fromTaskId } = params;
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const store = useAppStore();
   const { showResult } = useChangeFeedback();
   const { openIssue } = useAppNavigation();

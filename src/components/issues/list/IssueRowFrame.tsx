@@ -1,9 +1,9 @@
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { MAX_LEVERAGE } from "../../../core/recordSchemas";
+import { useI18n } from "../../../hooks/useI18n";
 import { createStylesHook } from "../../../hooks/useStyles";
 import { ICON_TARGET_INSET, MIN_TARGET_SIZE, RADII, SPACING } from "../../../theme/metrics";
 import { useSelectionStyle } from "../../keyboard/useSelectionStyle";
@@ -38,7 +38,7 @@ export function IssueRowFrame({
   hiddenChildCount = 0,
   children,
 }: IssueRowFrameProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const styles = useStyles();
   const { issue, isDisplayed = false, actions } = row;
   const controlProps = useIssueControlProps(row);

@@ -1,12 +1,12 @@
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import CircleQuestionMark from "lucide-react-native/icons/circle-question-mark";
-import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
+import { memo, useState, type ReactElement } from "react";
 
 import type { IssueListItem } from "../../../core/issueListItems";
 import { MAX_FOCUS_ISSUE_COUNT } from "../../../core/recordSchemas";
 import { useAppNavigation } from "../../../hooks/useAppNavigation";
 import { useAppSelector } from "../../../hooks/useAppStore";
+import { useI18n } from "../../../hooks/useI18n";
 import { selectAnsweredIssueItems, selectOpenIssueItems } from "../../../state/issueListSelectors";
 import { SelectableList } from "../../keyboard/SelectableList";
 import { TabScreen } from "../../shell/TabScreen";
@@ -23,7 +23,7 @@ const getItemKey = (item: IssueListItem): string => `${item.kind}:${item.key}`;
 const isIssueItem = (item: IssueListItem): boolean => item.kind !== "heading";
 
 function EmptyIssueList({ status }: { status: ListStatus }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { openIssueEditor } = useAppNavigation();
   return (
     <EmptyState
@@ -36,8 +36,12 @@ function EmptyIssueList({ status }: { status: ListStatus }): ReactElement {
 }
 
 /** `displayedIssueId` is the issue that the detail pane shows. */
-export function IssuesScreen({ displayedIssueId }: { displayedIssueId?: string }): ReactElement {
-  const { t } = useTranslation();
+export const IssuesScreen = memo(function IssuesScreen({
+  displayedIssueId,
+}: {
+  displayedIssueId?: string;
+}): ReactElement {
+  const { t } = useI18n();
   const [status, setStatus] = useState<ListStatus>("open");
   const items = useAppSelector(status === "open" ? selectOpenIssueItems : selectAnsweredIssueItems);
 
@@ -96,4 +100,4 @@ export function IssuesScreen({ displayedIssueId }: { displayedIssueId?: string }
       )}
     </TabScreen>
   );
-}
+});

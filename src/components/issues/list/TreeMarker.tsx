@@ -2,9 +2,9 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Star from "lucide-react-native/icons/star";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useI18n } from "../../../hooks/useI18n";
 import { createStylesHook } from "../../../hooks/useStyles";
 import { RADII } from "../../../theme/metrics";
 import { Icon } from "../../ui/Icon";
@@ -16,7 +16,7 @@ const MAX_ICON_SCALE = 1.4;
 
 /** The symbol before a question: the control that collapses its sub-issues, the star of a pinned issue, or a dot. */
 export function TreeMarker({ row }: { row: IssueRowModel }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const styles = useStyles();
   const { issue, isInFocus, isCollapsed, actions } = row;
 

@@ -1,6 +1,5 @@
-import { useTranslation } from "react-i18next";
-
 import { useAppSelector } from "../../../hooks/useAppStore";
+import { useI18n } from "../../../hooks/useI18n";
 import { selectNextFocusIssueIds } from "../../../state/focusSelectors";
 import { selectParentIssue } from "../../../state/issueSelectors";
 import { selectIssueTaskCount } from "../../../state/taskSelectors";
@@ -24,7 +23,7 @@ export function useIssueCaption(
   { issue, isInFocus }: IssueRowModel,
   { isPinned, hiddenChildCount }: CaptionOptions,
 ): CaptionPart[] {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const openTaskCount = useAppSelector((state) => selectIssueTaskCount(state, issue.id, "open"));
   const isNextFocus = useAppSelector((state) => selectNextFocusIssueIds(state).includes(issue.id));
   const parent = useAppSelector((state) => (isPinned ? selectParentIssue(state, issue.id) : undefined));

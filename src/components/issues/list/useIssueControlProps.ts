@@ -1,5 +1,4 @@
-import { useTranslation } from "react-i18next";
-
+import { useI18n } from "../../../hooks/useI18n";
 import { useRowShortcuts } from "../../keyboard/useRowShortcuts";
 import { useShortcutHints } from "../../keyboard/useShortcutHints";
 import { useRowMenu } from "../../overlay/useMenu";
@@ -8,7 +7,7 @@ import type { IssueRowModel } from "./useIssueRow";
 
 /** Returns the props that give an issue's button its row menu and its keys. */
 export function useIssueControlProps(row: IssueRowModel): object {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { isCollapsed, actions } = row;
   const menuProps = useRowMenu(createIssueRowMenu(t, row, useShortcutHints()));
   const mainControlProps = useRowShortcuts({

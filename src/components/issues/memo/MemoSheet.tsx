@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 
+import { useI18n } from "../../../hooks/useI18n";
 import { createStylesHook } from "../../../hooks/useStyles";
 import { saveTextFile } from "../../../platform/files";
 import type { TextFile } from "../../../platform/textFile";
@@ -15,7 +15,7 @@ import { Button } from "../../ui/Button";
 const MAX_PREVIEW_LINE_COUNT = 300;
 
 export function MemoSheet({ file }: { file: TextFile }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const styles = useStyles();
   const closeOverlay = useCloseOverlay();
   const copyText = useCopyText();

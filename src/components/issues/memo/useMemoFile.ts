@@ -1,16 +1,15 @@
-import { useTranslation } from "react-i18next";
-
 import { formatMemo, getMemoFileName, type MemoLabels } from "../../../core/memo";
 import type { Issue } from "../../../core/records";
 import { useAppStore } from "../../../hooks/useAppStore";
 import { useDateFormats } from "../../../hooks/useDateFormats";
+import { useI18n } from "../../../hooks/useI18n";
 import type { TextFile } from "../../../platform/textFile";
 import { selectIssuesByParentId } from "../../../state/issueListSelectors";
 import { selectIssueTasks } from "../../../state/taskSelectors";
 
 /** Returns a function that builds an issue's memo in the current language. */
 export function useMemoFile(): (issue: Issue) => TextFile {
-  const { t } = useTranslation();
+  const { t } = useI18n();
   const { formatDate } = useDateFormats();
   const store = useAppStore();
 
