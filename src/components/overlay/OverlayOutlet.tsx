@@ -1,4 +1,4 @@
-import { useContext, useEffect, useMemo, useState, type ReactElement, type ReactNode } from "react";
+import { useContext, useDeferredValue, useEffect, useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { Dimensions, StyleSheet, View } from "react-native";
 
 import { CurrentOverlayContext, OverlayStateContext, useOverlayDispatch } from "./overlayContexts";
@@ -38,7 +38,9 @@ export function OverlayOutlet({ hostId, children }: { hostId: string | null; chi
   const [hostHeight, setHostHeight] = useState(Dimensions.get("window").height);
   const [toastHeight, setToastHeight] = useState(0);
   const isTopHost = getTopHostId(state) === hostId;
-  const toast = isTopHost ? state.toast : null;
+  // The change that a toast reports is painted first.
+  const deferredToast = useDeferredValue(state.toast);
+  const toast = isTopHost ? deferredToast : null;
   // A modal screen is among the root's `children`, so a suspended overlay must not hide them.
   const topOverlay = isTopHost ? getOpenOverlays(state, hostId).at(-1) : undefined;
   const hasOpenOverlay = topOverlay !== undefined;
