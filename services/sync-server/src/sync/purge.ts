@@ -8,7 +8,7 @@ const PURGE_BATCH_SQL = `
   WITH expired AS (
     SELECT records.user_id, records.id FROM records JOIN users ON users.id = records.user_id
     WHERE records.is_deleted AND records.changed_at <= $1
-    LIMIT $2
+    LIMIT ${BATCH_SIZE}
     FOR UPDATE OF records SKIP LOCKED FOR KEY SHARE OF users SKIP LOCKED
   ), deleted AS (
     DELETE FROM records WHERE (user_id, id) IN (SELECT user_id, id FROM expired) RETURNING user_id, id, body
@@ -21,7 +21,7 @@ export async function purgeTombstones(client: QueryClient, now: Date): Promise<v
   const cutoffMs = now.getTime() - TOMBSTONE_RETENTION_MS;
   let hasMore = true;
   while (hasMore) {
-    const { rowCount } = await client.query(PURGE_BATCH_SQL, [cutoffMs, BATCH_SIZE]);
+    const { rowCount } = await client.query(PURGE_BATCH_SQL, [cutoffMs]);
     hasMore = rowCount === BATCH_SIZE;
   }
 }
