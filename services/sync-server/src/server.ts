@@ -1,4 +1,3 @@
-import helmet from "@fastify/helmet";
 import createFastify, { type FastifyInstance, LogController } from "fastify";
 import * as z from "zod/mini";
 
@@ -9,7 +8,7 @@ import { createDatabasePool } from "./database/pool";
 import { ApiError } from "./http/apiError";
 import { apiRoutes } from "./http/apiRoutes";
 import { sendErrorResponse } from "./http/errorHandler";
-import { HELMET_OPTIONS } from "./http/securityHeaders";
+import { registerSecurityHeaders } from "./http/securityHeaders";
 import { webRoutes } from "./http/webRoutes";
 import { scheduleMaintenance } from "./maintenance";
 
@@ -72,7 +71,7 @@ export async function startSyncServer({
 
   const pool = createDatabasePool(config.DATABASE_URL, (err) => app.log.warn({ err }, "Database connection lost"));
   const context = { config, pool, getNow };
-  await app.register(helmet, HELMET_OPTIONS);
+  await registerSecurityHeaders(app);
   await app.register(apiRoutes, { context });
   if (webDirectory !== undefined) {
     await app.register(webRoutes, { webDirectory });
