@@ -1,9 +1,12 @@
 import type { Pool } from "pg";
 
 import type { ServerConfig } from "./config";
+import type { QueryRunner } from "./database/queryBatcher";
 
 export interface ServerContext {
   config: ServerConfig;
   pool: Pool;
+  /** For the short reads that every sync request makes. */
+  queryBatcher: QueryRunner;
   getNow: () => Date;
 }

@@ -5,6 +5,7 @@ import type { ServerConfig } from "./config";
 import type { ServerContext } from "./context";
 import { migrateDatabase } from "./database/migrate";
 import { createDatabasePool } from "./database/pool";
+import { createQueryBatcher } from "./database/queryBatcher";
 import { ApiError } from "./http/apiError";
 import { apiRoutes } from "./http/apiRoutes";
 import { sendErrorResponse } from "./http/errorHandler";
@@ -70,7 +71,7 @@ export async function startSyncServer({
   app.log.info({ appliedMigrations }, "The database schema is current");
 
   const pool = createDatabasePool(config.DATABASE_URL, (err) => app.log.warn({ err }, "Database connection lost"));
-  const context = { config, pool, getNow };
+  const context = { config, pool, queryBatcher: createQueryBatcher(pool), getNow };
   await registerSecurityHeaders(app);
   await app.register(apiRoutes, { context });
   if (webDirectory !== undefined) {
