@@ -1,4 +1,4 @@
-import { createHash, randomBytes, randomInt } from "node:crypto";
+import { hash as computeDigest, randomBytes, randomInt } from "node:crypto";
 
 import { hash, verify } from "@node-rs/argon2";
 
@@ -18,7 +18,7 @@ export function generateRecoveryCode(): string {
 
 /** A fast hash is sufficient for tokens and recovery codes, which have at least 120 random bits. */
 export function computeSha256(text: string): Buffer {
-  return createHash("sha256").update(text).digest();
+  return computeDigest("sha256", text, "buffer");
 }
 
 export function hashPassword(password: string): Promise<string> {

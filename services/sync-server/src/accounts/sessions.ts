@@ -1,8 +1,21 @@
 import { millisecondsInDay } from "date-fns/constants";
 import type { QueryClient } from "../database/pool";
+import type { QueryRunner } from "../database/queryBatcher";
 import { computeSha256, generateToken } from "./secrets";
 
 const IDLE_TIMEOUT_MS = 180 * millisecondsInDay;
+
+/**
+ * A WITH clause that authenticates a query. `$1` is the token's hash and `$2` the current time. `session` has one row,
+ * or none for an unknown or expired token. It writes `last_used_at` at most once a day, to keep pulls read-only.
+ */
+export const WITH_SESSION_SQL = `
+  WITH session AS (
+    SELECT user_id, $2::timestamptz - last_used_at AS idle_time FROM sessions
+    WHERE token_hash = $1 AND $2 - last_used_at < interval '${IDLE_TIMEOUT_MS} ms'
+  ), recorded_use AS (
+    UPDATE sessions SET last_used_at = $2 WHERE token_hash = $1 AND (SELECT idle_time FROM session) >= interval '1 day'
+  )`;
 
 export interface AuthenticatedSession {
   userId: string;
@@ -19,26 +32,18 @@ export async function insertSession(client: QueryClient, userId: string, now: Da
   return token;
 }
 
-/** Returns null for an unknown or expired token. Writes `last_used_at` at most once a day, to keep pulls read-only. */
-export async function verifyToken(client: QueryClient, token: string, now: Date): Promise<AuthenticatedSession | null> {
-  const tokenHash = computeSha256(token);
-  const { rows } = await client.query<{ userId: string; lastUsedAt: Date }>({
+/** Returns null for an unknown or expired token. */
+export async function findSession(
+  client: QueryRunner,
+  tokenHash: Buffer,
+  now: Date,
+): Promise<AuthenticatedSession | null> {
+  const { rows } = await client.query<{ userId: string }>({
     name: "select-session",
-    text: `SELECT user_id AS "userId", last_used_at AS "lastUsedAt" FROM sessions WHERE token_hash = $1`,
-    values: [tokenHash],
+    text: `${WITH_SESSION_SQL} SELECT user_id AS "userId" FROM session`,
+    values: [tokenHash, now],
   });
-  const [session] = rows;
-  if (!session) {
-    return null;
-  }
-  const idleMs = now.getTime() - session.lastUsedAt.getTime();
-  if (idleMs >= IDLE_TIMEOUT_MS) {
-    return null;
-  }
-  if (idleMs >= millisecondsInDay) {
-    await client.query("UPDATE sessions SET last_used_at = $2 WHERE token_hash = $1", [tokenHash, now]);
-  }
-  return { userId: session.userId, tokenHash };
+  return rows[0] ? { userId: rows[0].userId, tokenHash } : null;
 }
 
 export async function deleteSession(client: QueryClient, tokenHash: Buffer): Promise<void> {

@@ -21,11 +21,16 @@ export function createInvalidTokenError(): ApiError {
   return new ApiError("invalidToken", "The bearer token is missing, expired or revoked");
 }
 
+/** Returns an `invalidRequest` error that names the invalid field of the body or query. */
+export function createInvalidRequestError(error: z.core.$ZodError): ApiError {
+  return new ApiError("invalidRequest", formatValidationError(error, "body"));
+}
+
 /** Returns the parsed body or query. Throws an `invalidRequest` error that names the invalid field. */
 export function parseRequestInput<Output>(schema: z.ZodMiniType<Output>, input: unknown): Output {
   const parsed = schema.safeParse(input);
   if (!parsed.success) {
-    throw new ApiError("invalidRequest", formatValidationError(parsed.error, "body"));
+    throw createInvalidRequestError(parsed.error);
   }
   return parsed.data;
 }
