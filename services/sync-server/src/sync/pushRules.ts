@@ -12,7 +12,7 @@ const COLLECTION_FIELD_NAMES = ["versionVector", "issueIds"];
 
 const compiledRecordSchema = z.compile(syncRecordSchema);
 
-interface ValidatedChanges {
+export interface ValidatedChanges {
   /** The newest valid version of each id. */
   records: SyncRecord[];
   rejected: RejectedRecord[];
