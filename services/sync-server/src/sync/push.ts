@@ -1,10 +1,12 @@
+import { setImmediate } from "node:timers/promises";
+
 import type { SyncRecord } from "../../../../src/core/records";
 import type { PushResponse } from "../../../../src/core/syncProtocol";
 import type { ServerContext } from "../context";
 import { runTransaction } from "../database/pool";
 import type { QueryRunner } from "../database/queryBatcher";
 import { createInvalidTokenError } from "../http/apiError";
-import { type PushOutcome, resolvePush, type ValidatedChanges, validateChanges } from "./pushRules";
+import { resolvePush, type ValidatedChanges, validateChanges } from "./pushRules";
 
 interface AccountSnapshot {
   /** Increases with every stored record, so it is also the version of the account. */
@@ -12,6 +14,14 @@ interface AccountSnapshot {
   liveRecordCount: number;
   /** The stored versions of the pushed records. */
   recordsById: Map<string, SyncRecord>;
+}
+
+/**
+ * Encodes a list for `string_to_array`, which is faster than escaping it as an array literal. Neither an id nor the
+ * output of JSON.stringify contains a line feed.
+ */
+function joinLines(values: readonly (string | undefined)[]): string {
+  return values.join("\n");
 }
 
 /** One statement, so that the counters and the records are from the same snapshot. */
@@ -27,10 +37,10 @@ async function selectAccountSnapshot(
                (SELECT body FROM records WHERE user_id = $1 AND id = pushed.id),
                (SELECT body FROM purged_records WHERE user_id = $1 AND id = pushed.id)
              ), ','), ']')
-             FROM unnest($2::text[]) AS pushed (id)
+             FROM unnest(string_to_array($2, chr(10))) AS pushed (id)
            ) AS "recordsJson"
            FROM users WHERE id = $1`,
-    values: [userId, ids],
+    values: [userId, joinLines(ids)],
   });
   const [row] = rows;
   if (!row) {
@@ -45,48 +55,38 @@ async function selectAccountSnapshot(
 }
 
 /**
- * Stores the accepted records with consecutive `changed_at` values. Stores nothing and returns false if the user's
- * `last_changed_at` is no longer `lastChangedAt`, or if another transaction has locked the user's row.
+ * Inserts nothing if the user's `last_changed_at` is no longer `$2`, or if another transaction locks the user's row.
  *
  * The row lock makes a user's pushes commit in `changed_at` order. Without it, a pull skips rows that commit late.
  * Every writer of the user's records locks that row, so with SKIP LOCKED this statement waits for none of them. Outside
  * a transaction, a statement that waited could commit long after its request failed.
  */
-async function tryUpsertRecords(
-  client: QueryRunner,
-  userId: string,
-  { accepted, liveRecordCount }: PushOutcome,
-  lastChangedAt: number,
-  now: Date,
-): Promise<boolean> {
-  const firstChangedAt = Math.max(now.getTime(), lastChangedAt + 1);
-  const { rowCount } = await client.query({
-    name: "upsert-records",
-    text: `WITH updated_user AS (
-             UPDATE users SET last_changed_at = $4, live_record_count = $5
-             WHERE id = (SELECT id FROM users WHERE id = $1 AND last_changed_at = $2 FOR UPDATE SKIP LOCKED)
-             RETURNING id
-           )
-           INSERT INTO records (user_id, id, changed_at, is_deleted, body)
-           SELECT $1, id, $3::bigint + ordinality - 1, is_deleted, body
-           FROM unnest($6::text[], $7::boolean[], string_to_array($8, chr(10)))
-             WITH ORDINALITY AS accepted (id, is_deleted, body)
-           WHERE EXISTS (SELECT FROM updated_user)
-           ON CONFLICT (user_id, id) DO UPDATE
-           SET changed_at = excluded.changed_at, is_deleted = excluded.is_deleted, body = excluded.body`,
-    values: [
-      userId,
-      lastChangedAt,
-      firstChangedAt,
-      firstChangedAt + accepted.length - 1,
-      liveRecordCount,
-      accepted.map((record) => record.id),
-      accepted.map((record) => record.deleted),
-      // JSON.stringify writes no line feed, and joining is faster than escaping every quote for an array literal.
-      accepted.map((record) => JSON.stringify(record)).join("\n"),
-    ],
-  });
-  return rowCount === accepted.length;
+const INSERT_RECORDS = {
+  name: "insert-records",
+  text: `WITH updated_user AS (
+           UPDATE users SET last_changed_at = $4, live_record_count = $5
+           WHERE id = (SELECT id FROM users WHERE id = $1 AND last_changed_at = $2 FOR UPDATE SKIP LOCKED)
+           RETURNING id
+         )
+         INSERT INTO records (user_id, id, changed_at, is_deleted, body)
+         SELECT $1, id, $3::bigint + ordinality - 1, is_deleted, body
+         FROM unnest(string_to_array($6, chr(10)), $7::boolean[], string_to_array($8, chr(10)))
+           WITH ORDINALITY AS accepted (id, is_deleted, body)
+         WHERE EXISTS (SELECT FROM updated_user)`,
+};
+
+/** Slower than INSERT_RECORDS by an index lookup and a WAL record for each row. */
+const UPSERT_RECORDS = {
+  name: "upsert-records",
+  text: `${INSERT_RECORDS.text}
+         ON CONFLICT (user_id, id) DO UPDATE
+         SET changed_at = excluded.changed_at, is_deleted = excluded.is_deleted, body = excluded.body`,
+};
+
+/** Yields first, so that the work overlaps with a query that was just started. */
+async function serializeRecords(records: readonly SyncRecord[]): Promise<Map<string, string>> {
+  await setImmediate();
+  return new Map(records.map((record) => [record.id, JSON.stringify(record)]));
 }
 
 /** Returns null, and stores nothing, if another transaction writes to the account at the same time. */
@@ -97,11 +97,35 @@ async function tryPush(
   now: Date,
 ): Promise<PushResponse | null> {
   const ids = changes.records.map((record) => record.id);
-  const { lastChangedAt, liveRecordCount, recordsById } = await selectAccountSnapshot(reader, userId, ids);
-  const outcome = resolvePush(changes, (id) => recordsById.get(id), liveRecordCount);
-  const isStored =
-    outcome.accepted.length === 0 || (await tryUpsertRecords(writer, userId, outcome, lastChangedAt, now));
-  return isStored ? { conflicts: outcome.conflicts, rejected: outcome.rejected } : null;
+  const [snapshot, bodiesById] = await Promise.all([
+    selectAccountSnapshot(reader, userId, ids),
+    serializeRecords(changes.records),
+  ]);
+  const { accepted, conflicts, rejected, liveRecordCount } = resolvePush(
+    changes,
+    (id) => snapshot.recordsById.get(id),
+    snapshot.liveRecordCount,
+  );
+  if (accepted.length === 0) {
+    return { conflicts, rejected };
+  }
+
+  // The accepted records get consecutive `changed_at` values.
+  const firstChangedAt = Math.max(now.getTime(), snapshot.lastChangedAt + 1);
+  const { rowCount } = await writer.query({
+    ...(snapshot.recordsById.size === 0 ? INSERT_RECORDS : UPSERT_RECORDS),
+    values: [
+      userId,
+      snapshot.lastChangedAt,
+      firstChangedAt,
+      firstChangedAt + accepted.length - 1,
+      liveRecordCount,
+      joinLines(accepted.map((record) => record.id)),
+      accepted.map((record) => record.deleted),
+      joinLines(accepted.map((record) => bodiesById.get(record.id))),
+    ],
+  });
+  return rowCount === 0 ? null : { conflicts, rejected };
 }
 
 /** The first attempt is optimistic and takes two statements. The second holds the user's row lock, so it succeeds. */
