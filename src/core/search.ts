@@ -1,5 +1,5 @@
 import { compareStrings } from "./collections";
-import { getTextFields } from "./entries";
+import { getRecordTitle } from "./drops";
 import { compareByManualOrder } from "./ordering";
 import type { Issue, Task } from "./records";
 import { containsAllTerms, foldText } from "./textMatching";
@@ -20,8 +20,9 @@ const foldedRecords = new WeakMap<SearchableRecord, FoldedRecord>();
 export function foldRecord(record: SearchableRecord): FoldedRecord {
   let foldedRecord = foldedRecords.get(record);
   if (!foldedRecord) {
-    const texts = [...getTextFields(record).values()].filter(Boolean).map(foldText);
-    foldedRecord = { heading: texts[0] ?? "", allFields: texts.join("\n") };
+    const heading = foldText(getRecordTitle(record));
+    const body = record.type === "task" ? record.note : `${record.hypothesis}\n${record.conclusion ?? ""}`;
+    foldedRecord = { heading, allFields: body === "" ? heading : `${heading}\n${foldText(body)}` };
     foldedRecords.set(record, foldedRecord);
   }
   return foldedRecord;

@@ -1,4 +1,4 @@
-import { foldText } from "./textMatching";
+import { foldCharacter } from "./textMatching";
 
 /** A code point with the marks, variation selectors and joined code points that form one character with it. */
 const CHARACTER = /[^](?:[\u0300-\u036f\u3099\u309a\ufe0f\uff9e\uff9f]|\u200d[^])*/gu;
@@ -10,14 +10,6 @@ const EXCERPT_LENGTH = 90;
 export interface TextSegment {
   text: string;
   isMatch: boolean;
-}
-
-const foldedCharacters = new Map<string, string>();
-
-function foldCharacter(character: string): string {
-  const foldedCharacter = foldedCharacters.get(character) ?? foldText(character);
-  foldedCharacters.set(character, foldedCharacter);
-  return foldedCharacter;
 }
 
 /** Returns one segment per character. Folding changes lengths (ｶﾞ becomes が), so offsets are mapped per character. */

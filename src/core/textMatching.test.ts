@@ -1,3 +1,4 @@
+import * as fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
 import { containsAllTerms, foldText, parseSearchTerms } from "./textMatching";
@@ -29,5 +30,35 @@ describe("text matching", () => {
 
   it("treats regular expression syntax as text", () => {
     expect(matchesQuery("Call supplier", ".*")).toBe(false);
+  });
+});
+
+describe("foldText", () => {
+  /** The definition of folding: each step is applied to the whole text. */
+  function foldWholeText(text) {
+    return text
+      .normalize("NFKD")
+      .toLowerCase()
+      .replace(/[\u0300-\u036f]/g, "")
+      .replace(/[ァ-ヶ]/g, (katakana) => String.fromCharCode(katakana.charCodeAt(0) - 0x60))
+      .replace(/ς/g, "σ")
+      .replace(/[‘’]/g, "'")
+      .replace(/[“”]/g, '"')
+      .normalize("NFC");
+  }
+
+  it("equals the definition for every code point of the first three planes", () => {
+    const texts = Array.from({ length: 0x30000 }, (_, codePoint) => `あ${String.fromCodePoint(codePoint)}`);
+
+    expect(texts.filter((text) => foldText(text) !== foldWholeText(text))).toEqual([]);
+  });
+
+  it("equals the definition for characters that combine with their neighbors", () => {
+    const letters = [..."aAéİＡΣςかがはうゝカガワヷｶﾊ漢㌔가ㄱㅏ’ 𝐀😀"];
+    const marks = [..."\u0301\u0323\u0334\u034f\u0345\u1161\u11a8\u200d\u3099\u309a\u309b\uff9e\uff9f"];
+    const unit = fc.constantFrom(...letters, ...marks, "\ud835", "\udc00");
+    const property = fc.property(fc.string({ unit }), (text) => foldText(text) === foldWholeText(text));
+
+    fc.assert(property, { seed: 20270112, numRuns: 20_000 });
   });
 });
