@@ -7,9 +7,9 @@ export function compareStrings(left: string, right: string): number {
 }
 
 /** Equivalent to `Map.groupBy`, which Hermes does not implement. */
-export function groupByKey<Item, Key>(items: Iterable<Item>, getKey: (item: Item) => Key): Map<Key, Item[]> {
+export function groupByKey<Item, Key>(items: readonly Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();
-  for (const item of items) {
+  items.forEach((item) => {
     const key = getKey(item);
     const group = groups.get(key);
     if (group) {
@@ -17,8 +17,17 @@ export function groupByKey<Item, Key>(items: Iterable<Item>, getKey: (item: Item
     } else {
       groups.set(key, [item]);
     }
-  }
+  });
   return groups;
+}
+
+/** Equivalent to `arrays.flat()`, which is many times slower on long arrays. */
+export function concatArrays<Item>(arrays: readonly (readonly Item[])[]): Item[] {
+  return new Array<Item>().concat(...arrays);
+}
+
+export function hasEqualItems<Item>(left: readonly Item[], right: readonly Item[]): boolean {
+  return left.length === right.length && left.every((item, index) => Object.is(item, right[index]));
 }
 
 export function hasEqualEntries<Key, Value>(left: ReadonlyMap<Key, Value>, right: ReadonlyMap<Key, Value>): boolean {

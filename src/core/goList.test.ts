@@ -1,42 +1,42 @@
 import { expect, it } from "vitest";
 
 import { buildTask } from "../../test/builders";
-import { buildGoItems } from "./goList";
+import { buildGoItems, buildRankItems } from "./goList";
 
-function buildRankedTask(rank, overrides = {}) {
-  const task = buildTask(overrides);
-  return { task, rank, id: task.id, today: task.today };
+/** `tasksByRank` has the lowest rank first. */
+function buildItems(tasksByRank, isOtherTasksCollapsed = false) {
+  return buildGoItems(tasksByRank.map(buildRankItems), isOtherTasksCollapsed);
 }
 
 it("has no row without a task", () => {
-  expect(buildGoItems([], false)).toEqual([]);
+  expect(buildItems([[], []])).toEqual([]);
 });
 
 it("lists a Today task above another task of higher rank", () => {
-  const [otherTask, todayTask] = [buildRankedTask(5), buildRankedTask(1, { today: true })];
+  const [otherTask, todayTask] = [buildTask(), buildTask({ today: true })];
 
-  expect(buildGoItems([otherTask, todayTask], false)).toMatchObject([
+  expect(buildItems([[todayTask], [otherTask]])).toMatchObject([
     { type: "todayHeading", taskCount: 1 },
-    { taskId: todayTask.task.id },
+    { taskId: todayTask.id },
     { type: "otherHeading", taskCount: 1 },
-    { taskId: otherTask.task.id },
+    { taskId: otherTask.id },
   ]);
 });
 
 it("omits the lower heading when every task is in Today", () => {
-  const items = buildGoItems([buildRankedTask(1, { today: true })], false);
+  const items = buildItems([[buildTask({ today: true })]]);
 
   expect(items.map((item) => item.type)).toEqual(["todayHeading", "task"]);
 });
 
 it("keeps the count of a collapsed section", () => {
-  const items = buildGoItems([buildRankedTask(1), buildRankedTask(1)], true);
+  const items = buildItems([[buildTask(), buildTask()]], true);
 
   expect(items.at(-1)).toEqual({ type: "otherHeading", taskCount: 2 });
 });
 
 it("allows a move only toward a row of equal rank", () => {
-  const items = buildGoItems([buildRankedTask(4), buildRankedTask(4), buildRankedTask(2)], false);
+  const items = buildItems([[buildTask()], [buildTask(), buildTask()]]);
 
   expect(items.filter((item) => item.type === "task")).toMatchObject([
     { canMoveUp: false, canMoveDown: true },

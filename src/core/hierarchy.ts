@@ -38,7 +38,7 @@ function findCycleRootIds(issuesById: IssuesById): Set<string> {
  */
 export function resolveHierarchy(issuesById: IssuesById): AncestorIdsByIssueId {
   const cycleRootIds = findCycleRootIds(issuesById);
-  const childrenByParentId = groupByKey(issuesById.values(), (issue) =>
+  const childrenByParentId = groupByKey([...issuesById.values()], (issue) =>
     cycleRootIds.has(issue.id) ? undefined : findStoredParent(issue, issuesById)?.id,
   );
   const hierarchy = new Map<string, readonly string[]>();

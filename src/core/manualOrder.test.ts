@@ -4,10 +4,11 @@ import { buildIssue, buildTask } from "../../test/builders";
 import { applyRule, buildRuleContext } from "../../test/ruleContext";
 import { listOpenIssues } from "./issueTree";
 import { planIssueMove, planTaskMove } from "./manualOrder";
-import { getImpactRanks, sortTasksByImpact } from "./ordering";
+import { compareByManualOrder, getImpactRanks, groupTasksByRank } from "./ordering";
 
 function listTitles({ records }) {
-  return sortTasksByImpact(records.tasks, getImpactRanks(records.issuesById, [])).map(({ task }) => task.title);
+  const groups = groupTasksByRank(records.tasks, getImpactRanks(records.issuesById, []));
+  return groups.reverse().flatMap((tasks) => tasks.sort(compareByManualOrder).map((task) => task.title));
 }
 
 describe("planTaskMove", () => {

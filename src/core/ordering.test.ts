@@ -2,7 +2,8 @@ import { describe, expect, it } from "vitest";
 
 import { buildIssue, buildTask } from "../../test/builders";
 import { buildIssuesById } from "../../test/ruleContext";
-import { getImpactRanks, sortTasksByImpact } from "./ordering";
+import { buildGoItems, buildRankItems } from "./goList";
+import { getImpactRanks, groupTasksByRank } from "./ordering";
 
 const lowIssue = buildIssue({ leverage: 1 });
 const highIssue = buildIssue({ leverage: 5 });
@@ -12,10 +13,11 @@ const highTask = buildTask({ issueId: highIssue.id });
 
 function sortTasks(tasks, focusIssueIds = []) {
   const ranks = getImpactRanks(buildIssuesById([lowIssue, highIssue, subIssue]), focusIssueIds);
-  return sortTasksByImpact(tasks, ranks).map(({ task }) => task);
+  const items = buildGoItems(groupTasksByRank(tasks, ranks).map(buildRankItems), false);
+  return items.flatMap(({ taskId }) => tasks.filter(({ id }) => id === taskId));
 }
 
-describe("sortTasksByImpact", () => {
+describe("impact order", () => {
   it("puts focus before leverage", () => {
     expect(sortTasks([highTask, lowTask], [lowIssue.id])).toEqual([lowTask, highTask]);
   });

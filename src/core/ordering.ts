@@ -3,17 +3,12 @@ import { findLinkedIssue } from "./links";
 import type { Issue, IssuesById, Task } from "./records";
 import { MAX_LEVERAGE } from "./recordSchemas";
 
-const UNLINKED_RANK = 0;
-const MAX_IMPACT_RANK = 2 * MAX_LEVERAGE;
+/** Impact order is by descending rank. Tasks of equal rank are in manual order. */
+export const IMPACT_RANK_COUNT = 2 * MAX_LEVERAGE + 1;
+export const UNLINKED_RANK = 0;
 
 /** The impact rank of a task, by its `issueId`. A task whose `issueId` is not a key is unlinked. */
 type ImpactRanks = ReadonlyMap<string | null, number>;
-
-export interface RankedTask {
-  task: Task;
-  /** Higher sorts first. Tasks of equal rank are in manual order. */
-  rank: number;
-}
 
 /** The final comparison by id gives every device the same order. */
 export function compareByManualOrder(left: Issue | Task, right: Issue | Task): number {
@@ -58,12 +53,9 @@ export function getImpactRanks(issuesById: IssuesById, focusIssueIds: readonly s
   );
 }
 
-/** Sorts in manual order, then by rank with a stable bucket sort, so that each task's rank is looked up once. */
-export function sortTasksByImpact(tasks: readonly Task[], ranks: ImpactRanks): RankedTask[] {
-  const buckets = Array.from({ length: MAX_IMPACT_RANK + 1 }, (): RankedTask[] => []);
-  [...tasks].sort(compareByManualOrder).forEach((task) => {
-    const rank = ranks.get(task.issueId) ?? UNLINKED_RANK;
-    buckets[rank]?.push({ task, rank });
-  });
-  return new Array<RankedTask>().concat(...buckets.reverse());
+/** Returns one group per rank, indexed by rank. Each group keeps the order of `tasks`. */
+export function groupTasksByRank(tasks: readonly Task[], ranks: ImpactRanks): Task[][] {
+  const groups = Array.from({ length: IMPACT_RANK_COUNT }, (): Task[] => []);
+  tasks.forEach((task) => groups[ranks.get(task.issueId) ?? UNLINKED_RANK]?.push(task));
+  return groups;
 }

@@ -33,6 +33,15 @@ describe("selectGoItems", () => {
     expect(listTaskIds(selectGoItems(store.getState(), NO_TASKS))).toEqual([tasks[1].id, tasks[2].id, tasks[0].id]);
   });
 
+  it("keeps the row objects of the ranks that an edit does not change", async () => {
+    const store = await createTestStore({ records: [...issues, ...tasks] });
+    const lastItem = selectGoItems(store.getState(), NO_TASKS).at(-1);
+
+    store.dispatch(completeTask(tasks[0].id));
+
+    expect(selectGoItems(store.getState(), NO_TASKS).at(-1)).toBe(lastItem);
+  });
+
   it("keeps a retained task in its position", async () => {
     const store = await createTestStore({ records: [...issues, ...tasks] });
 

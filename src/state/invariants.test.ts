@@ -6,8 +6,10 @@ import { createTestStore } from "../../test/createTestStore";
 import { findCurrentFocusWeek } from "../core/focus";
 import { EMPTY_ISSUE_INPUT } from "../core/issues";
 import { flattenIssueNodes } from "../core/issueTree";
-import { getImpactRanks, sortTasksByImpact } from "../core/ordering";
+import { listUnlinkedTasks } from "../core/links";
+import { compareByManualOrder, getImpactRank } from "../core/ordering";
 import { selectFocusIssueIds } from "./focusSelectors";
+import { selectGoItems } from "./goSelectors";
 import { saveIssueDraft } from "./issueDraftThunks";
 import { selectIssueTree } from "./issueSelectors";
 import * as issueThunks from "./issueThunks";
@@ -19,7 +21,7 @@ import {
   selectTask,
   selectTasks,
 } from "./recordSelectors";
-import { selectTasksByImpact } from "./taskSelectors";
+import { selectIssueTaskCount, selectUnlinkedTasks } from "./taskSelectors";
 import * as taskThunks from "./taskThunks";
 import { undoLastChange } from "./undoThunks";
 
@@ -33,6 +35,7 @@ const ACTIONS = {
       values: { ...EMPTY_ISSUE_INPUT, question: "Why?", parentId: issueId },
     }),
   setParent: ({ issueId, otherIssueId }) => issueThunks.updateIssue(issueId, { parentId: otherIssueId }),
+  setLeverage: ({ issueId, leverage }) => issueThunks.updateIssue(issueId, { leverage }),
   toggleFocus: ({ issueId }) => issueThunks.toggleFocus(issueId),
   toggleOtherFocus: ({ otherIssueId }) => issueThunks.toggleFocus(otherIssueId),
   answerIssue: ({ issueId }) => issueThunks.answerIssue(issueId, "Yes"),
@@ -42,6 +45,7 @@ const ACTIONS = {
   deleteIssue: ({ issueId }) => issueThunks.deleteIssue(issueId),
   createTask: ({ issueId }) => taskThunks.createTask({ title: "Call", issueId }),
   linkTask: ({ taskId, issueId }) => taskThunks.linkTask(taskId, issueId),
+  addToToday: ({ taskId }) => taskThunks.updateTask(taskId, { today: true }),
   moveTask: ({ taskId }) => taskThunks.moveTask(taskId, "up", "go"),
   completeTask: ({ taskId }) => taskThunks.completeTask(taskId),
   reopenTask: ({ taskId }) => taskThunks.reopenTask(taskId),
@@ -67,6 +71,10 @@ function listOpenIds(records) {
     .sort();
 }
 
+function listGoTaskIds(state) {
+  return selectGoItems(state, []).flatMap((item) => item.taskId ?? []);
+}
+
 /** Calls `assertInvariant` after every step of seeded random action sequences. */
 async function assertAfterEveryAction(assertInvariant) {
   const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
@@ -75,7 +83,7 @@ async function assertAfterEveryAction(assertInvariant) {
       const issues = selectIssues(store.getState());
       const taskId = pickId(selectTasks(store.getState()), otherIndex);
       const ids = { issueId: pickId(issues, index), otherIssueId: pickId(issues, otherIndex), taskId };
-      store.dispatch(ACTIONS[actionName](ids));
+      store.dispatch(ACTIONS[actionName]({ ...ids, leverage: 1 + (otherIndex % 5) }));
       assertInvariant(store, ids);
     }
   });
@@ -101,18 +109,36 @@ describe("after any sequence of actions", () => {
 
   it("every open task is in GO exactly once", async () => {
     await assertAfterEveryAction(({ getState }) => {
-      const listedIds = selectTasksByImpact(getState()).map(({ task }) => task.id);
-
-      expect(listedIds.sort()).toEqual(listOpenIds(selectTasks(getState())));
+      expect(listGoTaskIds(getState()).sort()).toEqual(listOpenIds(selectTasks(getState())));
     });
   });
 
   it("the memoized impact order equals a sort from scratch", async () => {
     await assertAfterEveryAction(({ getState }) => {
       const openTasks = selectTasks(getState()).filter(({ status }) => status === "open");
-      const ranks = getImpactRanks(selectIssuesById(getState()), selectFocusIssueIds(getState()));
+      const getRank = (task) => getImpactRank(task, selectIssuesById(getState()), selectFocusIssueIds(getState()));
+      openTasks.sort(
+        (left, right) =>
+          right.today - left.today || getRank(right) - getRank(left) || compareByManualOrder(left, right),
+      );
 
-      expect(selectTasksByImpact(getState())).toEqual(sortTasksByImpact(openTasks, ranks));
+      expect(listGoTaskIds(getState())).toEqual(openTasks.map(({ id }) => id));
+    });
+  });
+
+  it("the memoized Inbox equals a filter of all tasks", async () => {
+    await assertAfterEveryAction(({ getState }) => {
+      const expectedTasks = listUnlinkedTasks(selectTasks(getState()), selectIssuesById(getState()));
+
+      expect(selectUnlinkedTasks(getState())).toEqual(expectedTasks);
+    });
+  });
+
+  it.each(["open", "done"])("the memoized count of an issue's %s tasks equals a count of all tasks", async (status) => {
+    await assertAfterEveryAction(({ getState }, { issueId }) => {
+      const tasks = selectTasks(getState()).filter((task) => task.issueId === issueId && task.status === status);
+
+      expect(selectIssueTaskCount(getState(), issueId, status)).toBe(tasks.length);
     });
   });
 

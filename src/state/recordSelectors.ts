@@ -1,6 +1,7 @@
 import { createSelectorCreator, lruMemoize } from "@reduxjs/toolkit";
 
 import type { Issue, IssuesById, LiveRecord, RecordEntry, RecordSet, Task } from "../core/records";
+import type { EntriesState } from "./entriesReducer";
 import type { RootState } from "./rootState";
 
 /** Caches the last result only, which bounds memory for selectors with string arguments. */
@@ -19,8 +20,17 @@ function listLiveRecords<T extends LiveRecord>(entries: ReadonlyMap<string, Reco
   return records;
 }
 
+function groupTasksByStatus(entries: EntriesState["task"]): Record<Task["status"], readonly Task[]> {
+  const groups: Record<Task["status"], Task[]> = { open: [], done: [], dropped: [] };
+  entries.forEach(({ record }) => {
+    if (!record.deleted) {
+      groups[record.status].push(record);
+    }
+  });
+  return groups;
+}
+
 export const selectIssues = createAppSelector([(state) => state.entries.issue], (entries) => listLiveRecords(entries));
-export const selectTasks = createAppSelector([(state) => state.entries.task], (entries) => listLiveRecords(entries));
 export const selectFocusWeeks = createAppSelector([(state) => state.entries.focusWeek], (entries) =>
   listLiveRecords(entries),
 );
@@ -29,6 +39,13 @@ export const selectWeeklyReviews = createAppSelector([(state) => state.entries.w
 );
 export const selectDropLogEntries = createAppSelector([(state) => state.entries.dropLogEntry], (entries) =>
   listLiveRecords(entries),
+);
+
+export const selectTasksByStatus = createAppSelector([(state) => state.entries.task], groupTasksByStatus);
+
+/** Open tasks, then done tasks, then dropped tasks. */
+export const selectTasks = createAppSelector([selectTasksByStatus], ({ open, done, dropped }): readonly Task[] =>
+  open.concat(done, dropped),
 );
 
 export const selectIssuesById = createAppSelector(

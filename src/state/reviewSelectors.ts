@@ -5,9 +5,9 @@ import { buildWeekChart, listTasksDoneInWeek } from "../core/weekChart";
 import { getNextWeekStart, getStartTimeOfDate, getWeekStart, type WeekStartDay } from "../core/weeks";
 import { selectCurrentFocusWeek, selectFocusIssueIds, selectNextFocusWeek } from "./focusSelectors";
 import { selectOpenIssues } from "./issueSelectors";
-import { createAppSelector, selectIssuesById, selectTasks, selectWeeklyReviews } from "./recordSelectors";
+import { createAppSelector, selectIssuesById, selectWeeklyReviews } from "./recordSelectors";
 import type { RootState } from "./rootState";
-import { selectUnlinkedTasks } from "./taskSelectors";
+import { selectDoneTasks, selectUnlinkedTasks } from "./taskSelectors";
 
 const selectToday = (state: RootState): string => state.today;
 const selectWeekStartDay = (state: RootState): WeekStartDay => state.settings.weekStartDay;
@@ -32,7 +32,7 @@ export const selectReviewStatus = createAppSelector(
   },
 );
 
-export const selectTasksDoneThisWeek = createAppSelector([selectTasks, selectWeekStart], listTasksDoneInWeek);
+export const selectTasksDoneThisWeek = createAppSelector([selectDoneTasks, selectWeekStart], listTasksDoneInWeek);
 
 const selectAnsweredFocusIssueIds = createAppSelector(
   [selectCurrentFocusWeek, (state) => state.answeredFocus, selectIssuesById],

@@ -1,4 +1,4 @@
-import { groupByKey } from "../core/collections";
+import { concatArrays, groupByKey } from "../core/collections";
 import type { ConflictCopy } from "../core/conflictCopies";
 import type { KeyValueStore } from "../core/keyValueStore";
 import type { RecordEntry, RecordReference } from "../core/records";
@@ -70,7 +70,7 @@ export function createDeviceStorage(keyValueStore: KeyValueStore): DeviceStorage
       // A value left by a failed write would overwrite what another desktop window has stored since.
       writeQueue.discardValues();
       const { documents, entriesByBucketKey } = parseStorage(await readRawValues());
-      const storedEntries = new Array<StoredEntry>().concat(...entriesByBucketKey.values());
+      const storedEntries = concatArrays([...entriesByBucketKey.values()]);
       bucketsByKey = entriesByBucketKey;
       isLoaded = true;
       return {
