@@ -1,3 +1,4 @@
+import { concatArrays } from "../../core/collections";
 import type { RecordEntry, SyncRecord } from "../../core/records";
 import { RECORD_TYPES } from "../../core/recordSchemas";
 import type { EntriesState } from "../entriesReducer";
@@ -11,7 +12,7 @@ export interface RejectedChange {
 }
 
 export function listEntries(entries: EntriesState): RecordEntry[] {
-  return new Array<RecordEntry>().concat(...RECORD_TYPES.map((type) => [...entries[type].values()]));
+  return concatArrays<RecordEntry>(RECORD_TYPES.map((type) => [...entries[type].values()]));
 }
 
 /** Every record, tombstones included. */
@@ -19,22 +20,25 @@ export function listRecords(entries: EntriesState): SyncRecord[] {
   return listEntries(entries).map((entry) => entry.record);
 }
 
-const selectPendingRecords = createAppSelector([(state) => state.entries], (entries) => {
+function listPendingRecords(entries: ReadonlyMap<string, RecordEntry>): SyncRecord[] {
   const records: SyncRecord[] = [];
-  for (const type of RECORD_TYPES) {
-    // This runs after every edit, so it iterates the Maps without copying them.
-    entries[type].forEach((entry: RecordEntry) => {
-      if (entry.isPending) {
-        records.push(entry.record);
-      }
-    });
-  }
+  entries.forEach((entry) => {
+    if (entry.isPending) {
+      records.push(entry.record);
+    }
+  });
   return records;
-});
+}
+
+/** One array per record type, so that an edit does not traverse the records of the other types. */
+const selectPendingRecordsByType = createAppSelector(
+  RECORD_TYPES.map((type) => createAppSelector([(state) => state.entries[type]], listPendingRecords)),
+  (...recordsByType) => recordsByType,
+);
 
 /** The length of the queue, rejected records included. */
 export function selectPendingCount(state: RootState): number {
-  return selectPendingRecords(state).length;
+  return selectPendingRecordsByType(state).reduce((count, records) => count + records.length, 0);
 }
 
 export const selectRejectedChanges = createAppSelector(
@@ -49,9 +53,9 @@ export const selectRejectedChanges = createAppSelector(
 );
 
 export const selectPushableRecords = createAppSelector(
-  [selectPendingRecords, selectRejectedChanges],
-  (records, rejectedChanges) => {
+  [selectPendingRecordsByType, selectRejectedChanges],
+  (recordsByType, rejectedChanges) => {
     const rejectedRecords = new Set(rejectedChanges.map((change) => change.record));
-    return records.filter((record) => !rejectedRecords.has(record));
+    return concatArrays(recordsByType).filter((record) => !rejectedRecords.has(record));
   },
 );
