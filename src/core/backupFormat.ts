@@ -45,10 +45,18 @@ function getInvalidFieldName({ issues }: z.core.$ZodError): string {
  * The schema accepts values that have no successor, and only an edited file can hold them. No edit could be newer than
  * the end of the year 9999, and no row could sort after a `sortOrder` too large to increment.
  */
-function isOutOfRange([fieldName, value]: [string, unknown]): boolean {
-  return fieldName === "sortOrder"
-    ? Math.abs(Number(value)) > MAX_SORT_ORDER
-    : typeof value === "string" && value.startsWith("9999") && DATE_FIELD_NAME.test(fieldName);
+function findOutOfRangeFieldName(record: Readonly<Record<string, unknown>>): string | null {
+  for (const fieldName in record) {
+    const value = record[fieldName];
+    const isOutOfRange =
+      typeof value === "string"
+        ? value.startsWith("9999") && DATE_FIELD_NAME.test(fieldName)
+        : fieldName === "sortOrder" && Math.abs(Number(value)) > MAX_SORT_ORDER;
+    if (isOutOfRange) {
+      return fieldName;
+    }
+  }
+  return null;
 }
 
 /** Validates `values` and adds them to `recordsById`, which holds the records before them. Stops at the first error. */
@@ -59,7 +67,7 @@ function addRecords(recordsById: Map<string, LiveRecord>, values: readonly unkno
     if (error) {
       return { kind: "invalidRecord", recordNumber, fieldName: getInvalidFieldName(error) };
     }
-    const [fieldName] = Object.entries(record).find(isOutOfRange) ?? [];
+    const fieldName = findOutOfRangeFieldName(record);
     if (fieldName) {
       return { kind: "invalidRecord", recordNumber, fieldName };
     }
@@ -102,13 +110,8 @@ function parseBytes(bytes: Uint8Array): ParseResult<UnvalidatedBackup> {
   return parseText(text);
 }
 
-/** Validates the whole file. That takes seconds for a large one, so the event loop runs between batches of records. */
-export async function parseBackup(bytes: Uint8Array): Promise<ParseResult<Backup>> {
-  const result = parseBytes(bytes);
-  if (!result.ok) {
-    return result;
-  }
-  const { exportedAt, records: values } = result.backup;
+/** A large file takes seconds, so the event loop runs between batches of records. */
+async function validateBackup({ exportedAt, records: values }: UnvalidatedBackup): Promise<ParseResult<Backup>> {
   const recordsById = new Map<string, LiveRecord>();
   for (let startIndex = 0; startIndex < values.length; startIndex += VALIDATION_BATCH_SIZE) {
     if (startIndex > 0) {
@@ -122,12 +125,18 @@ export async function parseBackup(bytes: Uint8Array): Promise<ParseResult<Backup
   return { ok: true, backup: { exportedAt, records: [...recordsById.values()] } };
 }
 
-/** Returns the error with which an import would refuse a file that holds `text`. */
+/** Validates the whole file. */
+export async function parseBackup(bytes: Uint8Array): Promise<ParseResult<Backup>> {
+  const parsed = parseBytes(bytes);
+  return parsed.ok ? validateBackup(parsed.backup) : parsed;
+}
+
+/** Returns the error with which an import would refuse a file that holds `text`, the result of `serializeBackup`. */
 export async function findBackupError(text: string): Promise<BackupError | null> {
-  const bytes = new TextEncoder().encode(text);
-  if (bytes.length > MAX_BACKUP_BYTE_COUNT) {
+  if (new TextEncoder().encode(text).length > MAX_BACKUP_BYTE_COUNT) {
     return { kind: "tooLarge" };
   }
-  const result = await parseBackup(bytes);
+  const parsed = parseText(text);
+  const result = parsed.ok ? await validateBackup(parsed.backup) : parsed;
   return result.ok ? null : result.error;
 }
