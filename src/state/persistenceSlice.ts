@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, current, type PayloadAction } from "@reduxjs/toolkit";
 
 import type { RecordEntry } from "../core/records";
 import { dataLoaded, entriesStored } from "./sharedActions";
@@ -43,7 +43,8 @@ export const persistenceSlice = createSlice({
     builder.addCase(dataLoaded, () => ({ ...initialState, loadStatus: "loaded" }));
     builder.addCase(entriesStored, (persistence, { payload, meta }) => {
       if (meta.source === "local") {
-        payload.forEach((entry) => persistence.unsavedEntries.push(entry));
+        // Pushing to the draft would pass each entry of an import through Immer's proxy.
+        persistence.unsavedEntries = current(persistence).unsavedEntries.concat(payload);
       }
     });
   },
