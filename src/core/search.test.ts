@@ -42,6 +42,13 @@ describe("searchRecords", () => {
 
     expect(searchRecords([editedTask], ["ren"])).toEqual([editedTask]);
   });
+
+  it("matches new terms in an array that was searched before", () => {
+    const tasks = [buildTask({ title: "Call Mika" }), buildTask({ title: "Call Ren" })];
+    searchRecords(tasks, ["mika"]);
+
+    expect(searchRecords(tasks, ["ren"])).toEqual([tasks[1]]);
+  });
 });
 
 it("folds a record object once", () => {

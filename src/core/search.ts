@@ -9,6 +9,7 @@ export type SearchableRecord = Issue | Task;
 const STATUS_RANKS = { open: 0, answered: 1, done: 1, dropped: 2 } as const;
 
 interface FoldedRecord {
+  record: SearchableRecord;
   heading: string;
   /** Separated by line breaks, which no term contains, so that a term cannot span two fields. */
   allFields: string;
@@ -22,10 +23,19 @@ export function foldRecord(record: SearchableRecord): FoldedRecord {
   if (!foldedRecord) {
     const heading = foldText(getRecordTitle(record));
     const body = record.type === "task" ? record.note : `${record.hypothesis}\n${record.conclusion ?? ""}`;
-    foldedRecord = { heading, allFields: body === "" ? heading : `${heading}\n${foldText(body)}` };
+    foldedRecord = { record, heading, allFields: body === "" ? heading : `${heading}\n${foldText(body)}` };
     foldedRecords.set(record, foldedRecord);
   }
   return foldedRecord;
+}
+
+/** Cached per array, because looking up every record in `foldedRecords` would double the time of each keystroke. */
+const foldedLists = new WeakMap<readonly SearchableRecord[], FoldedRecord[]>();
+
+function foldRecords(records: readonly SearchableRecord[]): FoldedRecord[] {
+  const foldedList = foldedLists.get(records) ?? records.map(foldRecord);
+  foldedLists.set(records, foldedList);
+  return foldedList;
 }
 
 /** Open records first and dropped records last, each newest first. */
@@ -44,11 +54,10 @@ export function searchRecords(records: readonly SearchableRecord[], terms: reado
   }
   const headingMatches: SearchableRecord[] = [];
   const otherMatches: SearchableRecord[] = [];
-  for (const record of records) {
-    const { heading, allFields } = foldRecord(record);
+  foldRecords(records).forEach(({ record, heading, allFields }) => {
     if (containsAllTerms(allFields, terms)) {
       (containsAllTerms(heading, terms) ? headingMatches : otherMatches).push(record);
     }
-  }
+  });
   return headingMatches.concat(otherMatches);
 }
