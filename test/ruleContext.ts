@@ -9,9 +9,11 @@ export function buildIssuesById(issues: readonly Issue[]): IssuesById {
 }
 
 function buildRecordSet(records: readonly LiveRecord[]): RecordSet {
+  const tasks = records.filter((record) => record.type === "task");
   return {
     issuesById: buildIssuesById(records.filter((record) => record.type === "issue")),
-    tasks: records.filter((record) => record.type === "task"),
+    tasks,
+    tasksById: new Map(tasks.map((task) => [task.id, task])),
     focusWeeks: records.filter((record) => record.type === "focusWeek"),
     weeklyReviews: records.filter((record) => record.type === "weeklyReview"),
     dropLogEntries: records.filter((record) => record.type === "dropLogEntry"),
@@ -34,8 +36,8 @@ export function applyResult(context: RuleContext, result: RuleResult): RuleConte
   if (!result.ok) {
     throw new Error(`The rule failed with error ${result.error}`);
   }
-  const { issuesById, ...otherRecords } = context.records;
-  const records = [...issuesById.values(), ...Object.values(otherRecords).flat()];
+  const { issuesById, tasks, focusWeeks, weeklyReviews, dropLogEntries } = context.records;
+  const records = [...issuesById.values(), ...tasks, ...focusWeeks, ...weeklyReviews, ...dropLogEntries];
   const recordsById = new Map<string, SyncRecord>(records.map((record) => [record.id, record]));
   for (const change of result.changes) {
     const record = recordsById.get(change.record.id);

@@ -2,7 +2,7 @@ import { compareStrings } from "./collections";
 import type { Issue, IssuesById, RecordSet, Task } from "./records";
 
 export function findTask(records: RecordSet, taskId: string): Task | undefined {
-  return records.tasks.find((task) => task.id === taskId);
+  return records.tasksById.get(taskId);
 }
 
 /** Returns the task's issue. The task is unlinked (null) if `issueId` is null or the issue is dropped or missing. */

@@ -48,6 +48,7 @@ export type IssuesById = ReadonlyMap<string, Issue>;
 export interface RecordSet {
   issuesById: IssuesById;
   tasks: readonly Task[];
+  tasksById: Pick<ReadonlyMap<string, Task>, "get">;
   focusWeeks: readonly FocusWeek[];
   weeklyReviews: readonly WeeklyReview[];
   dropLogEntries: readonly DropLogEntry[];

@@ -63,15 +63,14 @@ export function sortByReferenceOrder(ids: readonly string[], referenceIds: reado
 
 /** A link that was undone or a drop that was restored does not count. */
 function countReviewActions(
-  { issuesById, tasks }: RecordSet,
+  { issuesById, tasksById }: RecordSet,
   draft: ReviewDraft,
 ): Pick<WeeklyReview, "linkedCount" | "droppedCount"> {
-  const candidateIds = new Set(draft.linkCandidateIds);
-  const droppedIds = new Set(draft.droppedRecordIds);
-  const droppedRecords = [...issuesById.values(), ...tasks].filter((record) => record.status === "dropped");
+  const candidateTasks = [...new Set(draft.linkCandidateIds)].map((id) => tasksById.get(id));
+  const droppedRecords = [...new Set(draft.droppedRecordIds)].map((id) => issuesById.get(id) ?? tasksById.get(id));
   return {
-    linkedCount: tasks.filter((task) => candidateIds.has(task.id) && findLinkedIssue(task, issuesById)).length,
-    droppedCount: droppedRecords.filter((record) => droppedIds.has(record.id)).length,
+    linkedCount: candidateTasks.filter((task) => task && findLinkedIssue(task, issuesById)).length,
+    droppedCount: droppedRecords.filter((record) => record?.status === "dropped").length,
   };
 }
 

@@ -53,11 +53,19 @@ export const selectIssuesById = createAppSelector(
   (issues): IssuesById => new Map(issues.map((issue) => [issue.id, issue])),
 );
 
+const selectTasksById = createAppSelector([(state) => state.entries.task], (entries): RecordSet["tasksById"] => ({
+  get(taskId) {
+    const record = entries.get(taskId)?.record;
+    return record?.deleted === false ? record : undefined;
+  },
+}));
+
 export const selectRecordSet = createAppSelector(
-  [selectIssuesById, selectTasks, selectFocusWeeks, selectWeeklyReviews, selectDropLogEntries],
-  (issuesById, tasks, focusWeeks, weeklyReviews, dropLogEntries): RecordSet => ({
+  [selectIssuesById, selectTasks, selectTasksById, selectFocusWeeks, selectWeeklyReviews, selectDropLogEntries],
+  (issuesById, tasks, tasksById, focusWeeks, weeklyReviews, dropLogEntries): RecordSet => ({
     issuesById,
     tasks,
+    tasksById,
     focusWeeks,
     weeklyReviews,
     dropLogEntries,
@@ -69,6 +77,5 @@ export function selectIssue(state: RootState, issueId: string): Issue | undefine
 }
 
 export function selectTask(state: RootState, taskId: string): Task | undefined {
-  const record = state.entries.task.get(taskId)?.record;
-  return record?.deleted === false ? record : undefined;
+  return selectTasksById(state).get(taskId);
 }
