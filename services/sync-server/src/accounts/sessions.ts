@@ -3,7 +3,7 @@ import type { QueryClient } from "../database/pool";
 import type { QueryRunner } from "../database/queryBatcher";
 import { computeSha256, generateToken } from "./secrets";
 
-const IDLE_TIMEOUT_MS = 180 * millisecondsInDay;
+const IDLE_TIMEOUT_DAYS = 180;
 
 /**
  * A WITH clause that authenticates a query. `$1` is the token's hash and `$2` the current time. `session` has one row,
@@ -12,7 +12,7 @@ const IDLE_TIMEOUT_MS = 180 * millisecondsInDay;
 export const WITH_SESSION_SQL = `
   WITH session AS (
     SELECT user_id, $2::timestamptz - last_used_at AS idle_time FROM sessions
-    WHERE token_hash = $1 AND $2 - last_used_at < interval '${IDLE_TIMEOUT_MS} ms'
+    WHERE token_hash = $1 AND $2 - last_used_at < interval '${IDLE_TIMEOUT_DAYS} days'
   ), recorded_use AS (
     UPDATE sessions SET last_used_at = $2 WHERE token_hash = $1 AND (SELECT idle_time FROM session) >= interval '1 day'
   )`;
@@ -58,5 +58,7 @@ export async function deleteUserSessions(client: QueryClient, userId: string, ex
 }
 
 export async function deleteExpiredSessions(client: QueryClient, now: Date): Promise<void> {
-  await client.query("DELETE FROM sessions WHERE last_used_at <= $1", [new Date(now.getTime() - IDLE_TIMEOUT_MS)]);
+  await client.query("DELETE FROM sessions WHERE last_used_at <= $1", [
+    new Date(now.getTime() - IDLE_TIMEOUT_DAYS * millisecondsInDay),
+  ]);
 }
