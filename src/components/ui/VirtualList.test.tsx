@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { finishAnimations } from "../../../test/jest/interactions";
+import { finishAnimations, setReducedMotion } from "../../../test/jest/interactions";
 import { renderUi } from "../../../test/jest/renderUi";
 import { AppText } from "./AppText";
 import { VirtualList } from "./VirtualList";
@@ -41,4 +41,20 @@ it("shows the empty state after the last row is removed", async () => {
   await finishAnimations();
 
   expect(screen.getByText("Inbox clear")).toBeOnTheScreen();
+});
+
+it.each([
+  ["one row is removed under Reduce Motion", true, 1],
+  ["many rows are removed", false, 50],
+])("unmounts a removed row instead of recycling it when %s", async (_name, isMotionReduced, removedRowCount) => {
+  setReducedMotion(isMotionReduced);
+  const titles = Array.from({ length: 200 }, (_, index) => `Task ${index}`);
+  renderUi(<TitleList titles={titles} />);
+  await finishAnimations();
+  const removedRow = screen.getByText("Task 0");
+
+  screen.rerender(<TitleList titles={titles.slice(removedRowCount)} />);
+  await finishAnimations();
+
+  expect(screen.getAllByText(/^Task/).includes(removedRow)).toBe(false);
 });

@@ -19,14 +19,15 @@ export function VirtualList<Item>({ data, getItemType, ref, ...contentProps }: V
   const isMotionReduced = useReducedMotion();
   const [renderedData, setRenderedData] = useState(data);
 
-  // FlashList must be prepared for an animation before it renders the new data, so it receives `data` one
+  // FlashList must be prepared before it renders the new data, so it receives `data` one
   // synchronous render later.
   useLayoutEffect(() => {
     const list = listRef.current;
     if (list && data !== renderedData) {
+      // This also suspends recycling for one render, so a press in progress cannot end on another item's row.
+      list.prepareForLayoutAnimationRender();
       const changedRowCount = Math.abs(data.length - renderedData.length);
       if (!isMotionReduced && changedRowCount > 0 && changedRowCount <= MAX_ANIMATED_ROW_COUNT) {
-        list.prepareForLayoutAnimationRender();
         LayoutAnimation.configureNext(ROW_ANIMATION);
       }
       setRenderedData(data);
