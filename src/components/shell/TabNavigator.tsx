@@ -5,6 +5,7 @@ import { enableScreens } from "react-native-screens";
 
 import { findDisplayedIssueId, TAB_NAMES, TAB_ROUTES } from "../../hooks/routeMap";
 import { useLayout } from "../../hooks/useLayout";
+import { SyncNoticeAnnouncer } from "../sync/SyncNotices";
 import { DetailPaneLayout } from "./DetailPaneLayout";
 import { TabBar } from "./TabBar";
 import { TabStoreProvider } from "./TabStoreProvider";
@@ -34,7 +35,12 @@ export function TabNavigator({ renderIssuePane }: TabNavigatorProps): ReactEleme
       layout={({ state, children }) => {
         const selectedRoute = state.routes[state.index];
         const issueId = selectedRoute && findDisplayedIssueId(selectedRoute);
-        return <DetailPaneLayout pane={issueId ? renderIssuePane(issueId) : null}>{children}</DetailPaneLayout>;
+        return (
+          <DetailPaneLayout pane={issueId ? renderIssuePane(issueId) : null}>
+            {children}
+            <SyncNoticeAnnouncer />
+          </DetailPaneLayout>
+        );
       }}
     >
       {TAB_NAMES.map((tabName) => (

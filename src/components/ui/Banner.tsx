@@ -34,9 +34,13 @@ export interface BannerProps {
   action?: BannerAction;
   /** Shown after `action`. */
   secondaryAction?: BannerAction;
-  /** False for a banner on a screen that is not visible, which iOS would otherwise announce. */
+  /** False if the caller makes the announcement that iOS needs. */
   isAnnounced?: boolean;
   style?: StyleProp<ViewStyle>;
+}
+
+export function formatBannerAnnouncement({ title, message }: Pick<BannerProps, "title" | "message">): string {
+  return title ? `${title}\n${message}` : message;
 }
 
 /** An inline notice that stays as long as its cause does. Screen readers announce it when it appears. */
@@ -51,8 +55,7 @@ export function Banner({
   style,
 }: BannerProps): ReactElement {
   const styles = useStyles();
-  const announcement = title ? `${title}\n${message}` : message;
-  const liveRegionProps = useLiveRegion(isAnnounced ? announcement : undefined);
+  const liveRegionProps = useLiveRegion(isAnnounced ? formatBannerAnnouncement({ title, message }) : undefined);
   const { defaultIcon, color } = TONES[tone];
   return (
     <Card stripColor={color} style={[styles.banner, style]}>
