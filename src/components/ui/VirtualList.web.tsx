@@ -5,8 +5,9 @@ import { useListProps, type VirtualListProps } from "./useListProps";
 
 /** The height that stays mounted, in viewports. */
 const WINDOW_SIZE = 5;
-/** Determines how many rows the first render has, before any row is measured. */
+/** These two determine how many rows the first render has, before anything is measured. */
 const ESTIMATED_ROW_HEIGHT = 68;
+const ESTIMATED_HEADER_HEIGHT = 200;
 const SCROLL_RETRY_DELAY_MS = 100;
 
 /**
@@ -61,7 +62,7 @@ export function VirtualList<Item>({ data, ref, ...contentProps }: VirtualListPro
       ref={listRef}
       data={data}
       windowSize={WINDOW_SIZE}
-      initialNumToRender={Math.ceil(window.innerHeight / ESTIMATED_ROW_HEIGHT)}
+      initialNumToRender={Math.max(1, Math.ceil((window.innerHeight - ESTIMATED_HEADER_HEIGHT) / ESTIMATED_ROW_HEIGHT))}
       CellRendererComponent={ListCell}
       keyboardShouldPersistTaps="handled"
       // FlatList knows the offset of measured rows only. Scrolling to an estimate makes it measure further rows.
