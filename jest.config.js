@@ -14,7 +14,6 @@ function createProject(platform) {
       "^lucide-react-native/icons/(.*)$": "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
       // Metro bundles this package's source. In its CommonJS build, Babel does not recognize the gesture worklets.
       "^react-native-gesture-handler$": `${GESTURE_HANDLER_SOURCE}/index.ts`,
-      "^react-native-gesture-handler/ReanimatedSwipeable$": `${GESTURE_HANDLER_SOURCE}/components/ReanimatedSwipeable`,
       "^react-native-gesture-handler/jest-utils$": `${GESTURE_HANDLER_SOURCE}/jestUtils`,
     },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>

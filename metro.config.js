@@ -1,6 +1,6 @@
 const { getDefaultConfig } = require("expo/metro-config");
 
-/** Metro's default list, and immer: inlining Redux Toolkit's re-export of it would bundle its CommonJS build as well. */
+/** React is needed at once. Inlining Redux Toolkit's re-export of immer would bundle immer's CommonJS build as well. */
 const NON_INLINED_MODULES = ["react", "react/jsx-dev-runtime", "react/jsx-runtime", "react-native", "immer"];
 
 const config = getDefaultConfig(__dirname);

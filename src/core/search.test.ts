@@ -1,6 +1,7 @@
 import { describe, expect, it } from "vitest";
 
 import { buildIssue, buildTask } from "../../test/builders";
+import { getTextFields } from "./entries";
 import { compareForSearch, foldRecord, searchRecords } from "./search";
 
 describe("searchRecords", () => {
@@ -49,6 +50,13 @@ describe("searchRecords", () => {
 
     expect(searchRecords(tasks, ["ren"])).toEqual([tasks[1]]);
   });
+});
+
+it.each([buildTask(), buildIssue()])("searches every text field of a record of type $type", (record) => {
+  const fieldNames = [...getTextFields(record).keys()];
+  const filledRecord = { ...record, ...Object.fromEntries(fieldNames.map((name) => [name, name])) };
+
+  expect(searchRecords([filledRecord], fieldNames)).toEqual([filledRecord]);
 });
 
 it("folds a record object once", () => {

@@ -6,7 +6,7 @@ import { useAppStore } from "../../hooks/useAppStore";
 
 /**
  * Notifies a tab of store changes only while it is selected. A visited tab stays mounted, and would otherwise rebuild
- * and render its list for every edit in another tab. It catches up before the first frame in which it is shown again.
+ * and render its list for every edit in another tab. It reads the current state when it is selected again.
  */
 export function TabStoreProvider({ routeKey, children }: { routeKey: string; children: ReactNode }): ReactElement {
   const store = useAppStore();

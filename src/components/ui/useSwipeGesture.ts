@@ -46,7 +46,7 @@ interface SwipeGesture {
 /** The drag and its release run on the UI thread, so a busy JavaScript thread cannot change their outcome. */
 export function useSwipeGesture({ recordId, isEnabled, actionWidth, onFullSwipe }: SwipeGestureOptions): SwipeGesture {
   const offset = useSharedValue(0);
-  /** The offset at the start of the current drag, or null without one. */
+  /** The offset at the start of the latest drag. Null makes the row ignore the rest of that drag. */
   const startOffset = useSharedValue<number | null>(null);
   const [isDisplaced, setIsDisplaced] = useState(false);
   const [openSide, setOpenSide] = useState<SwipeSide | null>(null);
