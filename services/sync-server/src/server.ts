@@ -9,7 +9,7 @@ import { createQueryBatcher } from "./database/queryBatcher";
 import { ApiError } from "./http/apiError";
 import { apiRoutes } from "./http/apiRoutes";
 import { sendErrorResponse } from "./http/errorHandler";
-import { registerSecurityHeaders } from "./http/securityHeaders";
+import { setSecurityHeaders } from "./http/securityHeaders";
 import { webRoutes } from "./http/webRoutes";
 import { scheduleMaintenance } from "./maintenance";
 
@@ -72,7 +72,7 @@ export async function startSyncServer({
 
   const pool = createDatabasePool(config.DATABASE_URL, (err) => app.log.warn({ err }, "Database connection lost"));
   const context = { config, pool, queryBatcher: createQueryBatcher(pool), getNow };
-  await registerSecurityHeaders(app);
+  app.addHook("onRequest", setSecurityHeaders);
   await app.register(apiRoutes, { context });
   if (webDirectory !== undefined) {
     await app.register(webRoutes, { webDirectory });

@@ -1,29 +1,27 @@
-import helmet from "@fastify/helmet";
-import type { FastifyInstance } from "fastify";
+import type { onRequestHookHandler } from "fastify";
+import helmet from "helmet";
 
-const setContentSecurityPolicy = helmet.contentSecurityPolicy({
-  // The defaults include upgrade-insecure-requests, which breaks plain http on a private network.
-  useDefaults: false,
-  directives: {
-    defaultSrc: ["'self'"],
-    scriptSrc: ["'self'"],
-    // react-native-web inserts style elements at run time.
-    styleSrc: ["'self'", "'unsafe-inline'"],
-    imgSrc: ["'self'", "data:"],
-    objectSrc: ["'none'"],
-    baseUri: ["'none'"],
-    formAction: ["'self'"],
-    frameAncestors: ["'none'"],
+// @fastify/helmet would build this middleware again for each request.
+const runHelmet = helmet({
+  contentSecurityPolicy: {
+    // The defaults include upgrade-insecure-requests, which breaks plain http on a private network.
+    useDefaults: false,
+    directives: {
+      defaultSrc: ["'self'"],
+      scriptSrc: ["'self'"],
+      // react-native-web inserts style elements at run time.
+      styleSrc: ["'self'", "'unsafe-inline'"],
+      imgSrc: ["'self'", "data:"],
+      objectSrc: ["'none'"],
+      baseUri: ["'none'"],
+      formAction: ["'self'"],
+      frameAncestors: ["'none'"],
+    },
   },
+  // Other services may run on subdomains of the operator's host.
+  strictTransportSecurity: { includeSubDomains: false },
+  xFrameOptions: { action: "deny" },
 });
 
-export async function registerSecurityHeaders(app: FastifyInstance): Promise<void> {
-  await app.register(helmet, {
-    // The plugin would parse the policy's directives again for each request.
-    contentSecurityPolicy: false,
-    // Other services may run on subdomains of the operator's host.
-    strictTransportSecurity: { includeSubDomains: false },
-    xFrameOptions: { action: "deny" },
-  });
-  app.addHook("onRequest", (request, reply, done) => setContentSecurityPolicy(request.raw, reply.raw, done));
-}
+export const setSecurityHeaders: onRequestHookHandler = (request, reply, done) =>
+  runHelmet(request.raw, reply.raw, (error) => done(error as Error | undefined));
