@@ -4,7 +4,7 @@ import { FlatList, View, type CellRendererProps, type LayoutChangeEvent } from "
 import { useListProps, type VirtualListProps } from "./useListProps";
 
 /** The height that stays mounted, in viewports. */
-const WINDOW_SIZE = 5;
+const WINDOW_SIZE = 4;
 /** These two determine how many rows the first render has, before anything is measured. */
 const ESTIMATED_ROW_HEIGHT = 68;
 const ESTIMATED_HEADER_HEIGHT = 200;
