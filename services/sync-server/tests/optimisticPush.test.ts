@@ -14,7 +14,7 @@ async function startWithAccount() {
   const account = await server.createAccount();
 
   /** Runs `runConcurrentWrite` between the read and the write of the push's first attempt. */
-  function pushAround(changes: unknown[], runConcurrentWrite: () => Promise<unknown>) {
+  function pushWithConcurrentWrite(changes: unknown[], runConcurrentWrite: () => Promise<unknown>) {
     const queryBatcher: QueryRunner = {
       query: async (config) => {
         const result = await pool.query(config);
@@ -25,25 +25,25 @@ async function startWithAccount() {
     return pushChanges({ ...server.context, queryBatcher }, account.userId, changes);
   }
 
-  return { pool, account, pushAround };
+  return { pool, account, pushWithConcurrentWrite };
 }
 
 it("reports a newer version that is stored between its read and its write as a conflict", async () => {
-  const { account, pushAround } = await startWithAccount();
+  const { account, pushWithConcurrentWrite } = await startWithAccount();
   const olderTask = buildTask({ updatedAt: "2030-01-01T00:00:00.000Z" });
   const newerTask = buildTask({ id: olderTask.id, updatedAt: "2031-01-01T00:00:00.000Z" });
 
-  const { conflicts } = await pushAround([olderTask], () => account.pushChanges([newerTask]));
+  const { conflicts } = await pushWithConcurrentWrite([olderTask], () => account.pushChanges([newerTask]));
 
   expect(conflicts).toEqual([newerTask]);
 });
 
 it("stores a record after a cursor that is issued between its read and its write", async () => {
-  const { account, pushAround } = await startWithAccount();
+  const { account, pushWithConcurrentWrite } = await startWithAccount();
   const task = buildTask();
   let cursor: string | null = null;
 
-  await pushAround([task], async () => {
+  await pushWithConcurrentWrite([task], async () => {
     await account.pushChanges([buildTask()]);
     cursor = (await account.pullPage()).cursor;
   });
@@ -52,19 +52,19 @@ it("stores a record after a cursor that is issued between its read and its write
 });
 
 it("rejects a new record if the account becomes full between its read and its write", async () => {
-  const { pool, account, pushAround } = await startWithAccount();
+  const { pool, account, pushWithConcurrentWrite } = await startWithAccount();
   await pool.query("UPDATE users SET live_record_count = $1", [MAX_LIVE_RECORD_COUNT - 1]);
   const task = buildTask();
 
-  const { rejected } = await pushAround([task], () => account.pushChanges([buildTask()]));
+  const { rejected } = await pushWithConcurrentWrite([task], () => account.pushChanges([buildTask()]));
 
   expect(rejected.map(({ id }) => id)).toEqual([task.id]);
 });
 
 it("refuses the token if the account is deleted between its read and its write", async () => {
-  const { account, pushAround } = await startWithAccount();
+  const { account, pushWithConcurrentWrite } = await startWithAccount();
 
-  const push = pushAround([buildTask()], () =>
+  const push = pushWithConcurrentWrite([buildTask()], () =>
     account.sendRequest("DELETE /auth/account", { password: account.password }),
   );
 

@@ -17,6 +17,7 @@ import { FocusOverview } from "./FocusOverview";
 import { ReviewStartCard } from "./ReviewStartCard";
 import { WeekChart } from "./WeekChart";
 
+/** Memoized because expo-router renders a route again whenever it gains or loses focus. */
 export const ReviewOverview = memo(function ReviewOverview(): ReactElement {
   const { t } = useI18n();
   const { openScreen } = useAppNavigation();

@@ -119,6 +119,16 @@ it("closes when an open row is swiped back", async () => {
   expect(getRowOffset("First")).toBe(0);
 });
 
+it("closes when an open row is tapped", async () => {
+  renderUi(<TaskRow title="First" />);
+  await swipeRow(screen.getByText("First"), "left", "partial");
+
+  fireEvent.press(screen.UNSAFE_getByProps({ "aria-hidden": true, accessible: false }));
+  await finishAnimations();
+
+  expect(getRowOffset("First")).toBe(0);
+});
+
 describe("a row held at the full swipe distance", () => {
   const getHandlers = (title) => findPanGesture(screen.getByText(title)).handlers;
 

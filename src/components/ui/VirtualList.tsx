@@ -19,8 +19,7 @@ export function VirtualList<Item>({ data, getItemType, ref, ...contentProps }: V
   const isMotionReduced = useReducedMotion();
   const [renderedData, setRenderedData] = useState(data);
 
-  // FlashList must be prepared before it renders the new data, so it receives `data` one
-  // synchronous render later.
+  // FlashList must be prepared before it renders the new data, so it receives `data` one synchronous render later.
   useLayoutEffect(() => {
     const list = listRef.current;
     if (list && data !== renderedData) {

@@ -23,7 +23,7 @@ const RELEASE_TIMING = { duration: 200, easing: Easing.out(Easing.cubic), reduce
 const GESTURE_HIT_SLOP = { left: -BACK_GESTURE_WIDTH, right: Platform.OS === "android" ? -BACK_GESTURE_WIDTH : 0 };
 
 /** A row that opens calls these, so that at most one row stays open. */
-const openRowClosers = new Set<() => void>();
+const openRowCloseCallbacks = new Set<() => void>();
 
 interface SwipeGestureOptions {
   /** A change closes the row at once and ends its drag, because the list has recycled the row. */
@@ -74,6 +74,7 @@ export function useSwipeGesture({ recordId, isEnabled, actionWidth, onFullSwipe 
     }
   }
 
+  // The cleanup resets the row when `recordId` or `isEnabled` changes, and not on mount.
   useLayoutEffect(
     () => () => {
       startOffset.set(null);
@@ -89,10 +90,10 @@ export function useSwipeGesture({ recordId, isEnabled, actionWidth, onFullSwipe 
     if (!openSide) {
       return;
     }
-    const close = (): void => closeOpenRow();
-    openRowClosers.forEach((closeOtherRow) => closeOtherRow());
-    openRowClosers.add(close);
-    return () => void openRowClosers.delete(close);
+    const closeThisRow = (): void => closeOpenRow();
+    openRowCloseCallbacks.forEach((closeOtherRow) => closeOtherRow());
+    openRowCloseCallbacks.add(closeThisRow);
+    return () => void openRowCloseCallbacks.delete(closeThisRow);
   }, [openSide]);
 
   const gesture = Gesture.Pan()
@@ -105,14 +106,15 @@ export function useSwipeGesture({ recordId, isEnabled, actionWidth, onFullSwipe 
       scheduleOnRN(setIsDisplaced, true);
     })
     .onUpdate(({ translationX }) => {
-      const start = startOffset.get();
-      if (start === null) {
+      const dragStartOffset = startOffset.get();
+      if (dragStartOffset === null) {
         return;
       }
-      if (isFullSwipe(start + translationX) && !isFullSwipe(offset.get())) {
+      const nextOffset = dragStartOffset + translationX;
+      if (isFullSwipe(nextOffset) && !isFullSwipe(offset.get())) {
         scheduleOnRN(playHaptic, "selection");
       }
-      offset.set(start + translationX);
+      offset.set(nextOffset);
     })
     .onEnd(({ velocityX }, isReleased) => {
       if (startOffset.get() === null) {

@@ -35,7 +35,7 @@ function EmptyIssueList({ status }: { status: ListStatus }): ReactElement {
   );
 }
 
-/** `displayedIssueId` is the issue that the detail pane shows. */
+/** `displayedIssueId` is the issue that the detail pane shows. Memoized because its route renders on focus. */
 export const IssuesScreen = memo(function IssuesScreen({
   displayedIssueId,
 }: {
